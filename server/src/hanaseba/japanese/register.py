@@ -1,0 +1,7 @@
+from enum import StrEnum
+
+
+class Register(StrEnum):
+    CASUAL = "casual"
+    POLITE = "polite"
+    FORMAL = "formal"
