@@ -76,7 +76,7 @@ def _prepare_waveform(samples: Samples) -> Samples:
     peak = max(float(np.abs(samples).max()), _DITHER_AMPLITUDE)
     padded = np.pad(samples * (_PEAK_AMPLITUDE / peak), PADDING_FRAMES * FRAME_SAMPLES)
     dither = np.random.default_rng(0).standard_normal(len(padded), dtype=np.float32)
-    return (padded + _DITHER_AMPLITUDE * dither).astype(np.float32)
+    return np.asarray(padded + _DITHER_AMPLITUDE * dither, dtype=np.float32)
 
 
 def _find_chunk_boundaries(waveform: Samples) -> list[int]:
