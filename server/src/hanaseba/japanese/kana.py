@@ -14,7 +14,14 @@ _KANJI_CLASS = "々〆〇ヵヶ\u3400-\u4dbf\u4e00-\u9fff\uf900-\ufaff\U00020000
 _KANA_PATTERN = re.compile(f"[{_KANA_CLASS}]+")
 _KANJI_PATTERN = re.compile(f"[{_KANJI_CLASS}]")
 _JAPANESE_PATTERN = re.compile(f"[ぁ-ゔァ-ヴｦ-ｯｱ-ﾝ{_KANJI_CLASS}]")
-_MORA_PATTERN = re.compile("[^っんッンー][ぁぃぅぇぉゃゅょゎァィゥェォャュョヮ]|.", re.DOTALL)
+# A small vowel forms a mora with these kana only (ふぁ, てぃ); elsewhere it lengthens (ねぇ).
+_HIRAGANA_MORA = (
+    "[きぎしじちぢにひびぴみりてでふゔ][ゃゅょ]|[くぐ]ゎ|[ふゔつくぐ][ぁぃぇぉ]|う[ぃぇぉ]"
+    "|[てですず]ぃ|[とど]ぅ|[いきぎしじちにひびぴみり]ぇ"
+)
+_MORA_PATTERN = re.compile(
+    f"{_HIRAGANA_MORA}|{_HIRAGANA_MORA.translate(_HIRAGANA_TO_KATAKANA)}|.", re.DOTALL
+)
 
 
 def normalise_text(text: str) -> str:

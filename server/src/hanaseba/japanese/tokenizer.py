@@ -9,9 +9,11 @@ from sudachipy import Dictionary, SplitMode
 from hanaseba.japanese.kana import is_kana, to_hiragana
 
 # Sudachi rejects input above 49,149 bytes after its NFKC pass, which can turn 1 code point into 33
-# bytes.
-_CHUNK_PATTERN = re.compile(r".{1,1400}", re.DOTALL)
-_SURROGATE_PATTERN = re.compile("[\ud800-\udfff]")
+# bytes; Open JTalk's buffer is 16,384 bytes. A chunk ends at a sentence boundary where possible.
+_CHUNK_PATTERN = re.compile(r".{1,400}(?:\Z|[。！？\n])|.{1,400}", re.DOTALL)
+_UNSUPPORTED_PATTERN = re.compile("[\x00-\x08\x0e-\x1f\ud800-\udfff]")
+# These four jōyō kanji are outside JIS X 0208, and the dictionaries list their older variants.
+_KANJI_VARIANTS = str.maketrans("𠮟塡剝頰", "叱填剥頬")
 _PUNCTUATION_PARTS_OF_SPEECH = frozenset({"補助記号", "空白"})
 
 
@@ -45,26 +47,28 @@ def _load_dictionary() -> Dictionary:
     return Dictionary()
 
 
-def replace_surrogates(text: str) -> str:
-    """Replace each lone surrogate, which UTF-8 cannot encode, with U+FFFD. Offsets are kept."""
-    return _SURROGATE_PATTERN.sub("\ufffd", text)
+def split_into_chunks(text: str) -> list[tuple[int, str]]:
+    """Return (offset, chunk) pairs that the analysers accept, with code point offsets intact."""
+    supported_text = _UNSUPPORTED_PATTERN.sub(" ", text).translate(_KANJI_VARIANTS)
+    return [(match.start(), match.group()) for match in _CHUNK_PATTERN.finditer(supported_text)]
 
 
 def tokenize_text(text: str) -> list[Token]:
     """Return the morphemes of text. Their surfaces join to text; offsets count code points."""
     return [
         token
-        for chunk in _CHUNK_PATTERN.finditer(replace_surrogates(text))
-        for token in _tokenize_chunk(chunk.group(), chunk.start())
+        for chunk_offset, chunk in split_into_chunks(text)
+        for token in _tokenize_chunk(text, chunk_offset, chunk)
     ]
 
 
-def _tokenize_chunk(chunk: str, chunk_offset: int) -> list[Token]:
+def _tokenize_chunk(text: str, chunk_offset: int, chunk: str) -> list[Token]:
     # A tokenizer is not thread-safe, and creating one is cheap.
     morphemes = _load_dictionary().tokenizer(SplitMode.C).tokenize(chunk)
     tokens = []
     for morpheme in morphemes:
-        surface = morpheme.surface()
+        start_offset, end_offset = chunk_offset + morpheme.begin(), chunk_offset + morpheme.end()
+        surface = text[start_offset:end_offset]
         # A character that NFKC expands, such as …, is followed by empty morphemes.
         if not surface:
             continue
@@ -74,8 +78,8 @@ def _tokenize_chunk(chunk: str, chunk_offset: int) -> list[Token]:
         tokens.append(
             Token(
                 surface=surface,
-                start_offset=chunk_offset + morpheme.begin(),
-                end_offset=chunk_offset + morpheme.end(),
+                start_offset=start_offset,
+                end_offset=end_offset,
                 lemma=morpheme.dictionary_form(),
                 normalised_form=morpheme.normalized_form(),
                 reading=to_hiragana(reading) if has_reading else surface,
