@@ -93,22 +93,25 @@ def _list_matches(run: Run, reading: str, start: int) -> list[tuple[int, float]]
     if reading[start : start + 1] in _NON_INITIAL_KANA:
         return []
     last_end = min(len(reading), start + _MAX_KANA_PER_CHARACTER * len(run.text))
-    known_readings = [expected] if expected else list_dictionary_readings(run.text)
-    return [
-        (
-            end,
-            0.0 if reading[start:end] in known_readings else _compute_cost(run, reading[start:end]),
-        )
-        for end in range(start + 1, last_end + 1)
-    ]
+    parts = [reading[start:end] for end in range(start + 1, last_end + 1)]
+    if expected:
+        return [(start + len(part), _compute_distance(expected, part)) for part in parts]
+    known_readings = list_dictionary_readings(run.text)
+    return [(start + len(part), _compute_prior(run.text, part, known_readings)) for part in parts]
 
 
-def _compute_cost(run: Run, part: str) -> float:
-    if not run.expected_reading:
-        # Without a prediction, prefer about two kana a character, spread evenly over the runs.
-        return 1.0 + 0.1 * (len(part) - 2 * len(run.text)) ** 2
-    blocks = SequenceMatcher(None, run.expected_reading, part).get_matching_blocks()
-    return 1.0 + max(len(part), len(run.expected_reading)) - sum(block.size for block in blocks)
+def _compute_distance(expected: str, part: str) -> float:
+    if part == expected:
+        return 0.0
+    blocks = SequenceMatcher(None, expected, part).get_matching_blocks()
+    return 1.0 + max(len(part), len(expected)) - sum(block.size for block in blocks)
+
+
+def _compute_prior(text: str, part: str, known_readings: Sequence[str]) -> float:
+    """Prefer a dictionary reading or its stem, and otherwise about two kana a character."""
+    if any(known_reading.startswith(part) for known_reading in known_readings):
+        return 0.0
+    return 1.0 + 0.1 * (len(part) - 2 * len(text)) ** 2
 
 
 def align_furigana(text: str, reading: str) -> list[tuple[Run, str]]:

@@ -2,10 +2,16 @@
 
 import re
 
+from hanaseba.japanese.alignment import get_literal_reading
 from hanaseba.japanese.grouping import is_inflection
-from hanaseba.japanese.kana import contains_japanese, normalise_text
-from hanaseba.japanese.pronunciation import LONG_VOWEL, MORA_PHONES, get_plain_pronunciation
-from hanaseba.japanese.utterance import Mora, Utterance, Word
+from hanaseba.japanese.kana import contains_japanese, normalise_text, split_morae
+from hanaseba.japanese.pronunciation import (
+    LONG_VOWEL,
+    MORA_PHONES,
+    get_plain_pronunciation,
+    pronounce_reading,
+)
+from hanaseba.japanese.utterance import Utterance, Word
 
 _PUNCTUATION = str.maketrans("、。「」『』・〜", ",.“”“” ~")
 _MACRONS = str.maketrans("aiueo", "āīūēō")
@@ -31,7 +37,20 @@ def convert_to_romaji(utterance: Utterance) -> str:
             romaji += (normalise_text(word.surface) or " ").translate(_PUNCTUATION)
             continue
         for mora in utterance.morae[word.start_mora_index : word.end_mora_index]:
-            romaji = _append_mora(romaji, mora)
+            romaji = _append_mora(romaji, mora.kana, mora.pronunciation)
+    return _apply_context_rules(romaji)
+
+
+def convert_kana_to_romaji(kana: str) -> str:
+    """Romanise one word or a part of one by its spelling, so は is ha. A final っ is dropped."""
+    reading = get_literal_reading(kana)
+    romaji = ""
+    for mora, pronunciation in zip(split_morae(reading), pronounce_reading(reading), strict=True):
+        romaji = _append_mora(romaji, mora, pronunciation)
+    return _apply_context_rules(romaji)
+
+
+def _apply_context_rules(romaji: str) -> str:
     for pattern, replacement in _CONTEXT_RULES:
         romaji = pattern.sub(replacement, romaji)
     return " ".join(romaji.split())
@@ -50,11 +69,10 @@ def _needs_space(previous: Word, word: Word) -> bool:
     return not (has_geminate_between or is_inflection(previous, word))
 
 
-def _append_mora(romaji: str, mora: Mora) -> str:
-    pronunciation = mora.pronunciation
+def _append_mora(romaji: str, kana: str, pronunciation: str) -> str:
     # Hepburn keeps ii, ei and the iu of 言う as they are spelled.
-    if mora.kana == "い" or (mora.kana == "う" and romaji.endswith("i")):
-        pronunciation = get_plain_pronunciation(mora.kana)
+    if kana == "い" or (kana == "う" and romaji.endswith("i")):
+        pronunciation = get_plain_pronunciation(kana)
     if pronunciation == LONG_VOWEL:
         return romaji[:-1] + romaji[-1:].translate(_MACRONS)
     if pronunciation in (_MORAIC_NASAL, _GEMINATE):

@@ -11,7 +11,8 @@ from hanaseba.japanese.kana import is_kana, to_hiragana
 # Sudachi rejects input above 49,149 bytes after its NFKC pass, which can turn 1 code point into 33
 # bytes; Open JTalk's buffer is 16,384 bytes. A chunk ends at a sentence boundary where possible.
 _CHUNK_PATTERN = re.compile(r".{1,400}(?:\Z|[。！？\n])|.{1,400}", re.DOTALL)
-_UNSUPPORTED_PATTERN = re.compile("[\x00-\x08\x0e-\x1f\ud800-\udfff]")
+_SURROGATE_PATTERN = re.compile("[\ud800-\udfff]")
+_CONTROL_PATTERN = re.compile("[\x00-\x08\x0e-\x1f]")
 # These four jōyō kanji are outside JIS X 0208, and the dictionaries list their older variants.
 _KANJI_VARIANTS = str.maketrans("𠮟塡剝頰", "叱填剥頬")
 _PUNCTUATION_PARTS_OF_SPEECH = frozenset({"補助記号", "空白"})
@@ -47,9 +48,14 @@ def _load_dictionary() -> Dictionary:
     return Dictionary()
 
 
+def replace_surrogates(text: str) -> str:
+    """Replace each lone surrogate, which UTF-8 cannot encode, with U+FFFD. Offsets are kept."""
+    return _SURROGATE_PATTERN.sub("\ufffd", text)
+
+
 def split_into_chunks(text: str) -> list[tuple[int, str]]:
     """Return (offset, chunk) pairs that the analysers accept, with code point offsets intact."""
-    supported_text = _UNSUPPORTED_PATTERN.sub(" ", text).translate(_KANJI_VARIANTS)
+    supported_text = _CONTROL_PATTERN.sub(" ", replace_surrogates(text)).translate(_KANJI_VARIANTS)
     return [(match.start(), match.group()) for match in _CHUNK_PATTERN.finditer(supported_text)]
 
 

@@ -1,0 +1,45 @@
+"""Every check of the content directory. None needs a database."""
+
+from pathlib import Path
+
+from hanaseba.catalogue.content.duplicate_checks import check_duplicates
+from hanaseba.catalogue.content.faults import ContentFault
+from hanaseba.catalogue.content.line_checks import check_examples, check_readings, check_registers
+from hanaseba.catalogue.content.loader import read_course_files
+from hanaseba.catalogue.content.traversal import format_field_path
+from hanaseba.schemas import ApiModel
+
+
+class CourseReport(ApiModel):
+    """The counts cover the files that could be loaded."""
+
+    unit_count: int
+    lesson_count: int
+    phrase_count: int
+    vocab_item_count: int
+    scenario_count: int
+    errors: list[ContentFault]
+
+
+def check_course(content_directory: Path) -> CourseReport:
+    files = read_course_files(content_directory)
+    faults = [
+        *files.faults,
+        *(
+            ContentFault(file=file, field=format_field_path(path), message=message)
+            for file, content in files.contents_by_file.items()
+            for check in (check_readings, check_registers, check_examples)
+            for path, message in check(content)
+        ),
+        *check_duplicates(files.contents_by_file),
+    ]
+    lessons = [lesson for unit in files.units for lesson in unit.lessons]
+    intents = [intent for unit in files.units for intent in unit.phrases]
+    return CourseReport(
+        unit_count=len(files.units),
+        lesson_count=len(lessons),
+        phrase_count=sum(len(intent.lines_by_register) for intent in intents),
+        vocab_item_count=sum(len(lesson.vocabulary) for lesson in lessons),
+        scenario_count=0,
+        errors=sorted(faults, key=lambda fault: fault.file),
+    )
