@@ -69,10 +69,10 @@ steps:
       en: For repairs press two. For charges press three.
     question: You have a question about your bill. What do you press?
     choices:
-      - One
-      - Two
-      - Four
-      - Three
+      - Key one
+      - Key two
+      - The hash key
+      - Key three
     answer_index: 3
     explanation: Ryōkin means charges, and it goes with sanban.
   - type: speak

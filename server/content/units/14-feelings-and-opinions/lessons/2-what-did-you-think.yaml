@@ -70,7 +70,7 @@ steps:
       - It was as bad as he feared
       - It was too long
       - It let him down
-      - It was better than expected
+      - Better than he expected
     answer_index: 3
     explanation: Igai to yokatta means surprisingly good.
   - type: speak
