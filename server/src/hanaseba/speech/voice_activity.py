@@ -1,0 +1,28 @@
+"""Tells speech from silence and steady noise by the course of its energy."""
+
+import numpy as np
+from numpy.typing import NDArray
+
+from hanaseba.speech.acoustic_model import FRAME_SAMPLES
+from hanaseba.speech.audio import Samples
+
+_SMOOTHING_FRAMES = 5
+_SILENCE_DECIBELS = -100.0
+_MIN_SPEECH_DECIBELS = -65.0
+_MIN_DYNAMIC_RANGE_DECIBELS = 8.0
+
+
+def compute_levels(samples: Samples) -> NDArray[np.float64]:
+    """Returns each frame's level in dBFS, without any DC offset."""
+    frames = samples[: len(samples) // FRAME_SAMPLES * FRAME_SAMPLES].reshape(-1, FRAME_SAMPLES)
+    window = np.full(_SMOOTHING_FRAMES, 1 / _SMOOTHING_FRAMES)
+    power = np.convolve(frames.var(axis=1), window, mode="same")
+    return np.asarray(10 * np.log10(power + 10 ** (_SILENCE_DECIBELS / 10)))
+
+
+def has_speech_dynamics(samples: Samples) -> bool:
+    if len(samples) < 2 * _SMOOTHING_FRAMES * FRAME_SAMPLES:
+        return False
+    levels = compute_levels(samples)
+    dynamic_range = levels.max() - np.percentile(levels, 10)
+    return bool(levels.max() > _MIN_SPEECH_DECIBELS and dynamic_range > _MIN_DYNAMIC_RANGE_DECIBELS)
