@@ -50,8 +50,8 @@
     jp: 森さんをお願いします。
     reading: もりさんをおねがいします。
   formal:
-    jp: 森様はいらっしゃいますでしょうか。
-    reading: もりさまはいらっしゃいますでしょうか。
+    jp: 森様はおいででしょうか。
+    reading: もりさまはおいででしょうか。
 - intent: phone-hand-over
   meaning: I'll put them on.
   casual:

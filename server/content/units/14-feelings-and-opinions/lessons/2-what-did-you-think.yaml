@@ -173,15 +173,16 @@ vocabulary:
       jp: この色、微妙じゃない？
       reading: このいろ、びみょうじゃない？
       en: Isn't this colour a bit iffy?
-  - slug: igai
-    word: 意外
-    reading: いがい
+  - slug: konomi
+    word: 好み
+    reading: このみ
     meanings:
-      - unexpected
+      - taste
+      - preference
     example:
-      jp: 料理するんだ。意外だね。
-      reading: りょうりするんだ。いがいだね。
-      en: You cook? That's a surprise.
+      jp: こういう映画、好みでしょ。
+      reading: こういうえいが、このみでしょ。
+      en: This kind of film is your sort of thing, isn't it?
   - slug: monotarinai
     word: 物足りない
     reading: ものたりない

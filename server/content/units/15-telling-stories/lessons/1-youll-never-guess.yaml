@@ -32,8 +32,8 @@ steps:
         en: I thought, he's very still, and would you believe it, it was a poster.
       - speaker: Kenta
         voice: male
-        jp: 人ですらないじゃん！
-        reading: ひとですらないじゃん！
+        jp: もう人でもないじゃん！
+        reading: もうひとでもないじゃん！
         en: It wasn't even a person!
   - type: grammar
     slug: pattern

@@ -101,12 +101,12 @@ steps:
       - jp: 私が引き継ぐことになりました。
         reading: わたくしがひきつぐことになりました。
         en: I will be taking it over.
-      - jp: 私が引き継ぐことになりました。
+      - jp: 来月から私が引き継ぐことになりました。
+        reading: らいげつからわたしがひきつぐことになりました。
+      - jp: わたしが引き継ぐことになりました。
         reading: わたしがひきつぐことになりました。
       - jp: 私が担当することになりました。
         reading: わたしがたんとうすることになりました。
-      - jp: 私が担当することになりました。
-        reading: わたくしがたんとうすることになりました。
   - type: speak
     slug: last-department
     cue: Say you were in Accounts.

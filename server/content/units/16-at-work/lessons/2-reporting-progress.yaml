@@ -33,9 +33,9 @@ steps:
         en: Then share it with the team when it's finished.
       - speaker: Mr Ono
         voice: male
-        jp: はい。あとは課長のはんこだけです。月曜から。
-        reading: はい。あとはかちょうのはんこだけです。げつようから。
-        en: Will do. Then all I need is your seal. I have since Monday.
+        jp: はい。ところで、月曜にお願いしたはんこは、まだですか。
+        reading: はい。ところで、げつようにおねがいしたはんこは、まだですか。
+        en: Will do. By the way, any sign of the seal I asked you for on Monday?
   - type: grammar
     slug: pattern
     pattern: 〜次第

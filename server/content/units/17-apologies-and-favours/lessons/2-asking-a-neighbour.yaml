@@ -167,7 +167,7 @@ vocabulary:
     example:
       jp: 子どもの声はお互い様ですよ。
       reading: こどものこえはおたがいさまですよ。
-      en: Don't worry about the noise. Our children are just as loud.
+      en: Children make noise. We're all in the same boat.
   - slug: futan
     word: 負担
     reading: ふたん

@@ -98,13 +98,11 @@ steps:
       - jp: 明日、お送りいたします。
         reading: あす、おおくりいたします。
         en: I will send it tomorrow.
-      - jp: 明日、お送りいたします。
+      - jp: あした、お送りいたします。
         reading: あした、おおくりいたします。
-      - jp: 明日、お送りいたします。
-        reading: みょうにち、おおくりいたします。
       - jp: 明日お送りします。
         reading: あすおおくりします。
-      - jp: 明日お送りします。
+      - jp: あしたお送りします。
         reading: あしたおおくりします。
   - type: speak
     slug: have-seen-it

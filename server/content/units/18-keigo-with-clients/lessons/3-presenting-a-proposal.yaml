@@ -200,9 +200,8 @@ vocabulary:
     meanings:
       - to say (respectful)
     example:
-      jp: 何でもおっしゃってください。
-      reading: なんでもおっしゃってください。
-      en: Please don't hesitate to tell us.
+      jp: おっしゃることは、よくわかります。
+      en: I quite understand what you are saying.
   - slug: hosoku
     word: 補足
     reading: ほそく

@@ -13,9 +13,9 @@ steps:
         en: I am sorry to call when you are so busy. I have come with our end-of-year greetings.
       - speaker: Mr Kuroda
         voice: male
-        jp: こちらこそ、本年はご尽力いただきました。
-        reading: こちらこそ、ほんねんはごじんりょくいただきました。
-        en: On the contrary, you have done so much for us this year.
+        jp: こちらこそ、本年もご尽力いただき、感謝しております。
+        reading: こちらこそ、ほんねんもごじんりょくいただき、かんしゃしております。
+        en: It is we who should thank you, for all your efforts this year.
       - speaker: Ms Mori
         voice: female
         jp: 心ばかりの品ですが、皆様で召し上がっていただければ幸いです。
