@@ -1,0 +1,5 @@
+from hanaseba.schemas import ApiModel
+
+
+class Prompt(ApiModel):
+    pass

@@ -1,0 +1,120 @@
+"""Engine, declarative base and column types. All SQL runs on both MySQL and MariaDB."""
+
+from collections.abc import Mapping, Sequence
+from datetime import UTC, datetime
+from enum import StrEnum
+from typing import Annotated, Any
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import (
+    Dialect,
+    Engine,
+    Enum,
+    ForeignKey,
+    MetaData,
+    TypeDecorator,
+    Uuid,
+    create_engine,
+    inspect,
+    make_url,
+)
+from sqlalchemy.dialects import mysql
+from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, sessionmaker
+
+SessionFactory = sessionmaker[Session]
+
+# The default collation treats はは, ばば and ぱぱ as equal.
+TABLE_OPTIONS = {"mysql_charset": "utf8mb4", "mysql_collate": "utf8mb4_bin"}
+# Matches the 40 threads that run synchronous routes, so that no thread waits for a connection.
+MAX_CONNECTION_COUNT = 40
+IDLE_CONNECTION_COUNT = 10
+
+
+class UtcDateTime(TypeDecorator[datetime]):
+    """MySQL drops offsets and rounds to seconds, so values are stored in UTC with microseconds."""
+
+    impl = mysql.DATETIME(fsp=6)
+    cache_ok = True
+
+    def process_bind_param(self, value: datetime | None, dialect: Dialect) -> datetime | None:
+        return value and value.astimezone(UTC).replace(tzinfo=None)
+
+    def process_result_value(self, value: datetime | None, dialect: Dialect) -> datetime | None:
+        return value and value.replace(tzinfo=UTC)
+
+
+class PydanticJson(TypeDecorator[Any]):
+    """Stores a value of any type that pydantic can validate as JSON text."""
+
+    impl = mysql.MEDIUMTEXT
+    cache_ok = True
+
+    def __init__(self, value_type: Any) -> None:  # noqa: ANN401
+        super().__init__()
+        self.value_type = value_type
+        self.adapter: TypeAdapter[object] = TypeAdapter(value_type)
+
+    def process_bind_param(self, value: object, dialect: Dialect) -> str | None:
+        return None if value is None else self.adapter.dump_json(value).decode()
+
+    def process_result_value(self, value: str | None, dialect: Dialect) -> object:
+        return None if value is None else self.adapter.validate_json(value)
+
+
+class Base(DeclarativeBase):
+    """A model that sets __table_args__ must end the tuple with TABLE_OPTIONS."""
+
+    __table_args__: Any = TABLE_OPTIONS
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+        }
+    )
+    type_annotation_map = {  # noqa: RUF012
+        UUID: Uuid(native_uuid=False),
+        datetime: UtcDateTime(),
+        float: mysql.DOUBLE(asdecimal=False),
+        StrEnum: Enum(
+            StrEnum,
+            native_enum=False,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+# Every table with a learner's data has a user_id column of this type.
+UserId = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]
+
+
+def create_database_engine(database_url: str) -> Engine:
+    return create_engine(
+        make_url(database_url).set(drivername="mysql+pymysql"),
+        # REPEATABLE READ hides new rows and deadlocks a concurrent lock-then-insert.
+        isolation_level="READ COMMITTED",
+        pool_size=IDLE_CONNECTION_COUNT,
+        max_overflow=MAX_CONNECTION_COUNT - IDLE_CONNECTION_COUNT,
+        pool_pre_ping=True,
+        # Parameters hold learners' text, which must stay out of logged exceptions.
+        hide_parameters=True,
+        connect_args={"charset": "utf8mb4", "connect_timeout": 3},
+    )
+
+
+def create_session_factory(database_url: str) -> SessionFactory:
+    return sessionmaker(create_database_engine(database_url), expire_on_commit=False)
+
+
+def insert_missing_rows(
+    session: Session, model: type[Base], rows: Sequence[Mapping[str, object]]
+) -> None:
+    """Insert rows, leaving unchanged any existing row with the same primary or unique key."""
+    if not rows:
+        return
+    # INSERT IGNORE would also hide truncation and foreign key errors.
+    key_column = inspect(model).primary_key[0]
+    statement = mysql.insert(model).on_duplicate_key_update({key_column.name: key_column})
+    session.execute(statement, rows)
