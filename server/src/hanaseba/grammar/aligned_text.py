@@ -9,7 +9,7 @@ from dataclasses import dataclass, replace
 from os.path import commonprefix
 
 from hanaseba.japanese.kana import contains_kanji
-from hanaseba.japanese.tokenizer import replace_surrogates, tokenize_text
+from hanaseba.japanese.tokenizer import tokenize_text
 
 # One character with its combining or half-width voicing marks, and the blanks after it.
 _CHARACTER_PATTERN = re.compile("(\\S[\u3099\u309aﾞﾟ]?)[\\s\u200b-\u200d\ufeff]*")
@@ -31,7 +31,7 @@ def split_characters(text: str) -> list[Character]:
     """Return the characters of text in NFKC. A blank joins the typed text before it."""
     return [
         Character(standard, text[slice(*match.span())] if index == 0 else "", *match.span(1))
-        for match in _CHARACTER_PATTERN.finditer(replace_surrogates(text))
+        for match in _CHARACTER_PATTERN.finditer(text)
         for index, standard in enumerate(
             unicodedata.normalize("NFKC", match.group(1)).translate(_PUNCTUATION)
         )
