@@ -69,6 +69,7 @@ steps:
     target:
       jp: こんばんは。
       en: Good evening.
+      accent: こんばんわ
   - type: quiz
     slug: time-of-day
     audio:
@@ -143,6 +144,7 @@ vocabulary:
     reading: こんばんは
     meanings:
       - good evening
+    accent_position: 0
     example:
       jp: サムさん、こんばんは。
       en: Good evening, Sam.

@@ -33,6 +33,7 @@ steps:
         jp: よろしくお願いします。
         reading: よろしくおねがいします。
         en: I look forward to getting to know you.
+        accent: よろしく/おねがいしま'す
       - speaker: Emma
         jp: こちらこそ。
         en: Likewise.
@@ -84,6 +85,7 @@ steps:
       jp: よろしくお願いします。
       reading: よろしくおねがいします。
       en: I look forward to getting to know you.
+      accent: よろしく/おねがいしま'す
     tip: For the r of yoroshiku, tap your tongue once just behind your teeth.
   - type: speak
     slug: say-student
@@ -125,10 +127,12 @@ steps:
       jp: よろしくお願いします。
       reading: よろしくおねがいします。
       en: I look forward to getting to know you.
+      accent: よろしく/おねがいしま'す
     answers:
       - jp: よろしくお願いします。
         reading: よろしくおねがいします。
         en: I look forward to getting to know you too.
+        accent: よろしく/おねがいしま'す
       - jp: こちらこそ。
       - jp: こちらこそ、よろしくお願いします。
         reading: こちらこそ、よろしくおねがいします。
@@ -231,6 +235,7 @@ passage:
     - jp: よろしくお願いします。
       reading: よろしくおねがいします。
       en: I look forward to getting to know you.
+      accent: よろしく/おねがいしま'す
   questions:
     - question: What does Yuki do?
       choices:

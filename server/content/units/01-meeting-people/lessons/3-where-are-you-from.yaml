@@ -39,6 +39,7 @@ steps:
       - speaker: Emma
         jp: いえいえ、まだまだです。
         en: Oh no, I've a long way to go.
+        accent: いえいえ/ま'だまだです
   - type: grammar
     slug: pattern
     pattern: 〜は？
@@ -72,6 +73,7 @@ steps:
     target:
       jp: いえいえ、まだまだです。
       en: Oh no, I've a long way to go.
+      accent: いえいえ/ま'だまだです
   - type: quiz
     slug: hometown
     audio:
@@ -114,6 +116,7 @@ steps:
     answers:
       - jp: いえいえ、まだまだです。
         en: Oh no, I've a long way to go.
+        accent: いえいえ/ま'だまだです
       - jp: まだまだです。
       - jp: いいえ、まだまだです。
       - jp: ありがとうございます。
@@ -204,6 +207,7 @@ vocabulary:
     reading: まだまだ
     meanings:
       - still a long way to go
+    accent_position: 1
     example:
       jp: 日本語はまだまだです。
       reading: にほんごはまだまだです。

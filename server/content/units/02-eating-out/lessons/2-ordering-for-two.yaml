@@ -62,6 +62,7 @@ steps:
       jp: これ、二つお願いします。
       reading: これ、ふたつおねがいします。
       en: Two of these, please.
+      accent: これ/ふたつ/おねがいしま'す
     tip: Tsu starts like the end of "cats". In futatsu it is a single beat.
   - type: speak
     slug: recommendation
@@ -132,6 +133,7 @@ steps:
       - jp: コーヒー、二つお願いします。
         reading: コーヒー、ふたつおねがいします。
         en: Two coffees, please.
+        accent: こーひ'ー/ふたつ/おねがいしま'す
       - jp: コーヒーを二つお願いします。
         reading: コーヒーをふたつおねがいします。
       - jp: コーヒー、二つください。
@@ -248,7 +250,7 @@ passage:
       answer_index: 0
     - question: Where is the tea?
       choices:
-        - On your table
+        - Already on your table
         - By the door
         - On the counter
       answer_index: 2

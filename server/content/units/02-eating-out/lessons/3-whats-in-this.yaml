@@ -117,6 +117,7 @@ steps:
       - jp: わさび抜きでお願いします。
         reading: わさびぬきでおねがいします。
         en: Without wasabi, please.
+        accent: わさびぬきで/おねがいしま'す
       - jp: 抜きでお願いします。
         reading: ぬきでおねがいします。
       - jp: わさびなしでお願いします。

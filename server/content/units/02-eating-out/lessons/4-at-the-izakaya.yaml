@@ -217,6 +217,7 @@ vocabulary:
     meanings:
       - refill
       - second helping
+    accent_position: 2
     example:
       jp: ご飯、おかわりする？
       reading: ごはん、おかわりする？

@@ -86,6 +86,7 @@ steps:
       jp: 見てるだけです。
       reading: みてるだけです。
       en: I'm just looking.
+      accent: み'てるだけです
   - type: speak
     slug: ask-umbrella
     cue: It has started to rain. Ask whether they have umbrellas (kasa).
@@ -131,6 +132,7 @@ steps:
       - jp: 見てるだけです。
         reading: みてるだけです。
         en: I'm just looking.
+        accent: み'てるだけです
       - jp: いえ、見てるだけです。
         reading: いえ、みてるだけです。
       - jp: 大丈夫です。見てるだけです。

@@ -25,6 +25,7 @@ steps:
         jp: 少し安くなりませんか。
         reading: すこしやすくなりませんか。
         en: Could you come down a little?
+        accent: すこ'し/や'すく/なりませ'んか
       - speaker: Seller
         jp: じゃあ、三千円。お皿もおまけです。
         reading: じゃあ、さんぜんえん。おさらもおまけです。
@@ -51,6 +52,7 @@ steps:
       jp: 少し安くなりませんか。
       reading: すこしやすくなりませんか。
       en: Could you come down a little?
+      accent: すこ'し/や'すく/なりませ'んか
   - type: grammar
     slug: pattern
     pattern: 〜すぎます
@@ -99,6 +101,7 @@ steps:
       - jp: ちょっと高すぎます。
         reading: ちょっとたかすぎます。
         en: That's a bit too expensive.
+        accent: ちょ'っと/たかすぎま'す
       - jp: 高すぎます。
         reading: たかすぎます。
       - jp: ちょっと高いですね。

@@ -154,6 +154,7 @@ vocabulary:
     reading: ひがしぐち
     meanings:
       - east exit
+    accent_position: 0
     example:
       jp: 東口はこっちです。
       reading: ひがしぐちはこっちです。

@@ -234,7 +234,7 @@ passage:
       choices:
         - Once
         - Not at all
-        - Twice
+        - More than once
       answer_index: 1
     - question: Where is the flat?
       choices:

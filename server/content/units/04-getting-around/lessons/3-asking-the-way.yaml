@@ -87,6 +87,7 @@ steps:
       jp: ここから遠いですか。
       reading: ここからとおいですか。
       en: Is it far from here?
+      accent: ここから/とー'いですか
     tip: Tōi is three beats, to-o-i, so it's longer than the English "toy".
   - type: speak
     slug: give-directions

@@ -63,12 +63,14 @@ steps:
       jp: 東京駅までお願いします。
       reading: とうきょうえきまでおねがいします。
       en: To Tokyo Station, please.
+      accent: とーきょ'ーえきまで/おねがいしま'す
     tip: Tōkyō is four beats, to-o-kyo-o. There is no "kee" in the middle.
   - type: speak
     slug: how-long
     target:
       jp: どのくらいかかりますか。
       en: How long will it take?
+      accent: どのくらい/かかりま'すか
   - type: speak
     slug: corner
     target:

@@ -66,6 +66,7 @@ steps:
       jp: 最近どうしてる？
       reading: さいきんどうしてる？
       en: What are you up to these days?
+      accent: さいきん/ど'ーしてる
     tip: With no ka, only your voice asks the question. Lift it on the very last beat.
   - type: speak
     slug: busy
@@ -99,6 +100,7 @@ steps:
       - jp: 友達、待ってる。
         reading: ともだち、まってる。
         en: Waiting for a friend.
+        accent: ともだち/ま'ってる
       - jp: 友達を待ってる。
         reading: ともだちをまってる。
       - jp: 友達を待ってるんだ。

@@ -62,6 +62,7 @@ steps:
       jp: ごめん、名前、忘れた。
       reading: ごめん、なまえ、わすれた。
       en: Sorry, I've forgotten the name.
+      accent: ごめん/なまえ/わすれた
   - type: quiz
     slug: siblings
     audio:
@@ -83,6 +84,7 @@ steps:
       jp: 妹さんと似てるね。
       reading: いもうとさんとにてるね。
       en: You look like your sister.
+      accent: いもーとさんと/にてるね
     tip: The long vowel in imōto is the middle one, i-mo-o-to.
   - type: speak
     slug: ask-name-again
@@ -112,6 +114,7 @@ steps:
       - jp: うん、覚えてるよ。
         reading: うん、おぼえてるよ。
         en: Yeah, I remember.
+        accent: う'ん/おぼ'えてるよ
       - jp: うん、覚えてる。
         reading: うん、おぼえてる。
       - jp: 覚えてるよ。

@@ -44,6 +44,7 @@ steps:
       jp: このあと、うちに来ない？
       reading: このあと、うちにこない？
       en: Want to come round to mine after this?
+      accent: このあと/うちに/こ'ない
     tip: Rise at the end of konai. If you fall, you're saying that someone isn't coming.
   - type: grammar
     slug: pattern

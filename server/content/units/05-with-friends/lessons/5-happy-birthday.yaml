@@ -51,6 +51,7 @@ steps:
       jp: うれしい！開けていい？
       reading: うれしい！あけていい？
       en: How lovely! Can I open it?
+      accent: うれし'ー/あけて/い'ー
   - type: quiz
     slug: giver
     audio:

@@ -45,6 +45,7 @@ steps:
       jp: やばい、寝坊した！
       reading: やばい、ねぼうした！
       en: Oh no, I've overslept!
+      accent: やば'い/ねぼーした
     tip: Nebō is three beats, ne-bo-o, however much of a hurry you're in.
   - type: grammar
     slug: pattern
@@ -68,6 +69,7 @@ steps:
       jp: ごめん、もう行かなきゃ。
       reading: ごめん、もういかなきゃ。
       en: Sorry, I've got to go.
+      accent: ごめん/も'ー/いかな'きゃ
     tip: Kya is one beat, not "ki-ya".
   - type: speak
     slug: get-ready
@@ -75,6 +77,7 @@ steps:
       jp: 歯を磨いて、着替えなきゃ。
       reading: はをみがいて、きがえなきゃ。
       en: I've got to brush my teeth and get dressed.
+      accent: は'お/みがいて/きがえ'なきゃ
   - type: quiz
     slug: early-start
     audio:
@@ -174,6 +177,7 @@ vocabulary:
     reading: あさごはん
     meanings:
       - breakfast
+    accent_position: 3
     example:
       jp: 朝ご飯、できたよ。
       reading: あさごはん、できたよ。

@@ -46,9 +46,9 @@ steps:
   - type: speak
     slug: where-to-throw
     target:
-      jp: これはどこに捨てますか。
-      reading: これはどこにすてますか。
-      en: Where does this get thrown away?
+      jp: これはどこに捨てればいいですか。
+      reading: これはどこにすてればいいですか。
+      en: Where should I throw this away?
   - type: grammar
     slug: pattern
     pattern: 〜ないでください
@@ -97,6 +97,7 @@ steps:
       - jp: あ、捨てないでください。
         reading: あ、すてないでください。
         en: Oh, please don't throw it away.
+        accent: あ'/すてな'いでください
       - jp: 捨てないでください。
         reading: すてないでください。
       - jp: それは捨てないでください。

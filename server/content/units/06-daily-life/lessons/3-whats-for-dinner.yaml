@@ -42,6 +42,7 @@ steps:
     target:
       jp: ただいま。おなかすいた。
       en: I'm home. I'm starving.
+      accent: ただいま/おなか/すいた
   - type: speak
     slug: pop-out
     target:
@@ -86,6 +87,7 @@ steps:
       jp: 晩ご飯、作るの手伝うよ。
       reading: ばんごはん、つくるのてつだうよ。
       en: I'll help make dinner.
+      accent: ばんご'はん/つく'るの/てつだ'うよ
     tip: The first u of tsukuru is whispered, so it sounds like "tskuru".
   - type: speak
     slug: fetch-milk
@@ -141,6 +143,7 @@ vocabulary:
     reading: ただいま
     meanings:
       - I'm home
+    accent_position: 0
     example:
       jp: ただいま。外、寒かった。
       reading: ただいま。そと、さむかった。
@@ -150,6 +153,7 @@ vocabulary:
     reading: ばんごはん
     meanings:
       - dinner
+    accent_position: 3
     example:
       jp: 晩ご飯、何がいい？
       reading: ばんごはん、なにがいい？

@@ -59,6 +59,7 @@ steps:
       jp: ごめん、寝ちゃった。
       reading: ごめん、ねちゃった。
       en: Sorry, I fell asleep.
+      accent: ごめん/ねちゃった
     tip: Chatta is three beats, cha-(pause)-ta.
   - type: speak
     slug: soaked
@@ -66,6 +67,7 @@ steps:
       jp: 雨で洗濯物がぬれちゃった。
       reading: あめでせんたくものがぬれちゃった。
       en: The washing got wet in the rain.
+      accent: あ'めで/せんたくものが/ぬれちゃった
     tip: Ame starts high and drops. Said low to high, it's a boiled sweet.
   - type: speak
     slug: chores
@@ -99,6 +101,7 @@ steps:
       - jp: ごめん、食べちゃった。
         reading: ごめん、たべちゃった。
         en: Sorry, I ate it.
+        accent: ごめん/た'べちゃった
       - jp: 食べちゃった。ごめん。
         reading: たべちゃった。ごめん。
       - jp: ごめんね、食べちゃった。
@@ -131,6 +134,7 @@ steps:
       - jp: ごめん、忘れちゃった。
         reading: ごめん、わすれちゃった。
         en: Sorry, I forgot.
+        accent: ごめん/わすれちゃった
       - jp: あ、忘れちゃった。
         reading: あ、わすれちゃった。
       - jp: 忘れちゃった。

@@ -49,6 +49,7 @@ steps:
       jp: お風呂に入ってから、寝ます。
       reading: おふろにはいってから、ねます。
       en: I go to bed after having a bath.
+      accent: おふ'ろに/は'いってから/ねま'す
     tip: For the fu of ofuro, keep your teeth off your lip and blow gently.
   - type: grammar
     slug: pattern
@@ -203,6 +204,7 @@ vocabulary:
     reading: おふろ
     meanings:
       - bath
+    accent_position: 2
     example:
       jp: お風呂、お先にどうぞ。
       reading: おふろ、おさきにどうぞ。
