@@ -6,6 +6,7 @@ import pyopenjtalk
 from pyopenjtalk.types import SurfacePhonemeMapping
 
 from hanaseba.japanese.kana import extract_kana, split_morae, to_hiragana
+from hanaseba.japanese.pronunciation import LONG_VOWEL
 from hanaseba.japanese.tokenizer import split_into_chunks
 
 DEVOICING_MARK = "’"
@@ -27,10 +28,17 @@ class PredictedMora:
 def predict_morae(text: str) -> list[PredictedMora]:
     morae: list[PredictedMora] = []
     for chunk_offset, chunk in split_into_chunks(text):
-        morphemes = pyopenjtalk.g2p_mapping(chunk, normalize_mode="NFC", iu_pronunciation="YuuBase")
-        for phrase in _group_phrases(morphemes):
+        for phrase in _group_phrases(_analyse_chunk(chunk)):
             morae += _build_phrase_morae(phrase, chunk_offset)
     return morae
+
+
+def _analyse_chunk(chunk: str) -> list[SurfacePhonemeMapping]:
+    try:
+        return pyopenjtalk.g2p_mapping(chunk, normalize_mode="NFC", iu_pronunciation="YuuBase")
+    except ValueError:
+        # Its offsets fail on text such as a stray ﾞ. The words then keep Sudachi's readings.
+        return []
 
 
 def _group_phrases(morphemes: list[SurfacePhonemeMapping]) -> list[list[SurfacePhonemeMapping]]:
@@ -71,6 +79,8 @@ def _build_morae(morpheme: SurfacePhonemeMapping, chunk_offset: int) -> list[Pre
             devoiced_indices.add(len(pronunciations) - 1)
         else:
             pronunciations.append(mora)
+    if morpheme["pos_group1"] == "数" or morpheme["pos_group2"] == "助数詞":
+        kana_morae = _apply_sound_changes(kana_morae, pronunciations)
     has_pronunciation = len(pronunciations) == len(kana_morae) and not morpheme["is_unknown"]
     start_offset, end_offset = morpheme["char_span"]
     return [
@@ -83,3 +93,11 @@ def _build_morae(morpheme: SurfacePhonemeMapping, chunk_offset: int) -> list[Pre
         )
         for index, kana in enumerate(kana_morae)
     ]
+
+
+def _apply_sound_changes(kana_morae: list[str], pronunciations: list[str]) -> list[str]:
+    """Open JTalk applies the changes of じゅっこ and さんぼん to the pronunciation alone."""
+    return [
+        kana_morae[index] if mora == LONG_VOWEL and index < len(kana_morae) else to_hiragana(mora)
+        for index, mora in enumerate(pronunciations)
+    ] or kana_morae
