@@ -219,8 +219,9 @@ vocabulary:
       - pleased to meet you
       - best regards
     example:
-      jp: ケンさんによろしく。
-      en: Say hello to Ken for me.
+      jp: どうぞよろしくお願いします。
+      reading: どうぞよろしくおねがいします。
+      en: Very pleased to meet you.
 passage:
   title: Yuki's profile
   lines:

@@ -200,7 +200,7 @@ vocabulary:
     word: 本当
     reading: ほんとう
     meanings:
-      - true
+      - 'true'
       - really
     example:
       jp: その話、本当？

@@ -30,8 +30,8 @@ steps:
         reading: あたまのうえ。ねえ、きょう、どこかでかけるの？
         en: On your head. Hey, are you going out somewhere today?
       - speaker: Yuki
-        jp: 会社だよ！行ってきます！
-        reading: かいしゃだよ！いってきます！
+        jp: 会社！行ってきます！
+        reading: かいしゃ！いってきます！
         en: To work! See you later!
         register: polite
       - speaker: Riku
