@@ -135,8 +135,8 @@
     jp: それは初めて聞きました。
     reading: それははじめてききました。
   formal:
-    jp: それは存じませんでした。
-    reading: それはぞんじませんでした。
+    jp: そのお話は初めて伺いました。
+    reading: そのおはなしははじめてうかがいました。
 - intent: story-heard-rumour
   meaning: I've heard about that.
   casual:

@@ -45,8 +45,8 @@ steps:
     slug: pattern
     pattern: 〜はずだったんです
     meaning: It was supposed to…
-    explanation: Put it after a plain verb to say that what was arranged didn't happen. It raises the
-      problem without blaming anyone. Add けど and let them respond.
+    explanation: You know はず for what should be so. In the past tense it says that what was arranged didn't
+      happen. It raises the problem without blaming anyone. Add けど and let them respond.
     examples:
       - jp: 午前中に届くはずだったんですけど。
         reading: ごぜんちゅうにとどくはずだったんですけど。

@@ -41,8 +41,8 @@ steps:
     slug: pattern
     pattern: 〜つもりはなかった
     meaning: I didn't mean to…
-    explanation: After a dictionary form, this says that the harm wasn't intended. Put ごめん with it, or
-      it sounds like an excuse.
+    explanation: You know つもり for plans. With はなかった it says that the harm wasn't intended. Put ごめん with
+      it, or it sounds like an excuse.
     examples:
       - jp: 怒らせるつもりはなかったんだ。
         reading: おこらせるつもりはなかったんだ。

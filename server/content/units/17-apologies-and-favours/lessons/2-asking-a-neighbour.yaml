@@ -159,15 +159,16 @@ vocabulary:
       jp: 遠慮は要りませんよ。
       reading: えんりょはいりませんよ。
       en: There's no need to hold back.
-  - slug: otagaisama
-    word: お互い様
-    reading: おたがいさま
+  - slug: sewa
+    word: 世話
+    reading: せわ
     meanings:
-      - we're all in the same position
+      - looking after
+      - care
     example:
-      jp: 子どもの声はお互い様ですよ。
-      reading: こどものこえはおたがいさまですよ。
-      en: Children make noise. We're all in the same boat.
+      jp: 花の世話なら得意ですよ。
+      reading: はなのせわならとくいですよ。
+      en: I'm good at looking after flowers.
   - slug: futan
     word: 負担
     reading: ふたん
