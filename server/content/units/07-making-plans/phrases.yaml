@@ -105,8 +105,8 @@
     jp: 先に始めていてください。
     reading: さきにはじめていてください。
   formal:
-    jp: どうぞお先にお始めください。
-    reading: どうぞおさきにおはじめください。
+    jp: どうぞお先に始めていらしてください。
+    reading: どうぞおさきにはじめていらしてください。
 - intent: ask-for-another-day
   meaning: Could we make it another day?
   casual:

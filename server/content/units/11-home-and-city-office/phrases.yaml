@@ -56,7 +56,7 @@
 - intent: ask-if-guarantor-needed
   meaning: Do I need a guarantor?
   casual:
-    jp: 保証人っているの？
+    jp: 保証人って要るの？
     reading: ほしょうにんっているの？
   polite:
     jp: 保証人は必要ですか。

@@ -126,16 +126,15 @@ steps:
   - type: vocab
     slug: words
 vocabulary:
-  - slug: aku-be-free
-    word: 空く
-    reading: あく
+  - slug: nichiyou
+    word: 日曜
+    reading: にちよう
     meanings:
-      - to be free
-      - to become vacant
+      - Sunday
     example:
-      jp: 午後は空いてるよ。
-      reading: ごごはあいてるよ。
-      en: I'm free in the afternoon.
+      jp: 日曜の午後は空いてるよ。
+      reading: にちようのごごはあいてるよ。
+      en: I'm free on Sunday afternoon.
   - slug: heijitsu
     word: 平日
     reading: へいじつ

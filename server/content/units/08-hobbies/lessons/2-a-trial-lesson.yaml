@@ -115,7 +115,7 @@ steps:
     answer_index: 1
     explanation: Tsuki ni nikai is twice a month.
   - type: speak
-    slug: make-a-cup
+    slug: make-a-plate
     cue: Say that you would like to try making a plate.
     prompt:
       jp: 今日は何を作りましょうか。

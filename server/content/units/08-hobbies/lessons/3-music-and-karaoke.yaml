@@ -86,8 +86,8 @@ steps:
     slug: just-started
     cue: Say that you have only just started.
     prompt:
-      jp: ギター、長いの？
-      reading: ギター、ながいの？
+      jp: ギター、もう長くやってるの？
+      reading: ギター、もうながくやってるの？
       en: Have you been playing the guitar long?
     answers:
       - jp: ううん、始めたばかり。

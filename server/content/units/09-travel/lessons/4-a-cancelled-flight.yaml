@@ -34,8 +34,8 @@ steps:
         reading: はい。ろくじはんまでにゲートにきてください。
         en: There is. Please be at the gate by half past six.
       - speaker: Emma
-        jp: よかった。空港でもう1回おすしが食べられます。
-        reading: よかった。くうこうでもういっかいおすしがたべられます。
+        jp: よかったです。空港でもう1回おすしが食べられます。
+        reading: よかったです。くうこうでもういっかいおすしがたべられます。
         en: Good. I can fit in one more sushi meal at the airport.
   - type: grammar
     slug: pattern
