@@ -17,8 +17,8 @@ import typer
 
 from fitting.text_splits import Split, read_chat_turns, read_tatoeba_sentences
 from hanaseba.grammar.lexicon import BOUNDARY_TAG, LEXICON_PATH
-from hanaseba.japanese.conjugation import get_word_class
-from hanaseba.japanese.kana import is_kana, normalise_text
+from hanaseba.japanese.conjugation import WordClass, can_conjugate, get_word_class
+from hanaseba.japanese.kana import contains_kanji, is_kana, normalise_text
 from hanaseba.japanese.tokenizer import Token, tokenize_text
 
 # These three keep the file near 1 MB.
@@ -57,7 +57,7 @@ def fit_lexicon(data_directory: Path) -> None:
     texts += read_tatoeba_sentences(data_directory, Split.TUNING)
     spellings: dict[WordKey, Counter[str]] = defaultdict(Counter)
     pairs: Counter[tuple[WordKey, WordKey]] = Counter()
-    lemmas: Counter[tuple[str, str]] = Counter()
+    lemmas: Counter[tuple[str, WordClass]] = Counter()
     for text in texts:
         keys = [_BOUNDARY]
         for token in [*tokenize_text(normalise_text(text)), *tokenize_text("。")]:
@@ -81,8 +81,9 @@ def fit_lexicon(data_directory: Path) -> None:
     words = []
     for key in kept_keys:
         surface = "" if key == _BOUNDARY else spellings[key].most_common(1)[0][0]
-        readings = list(dict.fromkeys([key[1], *jlpt_readings.get(surface, [])]))
-        words.append([surface, readings, key[2], spellings[key].total()])
+        kanji_spellings = filter(contains_kanji, spellings[key])
+        typed_forms = [key[1], *jlpt_readings.get(surface, []), *kanji_spellings]
+        words.append([surface, list(dict.fromkeys(typed_forms)), key[2], spellings[key].total()])
     tag_pairs: Counter[tuple[str, str]] = Counter()
     for (first, second), count in pairs.items():
         tag_pairs[first[2], second[2]] += count
@@ -97,7 +98,7 @@ def fit_lexicon(data_directory: Path) -> None:
         "lemmas": [
             [lemma, "".join(token.reading for token in tokenize_text(lemma)), word_class, count]
             for (lemma, word_class), count in lemmas.most_common()
-            if count >= _MIN_LEMMA_COUNT
+            if count >= _MIN_LEMMA_COUNT and can_conjugate(lemma, word_class)
         ],
     }
     document = json.dumps(lexicon, ensure_ascii=False, separators=(",", ":"))

@@ -11,7 +11,8 @@ from hanaseba.grammar.aligned_text import (
 )
 from hanaseba.grammar.finding import Finding, Rule
 from hanaseba.grammar.issue_codes import ISSUE_TYPES
-from hanaseba.grammar.rules import politeness
+from hanaseba.grammar.kana_reader import restore_spelling
+from hanaseba.grammar.rules import list_rule_stages
 from hanaseba.grammar.words import Word, parse_words
 from hanaseba.issues import Issue
 from hanaseba.japanese.kana import contains_kanji
@@ -20,6 +21,8 @@ from hanaseba.schemas import ApiModel
 
 MAX_TEXT_LENGTH = 2_000
 """In code points. Several times the longest text that the app accepts."""
+# Above this share of kanji, Sudachi reads text well without restore_spelling.
+_MAX_KANJI_SHARE = 0.15
 
 
 class TextTooLongError(ValueError):
@@ -38,6 +41,8 @@ def check_text(text: str, register: Register | None) -> TextCheck:
     if len(text) > MAX_TEXT_LENGTH:
         raise TextTooLongError(f"text has {len(text)} characters; the limit is {MAX_TEXT_LENGTH}")
     characters = split_characters(text)
+    if _is_mostly_kana(text):
+        characters = restore_spelling(characters)
     words = parse_words(join_standard(characters))
     use_kana = not contains_kanji(text)
     issues: list[Issue] = []
@@ -55,10 +60,8 @@ def check_text(text: str, register: Register | None) -> TextCheck:
     return TextCheck(text=text, correction=correction, issues=issues)
 
 
-def list_rule_stages(register: Register | None) -> list[tuple[Rule, ...]]:
-    if register is None:
-        return []
-    return [politeness.CASUAL_RULES if register is Register.CASUAL else politeness.POLITE_RULES]
+def _is_mostly_kana(text: str) -> bool:
+    return sum(map(contains_kanji, text)) <= _MAX_KANJI_SHARE * len(text)
 
 
 def _apply_rules(rules: Iterable[Rule], words: list[Word]) -> list[Finding]:

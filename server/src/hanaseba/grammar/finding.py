@@ -1,10 +1,31 @@
 """What a rule returns."""
 
+import re
 from collections.abc import Callable
 from dataclasses import dataclass
 
 from hanaseba.grammar.issue_codes import IssueCode
+from hanaseba.grammar.syntax import conjugate_lemma
 from hanaseba.grammar.words import Word
+from hanaseba.japanese.conjugation import Form
+
+
+# What can follow the stem of every verb, whatever its class.
+_STEM_SUFFIX_PATTERN = re.compile("ま[すしせ]|た[いくか]|ながら|に")
+_REPLACEABLE_FORMS = (
+    Form.POLITE_NEGATIVE_PAST,
+    Form.POLITE_VOLITIONAL,
+    Form.POLITE_NEGATIVE,
+    Form.POLITE_PAST,
+    Form.POLITE,
+    Form.NEGATIVE_PAST,
+    Form.NEGATIVE,
+    Form.DESIDERATIVE,
+    Form.VOLITIONAL,
+    Form.PAST,
+    Form.TE,
+    Form.PLAIN,
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -31,3 +52,20 @@ def replace_particle(issue_code: IssueCode, particle: Word, replacement: str, no
     """Return a finding that shows the particle with the word that it follows."""
     host = particle.previous
     return replace_words(issue_code, host, particle, host.surface + replacement, note)
+
+
+def replace_verb(issue_code: IssueCode, verb: Word, lemma: str, note: str) -> Finding | None:
+    """Return a finding that puts lemma in the form that verb has, or None for a rare form."""
+    if not verb.conjugates_as_verb:
+        return None
+    forms = [
+        form
+        for form in _REPLACEABLE_FORMS
+        if verb.text.startswith(verb.conjugate(form), verb.start)
+    ]
+    if _STEM_SUFFIX_PATTERN.match(verb.text_after) and forms in ([], [Form.PAST]):
+        forms = [Form.STEM]
+    if not forms:
+        return None
+    end = verb.start + len(verb.conjugate(forms[0]))
+    return Finding(issue_code, verb.start, end, conjugate_lemma(lemma, forms[0]), note)

@@ -18,12 +18,17 @@ BOUNDARY_INDEX = 0
 _WORD_PAIR_WEIGHT = 0.6
 _TAG_PAIR_WEIGHT = 0.39
 _WORD_WEIGHT = 0.01
+# Chosen by reading the lists that they give: 有名 and 静か are in, 本当 and 普通 are out.
+_MIN_NA_SHARE = 0.1
+_MIN_NA_TO_NO_RATIO = 12
+_NA_ADJECTIVE_TAGS = ("形状詞/一般", "名詞/普通名詞/形状詞可能", "名詞/普通名詞/サ変形状詞可能")
 
 
 @dataclass(frozen=True, slots=True)
 class Entry:
     surface: str
-    readings: list[str]
+    typed_forms: list[str]
+    """The reading, then other readings and spellings."""
     tag: str
     count: int
 
@@ -55,6 +60,19 @@ class Lexicon:
             self._tag_pair_counts[first, second] = count
             self._tag_counts[first] += count
         self.token_count = self._tag_counts.total()
+
+    def list_na_adjectives(self) -> list[Entry]:
+        """Return the words that natives join to a noun with な, and hardly ever with の."""
+        tags = [entry.tag for entry in self.entries]
+        na_index, no_index = tags.index("な/*"), tags.index("の/格助詞")
+        adjectives = []
+        for index, entry in enumerate(self.entries):
+            if entry.tag.startswith(_NA_ADJECTIVE_TAGS):
+                counts = self._pair_counts.get(index, {})
+                na_count, no_count = counts.get(na_index, 0), counts.get(no_index, 0)
+                if na_count > max(_MIN_NA_SHARE * entry.count, _MIN_NA_TO_NO_RATIO * no_count):
+                    adjectives.append(entry)
+        return adjectives
 
     def get_transition_cost(self, previous_index: int, index: int) -> float:
         """Return the negative log probability of entry index after entry previous_index."""

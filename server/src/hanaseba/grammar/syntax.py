@@ -14,6 +14,7 @@ POLITE_TO_PLAIN = {
     Form.POLITE_VOLITIONAL: Form.VOLITIONAL,
 }
 PLAIN_TO_POLITE = {plain: polite for polite, plain in POLITE_TO_PLAIN.items()}
+_PLACE_SUFFIXES = (*"店町市駅館園校室院村島県", "ハウス")
 _CASE_PARTICLES = ("が", "を", "に", "で", "へ", "と", "から", "まで", "は", "も")
 
 
@@ -28,7 +29,7 @@ class Predicate:
 
 def read_predicate(head: Word) -> Predicate | None:
     """Return the longest form of head that the text has at head, ending on a word boundary."""
-    if not head.word_class or not (head.conjugates_as_verb or head.conjugates_as_adjective):
+    if not head.word_class:
         return None
     paradigm = build_paradigm(head.lemma, head.word_class)
     forms = {text: form for form, text in reversed(paradigm.items())}
@@ -158,4 +159,16 @@ def is_person(noun: Word) -> bool:
 
 
 def is_place(noun: Word) -> bool:
-    return noun.is_in("places") or "地名" in noun.tags
+    # 〜ないうちに is "before".
+    if noun.surface == "うち":
+        return noun.previous.word_class is None and not noun.previous.is_auxiliary
+    has_place_suffix = len(noun.surface) > 1 and noun.surface.endswith(_PLACE_SUFFIXES)
+    return noun.is_in("places") or "地名" in noun.tags or (noun.is_noun and has_place_suffix)
+
+
+def is_concrete_noun(word: Word) -> bool:
+    """Return whether a whole noun from the lists of people, places and things begins at word."""
+    head = word.next if "接頭辞" in word.tags else word
+    is_listed = head.is_in("people", "animals", "places", "things", "foods", "vehicles")
+    is_whole = not head.next.is_noun and "形状詞" not in head.next.tags
+    return is_listed and (is_whole or head.next.has_lemma("さん")) and not head.is_in("suffixes")

@@ -3,8 +3,8 @@
 from collections.abc import Iterator
 from itertools import pairwise
 
-from hanaseba.grammar.word_lists import get_word_list
-from hanaseba.japanese.conjugation import Form, WordClass, build_paradigm, get_word_class
+from hanaseba.grammar.word_lists import get_na_adjectives, get_word_list
+from hanaseba.japanese.conjugation import Form, WordClass, build_paradigm, can_conjugate, get_word_class
 from hanaseba.japanese.tokenizer import Token, tokenize_text
 
 _SENTENCE_MARKS = frozenset("。!?♪")
@@ -24,8 +24,11 @@ class Word:
         self.reading = token.reading
         self.form = token.conjugation_form
         self.tags = frozenset((token.part_of_speech, *token.part_of_speech_details))
-        self.word_class = get_word_class(token.conjugation_type)
+        word_class = get_word_class(token.conjugation_type)
+        is_conjugable = word_class is not None and can_conjugate(token.lemma, word_class)
+        self.word_class = word_class if is_conjugable else None
         self.is_quoted = is_quoted
+        self.is_unknown = token.is_unknown
         self.is_boundary = token.is_punctuation or not token.surface
         self.is_verb = token.part_of_speech == "動詞"
         self.is_i_adjective = token.part_of_speech == "形容詞"
@@ -46,9 +49,21 @@ class Word:
     @property
     def is_na_adjective(self) -> bool:
         """Whether the word can take な. Many such words, like 元気, are also nouns."""
-        if "形状詞" in self.tags:
-            return "一般" in self.tags and not self.is_in("not_na_adjectives")
-        return self.is_in("na_adjectives")
+        is_tagged = {"形状詞", "一般"} <= self.tags and not self.is_in("not_na_adjectives")
+        return is_tagged or self.needs_na
+
+    @property
+    def needs_na(self) -> bool:
+        """Whether な is the word's only way to join a noun."""
+        adjectives = get_na_adjectives()
+        is_listed = self.surface in adjectives or self.normalised_form in adjectives
+        return is_listed and self.word_class is None
+
+    @property
+    def is_potential(self) -> bool:
+        """Whether the word is a form such as 飲める, which Sudachi normalises to 飲む."""
+        is_ichidan = self.word_class is WordClass.ICHIDAN
+        return is_ichidan and self.normalised_form[-2:] != self.lemma[-2:] and self.lemma[-2] in "えけげせてねべめれ"
 
     @property
     def is_dictionary_form(self) -> bool:
@@ -57,14 +72,12 @@ class Word:
     @property
     def conjugates_as_verb(self) -> bool:
         """True of verbs, and of auxiliaries such as られる and てる."""
-        return self.word_class not in (None, WordClass.I_ADJECTIVE) and self.lemma.endswith(
-            "する" if self.word_class is WordClass.SURU else tuple("うくぐすつぬぶむる")
-        )
+        return self.word_class not in (None, WordClass.I_ADJECTIVE)
 
     @property
     def conjugates_as_adjective(self) -> bool:
         """True of い-adjectives, and of the auxiliaries ない and たい."""
-        return self.word_class is WordClass.I_ADJECTIVE and self.lemma.endswith("い")
+        return self.word_class is WordClass.I_ADJECTIVE
 
     @property
     def is_sentence_boundary(self) -> bool:
@@ -85,7 +98,7 @@ class Word:
 
     def conjugate(self, form: Form) -> str:
         """Return a form of the word. One that does not conjugate is given the copula."""
-        if self.word_class and (self.conjugates_as_verb or self.conjugates_as_adjective):
+        if self.word_class:
             return build_paradigm(self.lemma, self.word_class)[form]
         return build_paradigm(self.surface, WordClass.NA_ADJECTIVE)[form]
 

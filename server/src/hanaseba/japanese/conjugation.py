@@ -114,6 +114,14 @@ _COPULA_FORMS = {
     Form.CONDITIONAL: "なら",
     Form.STEM: "に",
 }
+_LEMMA_ENDINGS = {
+    WordClass.GODAN: tuple(_GODAN_ENDINGS),
+    WordClass.ICHIDAN: ("る",),
+    WordClass.SURU: ("する",),
+    WordClass.KURU: ("くる", "来る"),
+    WordClass.I_ADJECTIVE: ("い",),
+    WordClass.NA_ADJECTIVE: ("",),
+}
 _UNIDIC_TYPE_PREFIXES = {
     WordClass.GODAN: ("五段",),
     WordClass.ICHIDAN: ("上一段", "下一段", "助動詞-レル"),
@@ -131,6 +139,11 @@ def get_word_class(conjugation_type: str) -> WordClass | None:
     return None
 
 
+def can_conjugate(lemma: str, word_class: WordClass) -> bool:
+    """Return whether lemma ends as word_class requires. Literary and slang lemmas may not."""
+    return lemma.endswith(_LEMMA_ENDINGS[word_class])
+
+
 def conjugate_word(lemma: str, word_class: WordClass, form: Form) -> str:
     """Return one form of lemma. Raises ConjugationError if it has none."""
     paradigm = build_paradigm(lemma, word_class)
@@ -141,6 +154,8 @@ def conjugate_word(lemma: str, word_class: WordClass, form: Form) -> str:
 
 def build_paradigm(lemma: str, word_class: WordClass) -> dict[Form, str]:
     """Return every form of lemma. Raises ConjugationError if its ending does not fit word_class."""
+    if not can_conjugate(lemma, word_class):
+        raise ConjugationError(f"lemma {lemma!r} does not end as word_class {word_class} requires")
     if word_class is WordClass.NA_ADJECTIVE:
         return {form: lemma + copula for form, copula in _COPULA_FORMS.items()}
     if word_class is WordClass.I_ADJECTIVE:
@@ -158,8 +173,6 @@ def build_paradigm(lemma: str, word_class: WordClass) -> dict[Form, str]:
 
 
 def _build_adjective_paradigm(lemma: str) -> dict[Form, str]:
-    if not lemma.endswith("い"):
-        raise ConjugationError(f"lemma {lemma!r} is not an い-adjective")
     is_ii = lemma == "いい" or lemma.endswith(_II_SUFFIXES)
     stem = lemma[:-2] + "よ" if is_ii else lemma[:-1]
     forms = {form: stem + ending for form, ending in _I_ADJECTIVE_ENDINGS.items()}
@@ -167,17 +180,15 @@ def _build_adjective_paradigm(lemma: str) -> dict[Form, str]:
 
 
 def _list_principal_parts(lemma: str, word_class: WordClass) -> list[str]:
-    if word_class is WordClass.GODAN and lemma[-1:] in _GODAN_ENDINGS:
+    if word_class is WordClass.GODAN:
         return _list_godan_parts(lemma)
-    if word_class is WordClass.ICHIDAN and lemma.endswith("る"):
+    if word_class is WordClass.ICHIDAN:
         return [lemma[:-1] + ending for ending in _ICHIDAN_ENDINGS]
-    if word_class is WordClass.SURU and lemma.endswith("する"):
+    if word_class is WordClass.SURU:
         return [lemma[:-2] + ending for ending in _SURU_ENDINGS]
-    if word_class is WordClass.KURU and lemma.endswith("くる"):
+    if lemma.endswith("くる"):
         return [lemma[:-2] + ending for ending in _KURU_ENDINGS]
-    if word_class is WordClass.KURU and lemma.endswith("来る"):
-        return [lemma[:-1] + ending[1:] for ending in _KURU_ENDINGS]
-    raise ConjugationError(f"lemma {lemma!r} does not end as word_class {word_class} requires")
+    return [lemma[:-1] + ending[1:] for ending in _KURU_ENDINGS]
 
 
 def _list_godan_parts(lemma: str) -> list[str]:

@@ -1,0 +1,133 @@
+"""Words that constrain another part of the sentence: time words, negative adverbs and counters."""
+
+import re
+
+from hanaseba.grammar.finding import Finding, replace_words
+from hanaseba.grammar.issue_codes import IssueCode
+from hanaseba.grammar.syntax import Predicate, is_sentence_final, read_predicate
+from hanaseba.grammar.word_lists import get_word_table
+from hanaseba.grammar.words import Word
+from hanaseba.japanese.conjugation import Form
+
+_PAST_FORMS = {
+    Form.POLITE: Form.POLITE_PAST,
+    Form.POLITE_NEGATIVE: Form.POLITE_NEGATIVE_PAST,
+    Form.PLAIN: Form.PAST,
+}
+_PRESENT_FORMS = {past: present for present, past in _PAST_FORMS.items()}
+_NEGATIVE_FORMS = {
+    Form.POLITE: Form.POLITE_NEGATIVE,
+    Form.POLITE_PAST: Form.POLITE_NEGATIVE_PAST,
+    Form.PLAIN: Form.NEGATIVE,
+    Form.PAST: Form.NEGATIVE_PAST,
+}
+_COPULA_FORMS = {"です": Form.POLITE, "でした": Form.POLITE_PAST}
+_COUNTER = "([1-9一二三四五六七八九])(つ|人|匹|本|枚|冊|台|個|杯)"
+_COUNT_AFTER_NOUN_PATTERN = re.compile(f"[がをは]{_COUNTER}(?![でと目ずのもに分前暮当用]|だけで)")
+_COUNT_BEFORE_NOUN_PATTERN = re.compile(f"{_COUNTER}の$")
+
+
+def find_tense_conflict(word: Word) -> Finding | None:
+    """昨日行きます → 昨日行きました, and 明日行きました → 明日行きます."""
+    is_past = word.is_in("past_times")
+    if not (is_past or word.is_in("future_times")):
+        return None
+    following = word.next
+    if following.surface == "の" and following.next.has_lemma("夜", "朝", "晩", "午後", "週末"):
+        following = following.next.next
+    if (following.is_particle and following.surface != "は") or following.is_auxiliary:
+        return None
+    predicate = _find_only_predicate(word)
+    if not predicate or predicate.head.is_in("timeless_verbs") or "接尾辞" in following.tags:
+        return None
+    head = predicate.head
+    # 昨日行っています reports a record, and 明日は休みでした recalls a plan.
+    if head.previous.is_particle_of("て", "で") or not (is_past or head.is_verb):
+        return None
+    if not head.is_verb and (following.surface != "は" or predicate.last.next.is_particle):
+        return None
+    form = (_PAST_FORMS if is_past else _PRESENT_FORMS).get(predicate.form)
+    if form is None:
+        return None
+    tense = "the past" if is_past else "the present, which also covers the future"
+    note = f"With {word.surface}, end the sentence in {tense}."
+    return replace_words(IssueCode.TENSE, head, predicate.last, head.conjugate(form), note)
+
+
+def find_missing_negative(word: Word) -> Finding | None:
+    """あまり食べます → あまり食べません, and 百円しかあります → 百円しかありません."""
+    is_pronoun = word.has_lemma("何", "誰") and word.next.surface == "も" and word.next.next.is_verb
+    is_adverb = word.is_in("negative_adverbs") and word.next.surface not in ("に", "の", "が", "は")
+    if not (is_pronoun or is_adverb or word.is_particle_of("しか")):
+        return None
+    if word.previous.surface == "の" or (word.previous.is_verb and not word.is_particle):
+        return None
+    predicate = _find_only_predicate(word)
+    if not predicate or predicate.form not in _NEGATIVE_FORMS:
+        return None
+    head = predicate.head
+    if head.has_lemma("ない", "無い") or head.is_in("negative_in_meaning"):
+        return None
+    # 全然大丈夫 and 全然いける are everyday speech.
+    if word.has_lemma("全然") and not head.is_in("negated_after_zenzen"):
+        return None
+    if (head.is_noun and not head.is_na_adjective) or predicate.last.next.surface == "か":
+        return None
+    adverb = word.surface + ("も" if is_pronoun else "")
+    note = f"{adverb} goes with a negative ending."
+    replacement = head.conjugate(_NEGATIVE_FORMS[predicate.form])
+    return replace_words(IssueCode.NEGATIVE_ADVERB, head, predicate.last, replacement, note)
+
+
+def find_wrong_counter(word: Word) -> Finding | None:
+    """犬が二人います → 犬が二匹います."""
+    counters = "人" if word.is_in("people") else get_word_table("counters").get(word.normalised_form)
+    if not counters or word.previous.is_noun:
+        return None
+    match = _COUNT_AFTER_NOUN_PATTERN.match(word.text, word.end)
+    if match is None and not word.next.is_noun:
+        match = _COUNT_BEFORE_NOUN_PATTERN.search(word.text_before)
+        # 二人の本 is a book that belongs to two people.
+        if match and match.group(2) == "人" and not word.is_in("animals"):
+            return None
+    elif match and (word.next.surface == "は" or word.next.surface == "が" and not _counts_subject(word)):
+        return None
+    if match is None or match.group(2) in counters:
+        return None
+    note = f"{word.surface} is counted with {counters[0]}."
+    return Finding(IssueCode.COUNTER, match.start(1), match.end(2), match.group(1) + counters[0], note)
+
+
+def _counts_subject(noun: Word) -> bool:
+    """Tell 子供が三ついます from 子供が三つ食べた, where the number counts something else."""
+    verb = next((word for word in noun.iterate_following() if word.is_verb), None)
+    return verb is not None and verb.has_lemma("有る", "居る", "来る")
+
+
+def _find_only_predicate(word: Word) -> Predicate | None:
+    """Return the first predicate after word, if it ends the sentence."""
+    for head in word.iterate_following():
+        if head.is_particle_of("と", "って", "より", "けど", "から", "まで") and not head.previous.is_noun:
+            return None
+        predicate = _read_copula_predicate(head) or read_predicate(head)
+        is_attributive = head.is_i_adjective and (head.next.is_noun or head.form.startswith("連用"))
+        if predicate and is_sentence_final(predicate.last):
+            return predicate
+        if head.has_lemma("ない", "無い"):
+            return None
+        is_purpose = head.is_verb and head.next.surface == "に"
+        if (predicate or head.is_auxiliary) and not (is_attributive or is_purpose):
+            if not (head.surface in ("な", "に") or head.next.next.has_lemma("居る")):
+                return None
+    return None
+
+
+def _read_copula_predicate(head: Word) -> Predicate | None:
+    if head.next.lemma != "です" or not (head.is_noun or head.is_na_adjective):
+        return None
+    last = head.next.next if head.next.surface == "でし" else head.next
+    form = _COPULA_FORMS.get(head.text[head.end : last.end])
+    return Predicate(head, last, form) if form else None
+
+
+RULES = (find_tense_conflict, find_missing_negative, find_wrong_counter)
