@@ -1,0 +1,31 @@
+import type { AudioRecorder } from "expo-audio";
+import { Paths } from "expo-file-system";
+import { AccessibilityInfo } from "react-native";
+
+import { createFileStore } from "./files";
+import { network } from "./network";
+import { createPlayer } from "./player";
+import { createRecorder } from "./recorder";
+import { reminders } from "./reminders";
+import type { Services } from "./services";
+import { sharing } from "./sharing";
+import { TimePicker } from "./TimePicker";
+import { tokens } from "./tokens";
+
+export function createPhoneServices(apiUrl: string, audioRecorder: AudioRecorder): Services {
+  return {
+    apiUrl,
+    fetch: (input, init) => fetch(input, init),
+    createWebSocket: (url) => new WebSocket(url),
+    network,
+    tokens,
+    documents: createFileStore(() => Paths.document),
+    cache: createFileStore(() => Paths.cache),
+    recorder: createRecorder(audioRecorder),
+    player: createPlayer(),
+    reminders,
+    sharing,
+    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
+    TimePicker,
+  };
+}

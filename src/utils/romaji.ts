@@ -1,0 +1,47 @@
+import { toKana } from "wanakana";
+
+const ROMAJI_LETTER = /[a-zāīūēōâîûêô]/i;
+/** Latin letters with the spaces and punctuation that belong to them. */
+const ROMAJI_RUN = /[a-zāīūēōâîûêô][a-zāīūēōâîûêô'’\-,.?! ]*/gi;
+const PARTICLES: Record<string, string> = { wa: "は", o: "を", e: "へ" };
+/** Greetings that end in the particle は, and are not spelled as they sound. */
+const GREETINGS: Record<string, string> = {
+  konnichiwa: "こんにちは",
+  konnnichiwa: "こんにちは",
+  konbanwa: "こんばんは",
+  dewa: "では",
+};
+const LONG_VOWELS: Record<string, string> = { a: "aa", i: "ii", u: "uu", e: "ee", o: "ou" };
+
+export function containsRomaji(text: string): boolean {
+  return ROMAJI_LETTER.test(text.normalize("NFKC"));
+}
+
+function convertWord(word: string, isFirstWord: boolean): string {
+  const particle = isFirstWord ? undefined : PARTICLES[word];
+  if (particle) return particle;
+  if (Object.hasOwn(GREETINGS, word)) return GREETINGS[word]!;
+  const spelling = word
+    .normalize("NFD")
+    .replace(/([aiueo])[\u0304\u0302]/g, (_, vowel: string) => LONG_VOWELS[vowel]!)
+    .replace(/m(?=[bp])/g, "n")
+    // An IME's "nn" for ん; before a vowel or y it is ん followed by a mora of the な row.
+    .replace(/nn(?![aiueoy])/g, "n'");
+  return toKana(spelling);
+}
+
+function convertRun(run: string): string {
+  let wordCount = 0;
+  return run
+    .toLowerCase()
+    .replaceAll("’", "'")
+    .replace(/([^ ,.?!]+)|([,.?!])| /g, (_, word?: string, punctuation?: string) =>
+      word ? convertWord(word, wordCount++ === 0) : toKana(punctuation ?? ""),
+    );
+}
+
+/** Converts the romaji in `text` to hiragana, and leaves text without romaji as it is. */
+export function convertRomajiToKana(text: string): string {
+  if (!containsRomaji(text)) return text.trim();
+  return text.normalize("NFKC").trim().replace(ROMAJI_RUN, convertRun);
+}
