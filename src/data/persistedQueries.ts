@@ -1,0 +1,22 @@
+import type { z } from "zod";
+
+import {
+  zGetEntitlementResponse,
+  zGetProfileResponse,
+  zGetTodayResponse,
+  zListProgressResponse,
+  zListUnitsResponse,
+} from "./generated/zod.gen";
+
+// The queries that survive a restart, by the first element of their key, with their data's schema.
+
+export const CATALOGUE_SCHEMAS: Record<string, z.ZodType> = {
+  units: zListUnitsResponse,
+};
+
+export const LEARNER_SCHEMAS: Record<string, z.ZodType> = {
+  entitlement: zGetEntitlementResponse,
+  profile: zGetProfileResponse,
+  progress: zListProgressResponse,
+  today: zGetTodayResponse,
+};

@@ -1,0 +1,8 @@
+import { loadUnreadAttempts } from "./attempts";
+import { loadOutbox } from "./outbox/items";
+import { loadPreferences } from "./preferences";
+
+/** Loads every persisted store: at launch, and again after the storage is erased. */
+export async function loadLearnerStores(): Promise<void> {
+  await Promise.all([loadOutbox(), loadPreferences(), loadUnreadAttempts()]);
+}
