@@ -1,0 +1,33 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { configure } from "@testing-library/react-native";
+import "react-native-gesture-handler/jestSetup";
+
+import { queryClient } from "@/data/queryClient";
+import { dismissToast } from "@/stores/toast";
+
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("expo-crypto", () => ({
+  randomUUID: () => jest.requireActual("node:crypto").randomUUID(),
+}));
+jest.mock("expo-localization", () => ({ getCalendars: () => [{ timeZone: "UTC" }] }));
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// Without garbage collection timers, Jest exits as soon as the tests end.
+queryClient.setDefaultOptions({
+  ...queryClient.getDefaultOptions(),
+  queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity },
+});
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  queryClient.clear();
+  dismissToast();
+});

@@ -1,0 +1,146 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { ListGroup } from "@/components/ui/ListGroup";
+import { ListRow } from "@/components/ui/ListRow";
+import { RadioCards } from "@/components/ui/RadioCards";
+import { Screen } from "@/components/ui/Screen";
+import { StackHeader } from "@/components/ui/StackHeader";
+import { StepIndicator } from "@/components/ui/StepIndicator";
+import { TextField } from "@/components/ui/TextField";
+import type { Level, ProfileRequest, RegisterPreference } from "@/data/generated";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
+import { updateProfile } from "@/hooks/useProfile";
+import { getServices } from "@/services/services";
+import { signOut } from "@/stores/session";
+import { showToast } from "@/stores/toast";
+import { countCodePoints } from "@/utils/text";
+
+import {
+  DEFAULT_REMINDER_TIME,
+  GOAL_OPTIONS,
+  LEVEL_OPTIONS,
+  REGISTER_OPTIONS,
+} from "./profileOptions";
+
+const QUESTIONS = [
+  { title: "How’s your Japanese?", detail: "This picks where you start. You can change it later." },
+  { title: "How long each day?", detail: "A little every day beats a lot once a week." },
+  { title: "Who will you talk to?", detail: "Lessons teach both. This sets how free chat begins." },
+  { title: "Make it a habit", detail: "One quiet reminder a day, and nothing else." },
+] as const;
+
+const MAXIMUM_NAME_LENGTH = 50;
+
+export function OnboardingScreen() {
+  const { TimePicker, reminders } = getServices();
+  const [questionIndex, setQuestionIndex] = useState(0);
+  const [level, setLevel] = useState<Level>("beginner");
+  const [dailyGoalMin, setDailyGoalMin] = useState<ProfileRequest["dailyGoalMin"]>(10);
+  const [register, setRegister] = useState<RegisterPreference>("mixed");
+  const [name, setName] = useState("");
+  const [time, setTime] = useState(DEFAULT_REMINDER_TIME);
+  const question = QUESTIONS[questionIndex]!;
+  const goBack = questionIndex > 0 ? () => setQuestionIndex(questionIndex - 1) : null;
+  const nameError =
+    countCodePoints(name.trim()) > MAXIMUM_NAME_LENGTH
+      ? `Use at most ${MAXIMUM_NAME_LENGTH} characters.`
+      : undefined;
+  useHardwareBack(goBack);
+
+  function saveAnswers(reminderTime: string | null) {
+    if (nameError) return;
+    void updateProfile({
+      displayName: name.trim() || null,
+      level,
+      dailyGoalMin,
+      register,
+      reminderTime,
+    });
+  }
+
+  async function saveWithReminder() {
+    const isGranted = await reminders.requestPermission();
+    if (!isGranted)
+      showToast("Notifications are off, so there’s no reminder. You can add one in Settings.");
+    saveAnswers(isGranted ? time : null);
+  }
+
+  const footer =
+    questionIndex < QUESTIONS.length - 1 ? (
+      <Button label="Continue" onPress={() => setQuestionIndex(questionIndex + 1)} />
+    ) : (
+      <>
+        <Button label="Remind me and start" onPress={() => void saveWithReminder()} />
+        <Button
+          label="Start without a reminder"
+          variant="text"
+          isCompact
+          onPress={() => saveAnswers(null)}
+        />
+      </>
+    );
+
+  return (
+    <Screen
+      header={
+        <StackHeader onExit={goBack ?? (() => void signOut())}>
+          <StepIndicator stepIndex={questionIndex} stepCount={QUESTIONS.length} />
+        </StackHeader>
+      }
+      footer={footer}
+    >
+      <View style={styles.question}>
+        <AppText role="heading" variant="display">
+          {question.title}
+        </AppText>
+        <AppText tone="secondary">{question.detail}</AppText>
+      </View>
+      {questionIndex === 0 && (
+        <RadioCards label="Level" options={LEVEL_OPTIONS} value={level} onChange={setLevel} />
+      )}
+      {questionIndex === 1 && (
+        <RadioCards
+          label="Daily goal"
+          options={GOAL_OPTIONS}
+          value={dailyGoalMin}
+          onChange={setDailyGoalMin}
+        />
+      )}
+      {questionIndex === 2 && (
+        <RadioCards
+          label="Speaking style"
+          options={REGISTER_OPTIONS}
+          value={register}
+          onChange={setRegister}
+        />
+      )}
+      {questionIndex === 3 && (
+        <>
+          <ListGroup>
+            <ListRow
+              title="Every day at"
+              leading={<IconBadge name="bell-outline" />}
+              trailing={<TimePicker label="Reminder time" time={time} onChange={setTime} />}
+            />
+          </ListGroup>
+          <TextField
+            label="What should we call you?"
+            placeholder="Optional"
+            autoComplete="given-name"
+            value={name}
+            error={nameError}
+            onChangeText={setName}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { gap: 4, paddingVertical: 8 },
+});

@@ -1,0 +1,89 @@
+import { useIsFocused } from "@react-navigation/native";
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { StatusBar } from "expo-status-bar";
+import { use, type ReactNode } from "react";
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SyncBanner } from "@/components/sync/SyncBanner";
+import { useAppTheme } from "@/theme/theme";
+import { GAP, SCREEN_MARGIN } from "@/theme/tokens";
+
+type Props = {
+  header?: ReactNode;
+  /** Colours the status bar area and the header. */
+  headerColour?: string;
+  /** Stays above the keyboard and the home indicator. */
+  footer?: ReactNode;
+  footerColour?: string;
+  backgroundColour?: string;
+  /** False when the content is a FlatList, which then supplies its own padding. */
+  isScrollable?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+/** The frame of every screen: safe areas, status bar, keyboard avoidance and the sync banner. */
+export function Screen({
+  header,
+  headerColour,
+  footer,
+  footerColour,
+  backgroundColour,
+  isScrollable = true,
+  contentStyle,
+  children,
+}: Props) {
+  const theme = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home indicator, whose inset would otherwise be added to its height.
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.fill, { backgroundColor: backgroundColour ?? theme.colors.background }]}
+    >
+      {isFocused && <StatusBar style={theme.dark || theme.isFullColour ? "light" : "dark"} />}
+      <View style={{ paddingTop: insets.top, backgroundColor: headerColour }}>
+        {isFocused && <SyncBanner />}
+        {header}
+      </View>
+      {isScrollable ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, contentStyle]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, contentStyle]}>{children}</View>
+      )}
+      <View style={{ paddingBottom: bottomInset, backgroundColor: footerColour }}>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: 14,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 4,
+    paddingBottom: SCREEN_MARGIN,
+  },
+  footer: { gap: GAP, paddingHorizontal: SCREEN_MARGIN, paddingVertical: GAP },
+});

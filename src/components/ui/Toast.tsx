@@ -1,0 +1,37 @@
+import { StyleSheet } from "react-native";
+import { Snackbar } from "react-native-paper";
+
+import { dismissToast, useToastStore } from "@/stores/toast";
+import { useAppTheme } from "@/theme/theme";
+import { RADIUS } from "@/theme/tokens";
+
+import { AppText } from "./AppText";
+
+const VISIBLE_MILLISECONDS = 5000;
+
+export function Toast() {
+  const { colors } = useAppTheme();
+  const toast = useToastStore((state) => state.toast);
+  if (!toast) return null;
+  return (
+    <Snackbar
+      key={toast.id}
+      visible
+      elevation={0}
+      duration={VISIBLE_MILLISECONDS}
+      onDismiss={dismissToast}
+      action={toast.action}
+      wrapperStyle={styles.aboveFooter}
+      style={styles.toast}
+    >
+      <AppText variant="caption" style={{ color: colors.inverseOnSurface }}>
+        {toast.message}
+      </AppText>
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  aboveFooter: { bottom: 72 },
+  toast: { borderRadius: RADIUS },
+});

@@ -1,0 +1,5 @@
+import { PaywallScreen } from "@/components/paywall/PaywallScreen";
+
+export const billingScreens = {
+  Paywall: PaywallScreen,
+};

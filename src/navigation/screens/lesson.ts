@@ -1,0 +1,5 @@
+import { LessonScreen } from "@/components/lesson-player/LessonScreen";
+
+export const lessonScreens = {
+  Lesson: LessonScreen,
+};
