@@ -11,6 +11,8 @@ from typer.core import TyperGroup
 SUBCOMMAND_MODULES = {
     "catalogue": "hanaseba.catalogue.cli",
     "entitlement": "hanaseba.billing.cli",
+    "speech": "hanaseba.speech.cli",
+    "text": "hanaseba.grammar.cli",
 }
 
 

@@ -10,6 +10,8 @@ from pydantic import Field, FilePath, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 ENVIRONMENT_PREFIX = "HANASEBA_"
+SERVER_DIRECTORY = Path(__file__).parents[2]
+CONTENT_DIRECTORY = SERVER_DIRECTORY / "content"
 
 
 class EnvironmentSettings(BaseSettings):
@@ -34,7 +36,7 @@ class ApiSettings(StorageSettings):
     cors_origins: list[str] = []
     access_token_seconds: int = 15 * 60
     refresh_token_days: int = 90
-    upload_quota_bytes: int = 500_000_000
+    daily_upload_bytes: int = 500_000_000
     # One worker process analyses a typical recording in about 0.3 s, so this many wait 12 s.
     max_queued_attempts: int = 40
 

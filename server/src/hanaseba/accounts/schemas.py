@@ -8,7 +8,7 @@ from uuid import UUID
 from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, Field, StringConstraints
 
-from hanaseba.catalogue.schemas import Level
+from hanaseba.catalogue.content.models import Level
 from hanaseba.fields import TimezoneName, build_input_error
 from hanaseba.schemas import ApiModel
 

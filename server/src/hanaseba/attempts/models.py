@@ -4,8 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, String
 from sqlalchemy.orm import Mapped, mapped_column
 
-from hanaseba.attempts.prompts import Prompt
-from hanaseba.attempts.schemas import AttemptResult, AttemptStatus, FailureReason
+from hanaseba.attempts.schemas import AttemptResult, AttemptStatus, FailureReason, Prompt
 from hanaseba.database import TABLE_OPTIONS, Base, PydanticJson, UserId
 from hanaseba.media.schemas import MEDIA_KEY_LENGTH
 
@@ -42,3 +41,14 @@ class SpeechAttempt(Base):
     try_count: Mapped[int] = mapped_column(default=0)
     # While status is analysing: when the task counts as lost and is sent again.
     requeue_at: Mapped[datetime | None]
+
+    def finish(self, result: AttemptResult) -> None:
+        self.status = AttemptStatus.DONE
+        self.result = result
+        self.score = result.score
+        self.requeue_at = None
+
+    def fail(self, reason: FailureReason) -> None:
+        self.status = AttemptStatus.FAILED
+        self.failure_reason = reason
+        self.requeue_at = None

@@ -1,5 +1,69 @@
-from hanaseba.schemas import ApiModel
+"""What an attempt answers: a lesson step, a sentence to practise, or nothing (free speech)."""
+
+from uuid import NAMESPACE_OID, uuid5
+
+from sqlalchemy.orm import Session
+
+from hanaseba.attempts.schemas import AttemptRequest, Prompt
+from hanaseba.billing.access import Access
+from hanaseba.catalogue.models import Lesson
+from hanaseba.catalogue.schemas import SpeakStep
+from hanaseba.catalogue.service import get_lesson
+from hanaseba.errors import NotFoundError
+from hanaseba.media.private_lines import create_private_line
+from hanaseba.media.schemas import Line
+from hanaseba.media.scopes import SUBSCRIPTION_SCOPE, AccessScope, get_lesson_scope, get_unit_scope
+from hanaseba.speech.analysis import SpeechTarget
 
 
-class Prompt(ApiModel):
-    pass
+def resolve_prompt(session: Session, *, access: Access, request: AttemptRequest) -> Prompt:
+    lesson = get_lesson(session, lesson_id=request.lesson_id) if request.lesson_id else None
+    if lesson and request.step_id:
+        return _build_step_prompt(lesson, request)
+    if request.target_text is None:
+        return Prompt(
+            scope=get_unit_scope(request.unit_id) if request.unit_id else SUBSCRIPTION_SCOPE,
+            expected_replies=request.expected_replies,
+            speech_register=request.speech_register,
+        )
+    if lesson and (line := _find_vocabulary_line(lesson, request.target_text)):
+        return _build_practice_prompt(line, line.reading, get_lesson_scope(lesson.id), request)
+    line = create_private_line(
+        session,
+        user_id=access.user_id,
+        text=request.target_text,
+        reading=request.target_reading,
+        meaning=request.target_meaning,
+    )
+    return _build_practice_prompt(line, request.target_reading, SUBSCRIPTION_SCOPE, request)
+
+
+def _build_step_prompt(lesson: Lesson, request: AttemptRequest) -> Prompt:
+    step = next((step for step in lesson.steps if step.id == request.step_id), None)
+    if not isinstance(step, SpeakStep):
+        raise NotFoundError("That step is no longer in this lesson.")
+    return Prompt(
+        id=step.id,
+        scope=get_lesson_scope(lesson.id),
+        answers=step.answers,
+        targets=lesson.speech_targets[step.id],
+        is_open_ended=step.mode == "respond",
+        speech_register=lesson.register,
+    )
+
+
+def _find_vocabulary_line(lesson: Lesson, text: str) -> Line | None:
+    lines = (line for item in lesson.vocabulary for line in (item.line, item.example))
+    return next((line for line in lines if line.text == text), None)
+
+
+def _build_practice_prompt(
+    line: Line, reading: str | None, scope: AccessScope, request: AttemptRequest
+) -> Prompt:
+    return Prompt(
+        id=uuid5(NAMESPACE_OID, line.text),
+        scope=scope,
+        answers=[line],
+        targets=[SpeechTarget(text=line.text, reading=reading)],
+        speech_register=request.speech_register,
+    )

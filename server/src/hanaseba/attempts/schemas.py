@@ -11,8 +11,9 @@ from hanaseba.issues import Issue
 from hanaseba.japanese.annotated_text import AnnotatedText
 from hanaseba.japanese.register import Register
 from hanaseba.media.schemas import Line, MediaKey
+from hanaseba.media.scopes import AccessScope
 from hanaseba.schemas import ApiModel
-from hanaseba.speech.analysis import MoraFeedback
+from hanaseba.speech.analysis import MoraFeedback, SpeechTarget
 
 TypedText = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=300)]
 
@@ -78,6 +79,18 @@ class AttemptRequest(ApiModel):
         if self.step_id is not None and self.lesson_id is None:
             raise build_input_error("The lesson of this step is missing.")
         return self
+
+
+class Prompt(ApiModel):
+    """What an attempt answers. Stored with it, and not sent to the app."""
+
+    id: UUID | None = Field(default=None, description="Shared by attempts at the same prompt.")
+    scope: AccessScope
+    answers: list[Line] = Field(default_factory=list)
+    targets: list[SpeechTarget] = Field(default_factory=list, description="One for each answer.")
+    expected_replies: list[str] = Field(default_factory=list)
+    is_open_ended: bool = Field(default=False, description="Answers not listed can be right.")
+    speech_register: Register | None = None
 
 
 class AttemptResult(ApiModel):

@@ -5,7 +5,8 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, String, Text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from hanaseba.catalogue.schemas import Level, Passage, Step, ThemeWord, UnitColour
+from hanaseba.catalogue.content.models import Level, UnitColour
+from hanaseba.catalogue.schemas import Passage, Step, ThemeWord
 from hanaseba.database import Base, PydanticJson
 from hanaseba.japanese.annotated_text import AnnotatedText, PitchMora
 from hanaseba.japanese.register import Register

@@ -1,29 +1,13 @@
-from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
 
+from hanaseba.catalogue.content.models import Level, UnitColour
 from hanaseba.japanese.annotated_text import AnnotatedText, PitchMora
 from hanaseba.japanese.register import Register
 from hanaseba.media.schemas import Line
 from hanaseba.schemas import ApiModel
-
-
-class Level(StrEnum):
-    BEGINNER = "beginner"
-    ELEMENTARY = "elementary"
-    INTERMEDIATE = "intermediate"
-    ADVANCED = "advanced"
-
-
-class UnitColour(StrEnum):
-    INDIGO = "indigo"
-    ORANGE = "orange"
-    PLUM = "plum"
-    GREEN = "green"
-    GOLD = "gold"
-    TEAL = "teal"
 
 
 class DialogueLine(Line):

@@ -45,9 +45,25 @@ def authenticate_socket(services: Services, access_token: str) -> UUID:
         ).user_id
 
 
-def is_session_active(services: Services, session_id: UUID) -> bool:
-    return False
-
-
 async def forward_events(websocket: WebSocket, services: Services, access_token: str) -> None:
-    pass
+    """Return when the client disconnects or sends anything further."""
+    user_id = await run_in_threadpool(authenticate_socket, services, access_token)
+    subscriber: EventSubscriber = websocket.app.state.event_subscriber
+    with subscriber.open_queue(user_id) as queue:
+
+        async def send_events() -> None:
+            await subscriber.wait_until_subscribed()
+            await websocket.send_text(ReadyEvent().model_dump_json())
+            while True:
+                event = await queue.get()
+                # The token may have expired, or its session ended, since the socket opened.
+                await run_in_threadpool(authenticate_socket, services, access_token)
+                await websocket.send_text(event)
+
+        tasks = [asyncio.create_task(send_events()), asyncio.create_task(websocket.receive())]
+        try:
+            finished_tasks, _ = await asyncio.wait(tasks, return_when=asyncio.FIRST_COMPLETED)
+            finished_tasks.pop().result()
+        finally:
+            for task in tasks:
+                task.cancel()

@@ -1,0 +1,1 @@
+"""Development entry: `python -m dev`. Production imports nothing from here."""

@@ -1,0 +1,88 @@
+"""Scores a typed answer, for grammar only."""
+
+from difflib import SequenceMatcher
+
+from hanaseba.attempts.schemas import AttemptOutcome, AttemptResult, Prompt
+from hanaseba.grammar.checker import check_text
+from hanaseba.issues import IssueType
+from hanaseba.japanese.annotation import annotate_text
+from hanaseba.japanese.kana import (
+    contains_japanese,
+    extract_kana,
+    normalise_text,
+    split_morae,
+    to_hiragana,
+)
+from hanaseba.japanese.pronunciation import pronounce_reading
+from hanaseba.japanese.utterance import build_utterance
+from hanaseba.media.schemas import Line
+
+GRAMMAR_ISSUE_PENALTY = 25
+# Share of morae in common with an accepted answer, once polite endings are removed. Changing one
+# word of a short answer leaves about half; unrelated sentences share only scattered morae.
+MIN_RELATED_SIMILARITY = 0.4
+# Any two sentences have single morae in common.
+MIN_MATCH_MORA_COUNT = 2
+POLITE_ENDINGS = ("ください", "ございます", "でした", "です", "ました", "ません", "ます")
+# Someone typing by sound writes the particles は, を and へ as わ, お and え.
+HOMOPHONE_SPELLINGS = str.maketrans("はをへぢづ", "わおえじず")
+
+
+def assess_typed_answer(typed_text: str, prompt: Prompt) -> AttemptResult:
+    text = normalise_text(typed_text)
+    if not contains_japanese(text):
+        return AttemptResult(outcome=AttemptOutcome.NOT_JAPANESE, transcript=typed_text)
+    reading = build_utterance(text).reading
+    result = AttemptResult(
+        outcome=AttemptOutcome.TYPED,
+        transcript=typed_text,
+        annotated_transcript=annotate_text(typed_text),
+        score=100,
+    )
+    for index, answer in enumerate(prompt.answers):
+        if _is_same_sentence(text, reading, answer):
+            return result.model_copy(update={"target_index": index})
+    if prompt.answers:
+        similarities = [_compute_similarity(reading, answer.reading) for answer in prompt.answers]
+        if max(similarities) < MIN_RELATED_SIMILARITY:
+            return result.model_copy(update={"outcome": AttemptOutcome.UNRELATED, "score": None})
+        result.target_index = similarities.index(max(similarities))
+    check = check_text(typed_text, prompt.speech_register)
+    grammar_issue_count = sum(issue.type is IssueType.GRAMMAR for issue in check.issues)
+    result.score = max(0, 100 - GRAMMAR_ISSUE_PENALTY * grammar_issue_count)
+    result.issues = check.issues
+    result.correction = annotate_text(check.correction) if check.issues else None
+    return result
+
+
+def _is_same_sentence(text: str, reading: str, answer: Line) -> bool:
+    """The written forms are compared too, because a predicted reading can be wrong."""
+    is_written_alike = _strip_punctuation(text) == _strip_punctuation(normalise_text(answer.text))
+    return is_written_alike or _list_sounds(reading) == _list_sounds(answer.reading)
+
+
+def _strip_punctuation(text: str) -> str:
+    return "".join(filter(str.isalnum, text))
+
+
+def _list_sounds(reading: str) -> list[str]:
+    return list(pronounce_reading(_normalise_spelling(reading)))
+
+
+def _normalise_spelling(reading: str) -> str:
+    return to_hiragana(extract_kana(reading)).translate(HOMOPHONE_SPELLINGS)
+
+
+def _list_content_morae(reading: str) -> list[str]:
+    kana = _normalise_spelling(reading)
+    for ending in POLITE_ENDINGS:
+        kana = kana.replace(ending, "")
+    return split_morae(kana)
+
+
+def _compute_similarity(reading: str, answer_reading: str) -> float:
+    """Return the Dice coefficient of the two sentences, from 0 to 1."""
+    morae, answer_morae = _list_content_morae(reading), _list_content_morae(answer_reading)
+    blocks = SequenceMatcher(None, morae, answer_morae, autojunk=False).get_matching_blocks()
+    shared_count = sum(block.size for block in blocks if block.size >= MIN_MATCH_MORA_COUNT)
+    return 2 * shared_count / max(1, len(morae) + len(answer_morae))

@@ -1,0 +1,96 @@
+"""Gives any Japanese text an audio key. Registering is cheap: nothing is synthesised here."""
+
+import hashlib
+import json
+from collections.abc import Sequence
+from dataclasses import asdict, astuple, dataclass
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from hanaseba.database import insert_missing_rows
+from hanaseba.japanese.annotation import annotate_text
+from hanaseba.media.models import AudioClip, AudioClipScope, NativeRecording
+from hanaseba.media.schemas import MEDIA_KEY_DIGIT_COUNT, MEDIA_KEY_SUFFIX, Line
+from hanaseba.media.scopes import AccessScope
+from hanaseba.media.storage import generate_media_key
+from hanaseba.speech.synthesis import Voice
+
+
+@dataclass(frozen=True)
+class ClipSpec:
+    text: str
+    reading: str | None = None
+    accent: str | None = None
+    voice: Voice = Voice.FEMALE
+    speed: float = 1.0
+
+    @property
+    def line_digest(self) -> str:
+        """Identifies the words alone, whichever voice says them."""
+        return compute_digest(self.text, self.reading or self.text)
+
+
+@dataclass(frozen=True)
+class ClipReference:
+    key: str
+    is_synthetic: bool
+
+
+def compute_digest(*values: object) -> str:
+    return hashlib.sha256(json.dumps(values).encode()).hexdigest()
+
+
+def convert_digest_to_key(digest: str) -> str:
+    return digest[:MEDIA_KEY_DIGIT_COUNT] + MEDIA_KEY_SUFFIX
+
+
+def register_clips(
+    session: Session, specs: Sequence[ClipSpec], *, scope: AccessScope
+) -> dict[ClipSpec, ClipReference]:
+    """Register shared clips for whoever can open scope, in three statements for any number.
+
+    An editor's recording of the same text and reading is used at normal speed.
+    """
+    native_query = select(NativeRecording).where(
+        NativeRecording.line_digest.in_({spec.line_digest for spec in specs})
+    )
+    native_keys = {row.line_digest: row.key for row in session.scalars(native_query)}
+    references: dict[ClipSpec, ClipReference] = {}
+    clip_rows: dict[str, dict[str, object]] = {}
+    for spec in specs:
+        if spec.speed == 1 and spec.line_digest in native_keys:
+            references[spec] = ClipReference(native_keys[spec.line_digest], is_synthetic=False)
+            continue
+        digest = compute_digest(*astuple(spec))
+        key = convert_digest_to_key(digest)
+        references[spec] = ClipReference(key, is_synthetic=True)
+        clip_rows[key] = {**asdict(spec), "key": key, "digest": digest, "is_synthetic": True}
+    # Sorted, so that concurrent transactions lock rows in the same order.
+    insert_missing_rows(session, AudioClip, [clip_rows[key] for key in sorted(clip_rows)])
+    keys = sorted({reference.key for reference in references.values()})
+    insert_missing_rows(session, AudioClipScope, [{"key": key, "scope": scope} for key in keys])
+    return references
+
+
+def register_clip(session: Session, spec: ClipSpec, *, scope: AccessScope) -> ClipReference:
+    return register_clips(session, [spec], scope=scope)[spec]
+
+
+def register_private_clip(session: Session, spec: ClipSpec, *, user_id: UUID) -> ClipReference:
+    """Register a learner's own text under a random key that only they can play."""
+    digest = compute_digest(user_id.hex, *astuple(spec))
+    row = {"key": generate_media_key(), "user_id": user_id, "digest": digest, "is_synthetic": True}
+    insert_missing_rows(session, AudioClip, [asdict(spec) | row])
+    key = session.scalars(select(AudioClip.key).where(AudioClip.digest == digest)).one()
+    return ClipReference(key, is_synthetic=True)
+
+
+def build_line(spec: ClipSpec, clip: ClipReference, *, meaning: str | None) -> Line:
+    return Line(
+        **dict(annotate_text(spec.text, spec.reading)),
+        meaning=meaning,
+        audio_key=clip.key,
+        is_synthetic=clip.is_synthetic,
+    )
