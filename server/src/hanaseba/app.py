@@ -13,12 +13,16 @@ from hanaseba.accounts.router import router as accounts_router
 from hanaseba.attempts.router import router as attempts_router
 from hanaseba.billing.router import router as billing_router
 from hanaseba.catalogue.router import router as catalogue_router
+from hanaseba.conversations.router import router as conversations_router
+from hanaseba.dictionary.router import router as dictionary_router
 from hanaseba.error_handlers import register_error_handlers
 from hanaseba.errors import ErrorResponse
 from hanaseba.events.router import router as events_router
 from hanaseba.events.schemas import SOCKET_MESSAGE_MODELS
 from hanaseba.events.subscriber import EventSubscriber
 from hanaseba.health.router import router as health_router
+from hanaseba.insights.router import router as insights_router
+from hanaseba.listening.router import router as listening_router
 from hanaseba.media.router import router as media_router
 from hanaseba.middleware import (
     REQUEST_ID_HEADER,
@@ -26,7 +30,9 @@ from hanaseba.middleware import (
     RequestLogMiddleware,
 )
 from hanaseba.phrases.router import router as phrases_router
+from hanaseba.privacy.router import router as privacy_router
 from hanaseba.progress.router import router as progress_router
+from hanaseba.reviews.router import router as reviews_router
 from hanaseba.services import Services
 
 MAX_JSON_BODY_BYTES = 1_000_000
@@ -40,6 +46,12 @@ ROUTERS = [
     media_router,
     phrases_router,
     progress_router,
+    privacy_router,
+    insights_router,
+    listening_router,
+    reviews_router,
+    dictionary_router,
+    conversations_router,
 ]
 
 

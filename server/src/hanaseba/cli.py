@@ -10,6 +10,8 @@ from typer.core import TyperGroup
 # Each module has a typer app named `app`.
 SUBCOMMAND_MODULES = {
     "catalogue": "hanaseba.catalogue.cli",
+    "conversation": "hanaseba.dialogue.cli",
+    "dictionary": "hanaseba.dictionary.cli",
     "entitlement": "hanaseba.billing.cli",
     "speech": "hanaseba.speech.cli",
     "text": "hanaseba.grammar.cli",

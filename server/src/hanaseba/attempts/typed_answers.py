@@ -14,15 +14,20 @@ from hanaseba.japanese.kana import (
     to_hiragana,
 )
 from hanaseba.japanese.pronunciation import pronounce_reading
+from hanaseba.japanese.tokenizer import tokenize_text
 from hanaseba.japanese.utterance import build_utterance
 from hanaseba.media.schemas import Line
 
 GRAMMAR_ISSUE_PENALTY = 25
-# Share of morae in common with an accepted answer, once polite endings are removed. Changing one
-# word of a short answer leaves about half; unrelated sentences share only scattered morae.
-MIN_RELATED_SIMILARITY = 0.4
+# An answer is related if it shares a content word with an accepted answer, or this share of its
+# sounds. The second test covers all-kana text, whose words the tokenizer can miss: changing one
+# word of a short answer leaves over half, and unrelated sentences share only scattered morae.
+MIN_RELATED_SIMILARITY = 0.5
 # Any two sentences have single morae in common.
 MIN_MATCH_MORA_COUNT = 2
+CONTENT_PARTS_OF_SPEECH = {"名詞", "動詞", "形容詞", "形状詞", "副詞", "感動詞"}
+# These verbs occur in sentences on any topic.
+LIGHT_VERB_READINGS = {"する", "いる", "ある", "なる", "くださる", "ござる"}
 POLITE_ENDINGS = ("ください", "ございます", "でした", "です", "ました", "ません", "ます")
 # Someone typing by sound writes the particles は, を and へ as わ, お and え.
 HOMOPHONE_SPELLINGS = str.maketrans("はをへぢづ", "わおえじず")
@@ -44,7 +49,7 @@ def assess_typed_answer(typed_text: str, prompt: Prompt) -> AttemptResult:
             return result.model_copy(update={"target_index": index})
     if prompt.answers:
         similarities = [_compute_similarity(reading, answer.reading) for answer in prompt.answers]
-        if max(similarities) < MIN_RELATED_SIMILARITY:
+        if max(similarities) < MIN_RELATED_SIMILARITY and not _shares_content_word(text, prompt):
             return result.model_copy(update={"outcome": AttemptOutcome.UNRELATED, "score": None})
         result.target_index = similarities.index(max(similarities))
     check = check_text(typed_text, prompt.speech_register)
@@ -61,12 +66,27 @@ def _is_same_sentence(text: str, reading: str, answer: Line) -> bool:
     return is_written_alike or _list_sounds(reading) == _list_sounds(answer.reading)
 
 
+def _shares_content_word(text: str, prompt: Prompt) -> bool:
+    words = _list_content_words(text)
+    return any(words & _list_content_words(answer.text) for answer in prompt.answers)
+
+
+def _list_content_words(text: str) -> set[str]:
+    """Return the readings of dictionary forms, which are the same for kana and kanji."""
+    readings = {
+        build_utterance(token.lemma).reading
+        for token in tokenize_text(text)
+        if token.part_of_speech in CONTENT_PARTS_OF_SPEECH
+    }
+    return {to_hiragana(reading) for reading in readings} - LIGHT_VERB_READINGS
+
+
 def _strip_punctuation(text: str) -> str:
     return "".join(filter(str.isalnum, text))
 
 
 def _list_sounds(reading: str) -> list[str]:
-    return list(pronounce_reading(_normalise_spelling(reading)))
+    return pronounce_reading(_normalise_spelling(reading))
 
 
 def _normalise_spelling(reading: str) -> str:

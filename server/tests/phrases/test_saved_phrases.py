@@ -1,0 +1,72 @@
+from uuid import uuid4
+
+import pytest
+
+from hanaseba.catalogue.ids import get_phrase_id
+from hanaseba.japanese.register import Register
+
+
+def save_phrase(learner, saved_id=None, **fields):
+    return learner.put(f"/saved-phrases/{saved_id or uuid4()}", json={"jp": "学校", **fields})
+
+
+def list_texts(learner):
+    return [item["jp"] for item in learner.get("/saved-phrases").json()["items"]]
+
+
+def test_reading_is_filled_in(learner):
+    assert save_phrase(learner, reading=" ").json()["reading"] == "がっこう"
+
+
+def test_second_put_replaces_the_phrase(learner):
+    saved_id = save_phrase(learner).json()["id"]
+    save_phrase(learner, saved_id, jp="𠮟る🙂 100%_")
+    assert list_texts(learner) == ["𠮟る🙂 100%_"]
+
+
+@pytest.mark.parametrize(
+    ("fields", "message"),
+    [
+        ({"jp": "hello"}, "Please write the phrase in Japanese."),
+        ({"jp": " "}, "The Japanese is missing."),
+        ({"note": "a" * 501}, "The note can have at most 500 characters."),
+        (
+            {"jp": "食べる", "reading": "のむ"},
+            "That reading doesn't fit the Japanese. Write it in kana, or leave it empty.",
+        ),
+    ],
+)
+def test_invalid_phrase_names_the_cause(learner, fields, message):
+    assert save_phrase(learner, **fields).json() == {"code": "invalid_input", "message": message}
+
+
+def test_deleted_phrase_is_not_listed(learner):
+    learner.delete(f"/saved-phrases/{save_phrase(learner).json()['id']}")
+    assert list_texts(learner) == []
+
+
+def test_another_learner_cannot_change_a_phrase(learner, subscriber):
+    saved_id = save_phrase(learner).json()["id"]
+    save_phrase(subscriber, saved_id, jp="先生")
+    subscriber.delete(f"/saved-phrases/{saved_id}")
+    assert list_texts(learner) == ["学校"]
+
+
+def test_personal_phrase_audio_is_private(learner, subscriber):
+    url = f"/media/{save_phrase(learner).json()['line']['audioKey']}"
+    assert (subscriber.get(url).status_code, learner.get(url).status_code) == (404, 200)
+
+
+def test_new_synthesis_past_the_daily_limit_is_refused(learner, settings):
+    settings.private_synthesis_rate = "1/day"
+    keys = [save_phrase(learner, jp=jp).json()["line"]["audioKey"] for jp in ("雨", "雨", "雪")]
+    assert [learner.get(f"/media/{key}").status_code for key in keys] == [200, 200, 429]
+
+
+def test_paid_catalogue_phrase_can_be_saved_but_not_played(learner):
+    phrase_id = str(get_phrase_id("praise-food", Register.CASUAL))
+    line = save_phrase(learner, phraseId=phrase_id).json()["line"]
+    assert (line["text"], learner.get(f"/media/{line['audioKey']}").status_code) == (
+        "おいしい。",
+        402,
+    )
