@@ -26,7 +26,7 @@ SessionFactory = sessionmaker[Session]
 
 # The default collation treats はは, ばば and ぱぱ as equal.
 TABLE_OPTIONS = {"mysql_charset": "utf8mb4", "mysql_collate": "utf8mb4_bin"}
-# Matches the 40 threads that run synchronous routes, so that no thread waits for a connection.
+# One for each of the 40 threads that run synchronous routes.
 MAX_CONNECTION_COUNT = 40
 IDLE_CONNECTION_COUNT = 10
 

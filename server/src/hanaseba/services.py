@@ -1,12 +1,13 @@
 """What an entry point hands to create_app. Entry points differ only in these values."""
 
+import asyncio
 from dataclasses import dataclass
 from functools import cached_property
 
 from redis import Redis
 
 from hanaseba.accounts.mail import Mailer
-from hanaseba.database import SessionFactory, create_session_factory
+from hanaseba.database import MAX_CONNECTION_COUNT, SessionFactory, create_session_factory
 from hanaseba.media.storage import MediaStorage
 from hanaseba.rate_limits import RateLimiter
 from hanaseba.redis_client import create_redis_client
@@ -27,6 +28,11 @@ class Services:
     @cached_property
     def session_factory(self) -> SessionFactory:
         return create_session_factory(self.settings.database_url)
+
+    @cached_property
+    def session_semaphore(self) -> asyncio.Semaphore:
+        """Leaves a few connections and threads for WebSocket authentication and file reads."""
+        return asyncio.Semaphore(MAX_CONNECTION_COUNT - 8)
 
     @cached_property
     def redis(self) -> Redis:

@@ -14,6 +14,7 @@ from hanaseba.database import create_session_factory
 from hanaseba.events.publisher import EventPublisher
 from hanaseba.logs import configure_logging, request_id_variable
 from hanaseba.media.storage import MediaStorage
+from hanaseba.models import Base
 from hanaseba.settings import StorageSettings
 from hanaseba.speech.analyser import SpeechAnalyser
 from hanaseba.task_queue import ANALYSE_ATTEMPT_TASK, CeleryTaskQueue, create_celery
@@ -25,6 +26,8 @@ ANALYSIS_TIMEOUT_SECONDS = 60
 
 
 def create_worker(settings: StorageSettings, acoustic_model_path: Path) -> Celery:
+    # A foreign key resolves only if its table has been imported, which hanaseba.models ensures.
+    Base.registry.configure()
     celery = create_celery(settings)
     # Nothing connects before the fork, so each child process gets connections of its own.
     session_factory = create_session_factory(settings.database_url)
