@@ -50,7 +50,7 @@ class AcousticModel:
         )
 
     def compute_log_probabilities(self, samples: Samples) -> LogProbabilities:
-        """Returns one row a frame; convert_frame_to_seconds gives a row's position in samples."""
+        """Returns one row a frame, with PADDING_FRAMES more at each end."""
         waveform = _prepare_waveform(samples)
         chunks = []
         for start, end in pairwise(_find_chunk_boundaries(waveform)):
@@ -66,10 +66,6 @@ class AcousticModel:
             merged[:, _DEVOICED_TARGETS], transitions[0][:, _DEVOICED_COLUMNS]
         )
         return np.column_stack([merged, blank[0]])
-
-
-def convert_frame_to_seconds(frame: float) -> float:
-    return max(frame - PADDING_FRAMES, 0) * FRAME_SECONDS
 
 
 def _prepare_waveform(samples: Samples) -> Samples:

@@ -66,17 +66,17 @@ class Edit:
         """The position of the mora that the edit is reported at."""
         return min(self.start, self.end - 1)
 
+    def is_adjacent(self, other: "Edit") -> bool:
+        """Adjacent edits share a transition, so one slip is evidence for both."""
+        return self.start <= other.end and other.start <= self.end
 
-def list_edits(alignment: Alignment) -> list[Edit]:
+
+def list_edits(alignment: Alignment, position: int) -> list[Edit]:
     return [
-        edit
-        for position in range(len(alignment.morae))
-        for edit in chain(
-            _list_replacements(alignment, position),
-            _list_insertions(alignment, position),
-            _list_glide_edits(alignment, position),
-            _list_particle_edits(alignment, position),
-        )
+        *_list_replacements(alignment, position),
+        *_list_insertions(alignment, position),
+        *_list_glide_edits(alignment, position),
+        *_list_particle_edits(alignment, position),
     ]
 
 
@@ -106,6 +106,29 @@ def is_sentence_particle(word: Word) -> bool:
     return word.start_mora_index > 0 and word.part_of_speech_details[0] in _SENTENCE_PARTICLE_TYPES
 
 
+def is_phrase_end(alignment: Alignment, position: int) -> bool:
+    aligned = alignment.morae[position]
+    return (
+        aligned.index + 1 == alignment.utterance.phrases[aligned.mora.phrase_index].end_mora_index
+    )
+
+
+def _is_paused_after(alignment: Alignment, position: int) -> bool:
+    """The start and the end of the recording count as pauses."""
+    morae = alignment.morae
+    is_inside = 0 <= position < len(morae) - 1
+    return not is_inside or morae[position].end_frame < morae[position + 1].start_frame - 0.5
+
+
+def _may_draw_out(alignment: Alignment, position: int) -> bool:
+    """Speakers hold the end of a phrase at will, as in そうですねー, but not that of a lone noun."""
+    words = [word for word in alignment.utterance.words if word.reading]
+    is_lone_word = len(alignment.utterance.phrases) == 1 and (
+        words[-1].part_of_speech not in ("助詞", "助動詞", "感動詞")
+    )
+    return is_phrase_end(alignment, position) and not is_lone_word
+
+
 def _list_replacements(alignment: Alignment, position: int) -> Iterator[Edit]:
     aligned = alignment.morae[position]
     pronunciation = aligned.mora.pronunciation
@@ -117,7 +140,11 @@ def _list_replacements(alignment: Alignment, position: int) -> Iterator[Edit]:
     is_particle = is_sentence_particle(word) and word.reading == aligned.mora.kana
     previous_phone = alignment.morae[position - 1].phones[-1] if position > 0 else None
     if pronunciation == GEMINATE_MORA:
-        yield Edit(EditKind.DROPPED_GEMINATE, position, end, ())
+        # A pause here is a small っ that was held for a long time.
+        if not _is_paused_after(alignment, position - 1) and not _is_paused_after(
+            alignment, position
+        ):
+            yield Edit(EditKind.DROPPED_GEMINATE, position, end, ())
     elif pronunciation == NASAL_MORA:
         yield Edit(EditKind.DROPPED_NASAL, position, end, ())
     elif aligned.phones == (previous_phone,):
@@ -155,10 +182,15 @@ def _list_insertions(alignment: Alignment, position: int) -> Iterator[Edit]:
         return
     if last_phone in VOWELS and next_phone not in (MORAIC_NASAL, GEMINATE):
         yield Edit(EditKind.ADDED_NASAL, after, after, (NASAL_MORA,))
-        if next_phone in GEMINATING_CONSONANTS:
+        if next_phone in GEMINATING_CONSONANTS and not is_phrase_end(alignment, position):
             yield Edit(EditKind.ADDED_GEMINATE, after, after, (GEMINATE_MORA,))
     is_long = position > 0 and morae[position].phones == morae[position - 1].phones[-1:]
-    if last_phone in VOWELS and last_phone != next_phone and not is_long:
+    if (
+        last_phone in VOWELS
+        and last_phone != next_phone
+        and not is_long
+        and not _may_draw_out(alignment, position)
+    ):
         yield Edit(EditKind.LENGTHENED_VOWEL, after, after, (LONG_VOWEL,))
     for mora in (*_list_audible_syllables(alignment, position), *_VOWEL_MORAE):
         if MORA_PHONES[mora] not in ((last_phone,), (next_phone,)):

@@ -36,3 +36,28 @@ def merge_devoiced_vowels(transition: Transition) -> Transition:
 TRANSITIONS = tuple(dict.fromkeys(map(merge_devoiced_vowels, MODEL_TRANSITIONS)))
 TRANSITION_COLUMNS = {transition: column for column, transition in enumerate(TRANSITIONS)}
 BLANK_COLUMN = len(TRANSITIONS)
+
+_PHONES_BY_CLASS = {
+    "open_vowel": "a e o",
+    "close_vowel": "i u",
+    "voiceless_stop": "k ky t p py",
+    "voiced_stop": "g gy d dy b by v",
+    "affricate": "ch ts",
+    "sibilant": "s sh",
+    "voiced_sibilant": "z j",
+    "breath": "h hy f",
+    "nasal": "n ny m my",
+    "tap": "r ry",
+    "glide": "y w",
+    MORAIC_NASAL: MORAIC_NASAL,
+    GEMINATE: GEMINATE,
+    PAUSE: PAUSE,
+}
+PHONE_CLASSES = tuple(_PHONES_BY_CLASS)
+_CLASSES_BY_PHONE = {
+    phone: name for name, phones in _PHONES_BY_CLASS.items() for phone in phones.split()
+}
+
+
+def get_phone_class(phone: str) -> str:
+    return _CLASSES_BY_PHONE[phone]

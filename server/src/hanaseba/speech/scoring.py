@@ -4,14 +4,16 @@ import math
 from collections.abc import Sequence
 
 from hanaseba.speech.alignment import Alignment
+from hanaseba.speech.front_end import Frames
 from hanaseba.speech.slip_detection import Suspect
 
+MIN_MATCH = 0.35
 _HALF_SCORE_MISMATCH = 11.0
 _MISMATCH_EXPONENT = 4
 _SLIP_COST = 0.22
 
 
-def compute_match(alignment: Alignment) -> float:
+def compute_match(frames: Frames, alignment: Alignment) -> float:
     """Returns how much of the target the recording resembles, from 0 to 1."""
     morae = alignment.morae
     mismatch = alignment.sum_mismatch(morae[0].start_frame - 2, morae[-1].end_frame + 2)

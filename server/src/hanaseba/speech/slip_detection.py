@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from hanaseba.speech.alignment import Alignment
 from hanaseba.speech.edits import Edit, EditKind, compute_margin, list_edits
+from hanaseba.speech.front_end import Frames
 
 _MARGIN_THRESHOLD = 20.0
 _LENGTH_KINDS = (EditKind.SHORTENED_VOWEL, EditKind.LENGTHENED_VOWEL)
@@ -16,11 +17,12 @@ class Suspect:
     confidence: float
 
 
-def find_suspects(alignment: Alignment) -> list[Suspect]:
+def find_suspects(frames: Frames, alignment: Alignment) -> list[Suspect]:
     """Returns the likeliest edit of each neighbourhood, most confident first."""
     candidates = [
         Suspect(edit, (compute_margin(alignment, edit) - _MARGIN_THRESHOLD) / 3)
-        for edit in list_edits(alignment)
+        for position in range(len(alignment.morae))
+        for edit in list_edits(alignment, position)
         if edit.kind not in _LENGTH_KINDS
     ]
     suspects: list[Suspect] = []

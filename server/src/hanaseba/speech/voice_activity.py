@@ -10,6 +10,11 @@ _SMOOTHING_FRAMES = 5
 _SILENCE_DECIBELS = -100.0
 _MIN_SPEECH_DECIBELS = -65.0
 _MIN_DYNAMIC_RANGE_DECIBELS = 8.0
+_NOISE_PERCENTILE = 10
+# The activity threshold stays within this range below the peak, whatever the noise.
+_THRESHOLD_DEPTH_DECIBELS = (40.0, 20.0)
+# Kept on each side of a sound: enough for a devoiced す, and for both halves of a slow っ.
+_KEPT_SILENCE_FRAMES = 25
 
 
 def compute_levels(samples: Samples) -> NDArray[np.float64]:
@@ -24,5 +29,15 @@ def has_speech_dynamics(samples: Samples) -> bool:
     if len(samples) < 2 * _SMOOTHING_FRAMES * FRAME_SAMPLES:
         return False
     levels = compute_levels(samples)
-    dynamic_range = levels.max() - np.percentile(levels, 10)
+    dynamic_range = levels.max() - np.percentile(levels, _NOISE_PERCENTILE)
     return bool(levels.max() > _MIN_SPEECH_DECIBELS and dynamic_range > _MIN_DYNAMIC_RANGE_DECIBELS)
+
+
+def find_active_frames(samples: Samples) -> NDArray[np.intp]:
+    """Returns the indices of the frames that are near any sound above the background noise."""
+    levels = compute_levels(samples)
+    above_noise = np.percentile(levels, _NOISE_PERCENTILE) + _MIN_DYNAMIC_RANGE_DECIBELS
+    weakest, strongest = (levels.max() - depth for depth in _THRESHOLD_DEPTH_DECIBELS)
+    is_loud = levels > np.clip(above_noise, weakest, strongest)
+    nearby_count = np.convolve(is_loud, np.ones(2 * _KEPT_SILENCE_FRAMES + 1))
+    return np.flatnonzero(nearby_count[_KEPT_SILENCE_FRAMES:-_KEPT_SILENCE_FRAMES])

@@ -1,0 +1,85 @@
+"""Finds pauses inside a phrase, restarts and very slow speech. None of them lowers the score."""
+
+from collections.abc import Sequence
+from difflib import SequenceMatcher
+from itertools import groupby, pairwise
+
+from hanaseba.issues import Issue, IssueType
+from hanaseba.japanese.grouping import is_phrase_start
+from hanaseba.speech.alignment import AlignedMora, Alignment
+from hanaseba.speech.front_end import Frames
+from hanaseba.speech.phones import BLANK_COLUMN, GEMINATE, PAUSE, TRANSITIONS
+from hanaseba.speech.word_feedback import SpokenWord, build_issue
+
+# Longer than any consonant of careful speech, so that only a hesitation is reported.
+_MIN_PAUSE_SECONDS = 0.6
+# About two morae: fewer could be a breath or a click.
+_MIN_RESTART_PHONES = 3
+# Natives read 7 morae a second, and a careful beginner 3 or 4.
+_MIN_MORAE_PER_SECOND = 2.5
+_MIN_MORAE_FOR_RATE = 8
+
+_PAUSE_NOTE = "You paused in the middle of this phrase. Say it in one breath, then pause after it."
+_RESTART_NOTE = "You started this part again. Say it once in your head, then go straight through."
+_SLOW_NOTE = "Good and careful. Now try it a little faster, keeping every beat the same length."
+
+
+def list_extra_phones(frames: Frames, start_frame: float, end_frame: float) -> list[str]:
+    """Returns the phones that the model heard between the frames, whatever the target."""
+    tokens = frames.log_probabilities[int(start_frame) + 2 : max(int(end_frame) - 2, 0)].argmax(
+        axis=1
+    )
+    phones = (TRANSITIONS[token][1] for token in tokens if token != BLANK_COLUMN)
+    return [phone for phone, _ in groupby(phones) if phone not in (PAUSE, GEMINATE)]
+
+
+def find_fluency_issues(
+    frames: Frames, alignment: Alignment, words: Sequence[SpokenWord]
+) -> list[Issue]:
+    def describe(code: str, note: str, first: AlignedMora, last: AlignedMora) -> Issue:
+        start, end = (alignment.utterance.words[it.mora.word_index] for it in (first, last))
+        covered = [
+            word
+            for word in words
+            if word.end_offset > start.start_offset and word.start_offset < end.end_offset
+        ]
+        return build_issue(IssueType.FLUENCY, code, note, covered, frames.timeline)
+
+    morae = alignment.morae
+    issues = [
+        describe("restart", _RESTART_NOTE, aligned, aligned)
+        for position, aligned in enumerate(morae)
+        if _is_restart(frames, morae, position)
+    ]
+    issues += [
+        describe("pause", _PAUSE_NOTE, before, after)
+        for position, (before, after) in enumerate(pairwise(morae), start=1)
+        if _is_inside_phrase(alignment, before, after)
+        and frames.timeline.measure_seconds(before.end_frame, after.start_frame)
+        > _MIN_PAUSE_SECONDS
+        and not _is_restart(frames, morae, position)
+    ]
+    seconds = sum(frames.timeline.measure_seconds(it.start_frame, it.end_frame) for it in morae)
+    if len(morae) >= _MIN_MORAE_FOR_RATE and len(morae) < _MIN_MORAE_PER_SECOND * seconds:
+        issues.append(describe("slow_speech", _SLOW_NOTE, morae[0], morae[-1]))
+    return issues
+
+
+def _is_restart(frames: Frames, morae: Sequence[AlignedMora], position: int) -> bool:
+    """Returns whether the speech in the pause before position repeats the morae around it."""
+    start_frame = morae[position - 1].end_frame if position > 0 else 0
+    extra = list_extra_phones(frames, start_frame, morae[position].start_frame)
+    if len(extra) < _MIN_RESTART_PHONES:
+        return False
+    nearby = morae[max(position - len(extra), 0) : position + len(extra)]
+    phones = [phone for aligned in nearby for phone in aligned.phones]
+    repeated_count = SequenceMatcher(None, extra, phones).find_longest_match().size
+    return repeated_count >= _MIN_RESTART_PHONES
+
+
+def _is_inside_phrase(alignment: Alignment, before: AlignedMora, after: AlignedMora) -> bool:
+    words = alignment.utterance.words
+    if before.index + 1 != after.index or before.mora.phrase_index != after.mora.phrase_index:
+        return False
+    first, second = words[before.mora.word_index], words[after.mora.word_index]
+    return first is second or not is_phrase_start(first, second)
