@@ -1,3 +1,82 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from hanaseba.accounts.dependencies import CurrentUserId
+from hanaseba.billing.dependencies import CurrentAccess
+from hanaseba.catalogue.service import get_lesson
+from hanaseba.clock import get_current_time
+from hanaseba.dependencies import DatabaseSession
+from hanaseba.dictionary.schemas import KanjiResponse
+from hanaseba.media.scopes import get_lesson_scope
+from hanaseba.reviews import deck, grading, service
+from hanaseba.reviews.schemas import (
+    MAX_WORD_LENGTH,
+    CardSchedule,
+    CustomCardRequest,
+    DeckPage,
+    DueCardsResponse,
+    GradeBatch,
+)
 
 router = APIRouter(tags=["reviews"])
+
+WordParameter = Annotated[str, Query(max_length=MAX_WORD_LENGTH)]
+
+
+@router.get("/review/due")
+def list_due_cards(user_id: CurrentUserId, session: DatabaseSession) -> DueCardsResponse:
+    return service.list_due_cards(session, user_id=user_id, now=get_current_time())
+
+
+@router.post("/review/sync")
+def sync_grades(
+    body: GradeBatch, user_id: CurrentUserId, session: DatabaseSession
+) -> list[CardSchedule]:
+    """Applies each grade once, in the order of gradedAt, whichever device sends it and when."""
+    return grading.sync_grades(session, user_id=user_id, grades=body.grades)
+
+
+@router.get("/review/cards")
+def search_cards(
+    user_id: CurrentUserId,
+    session: DatabaseSession,
+    search: WordParameter = "",
+    limit: Annotated[int, Query(ge=1, le=service.MAX_DUE_LIST_LENGTH)] = 50,
+    offset: Annotated[int, Query(ge=0, le=1_000_000)] = 0,
+) -> DeckPage:
+    """Matches Japanese, romaji or English. The earliest dueAt comes first."""
+    return service.search_cards(session, user_id=user_id, search=search, limit=limit, offset=offset)
+
+
+@router.get("/review/card-id")
+def find_card_id(
+    word: WordParameter, reading: WordParameter, user_id: CurrentUserId, session: DatabaseSession
+) -> UUID | None:
+    """Null if the word is not in the deck."""
+    return service.find_card_id(session, user_id=user_id, word=word, reading=reading)
+
+
+@router.put("/review/cards/{card_id}", status_code=204)
+def add_custom_card(
+    card_id: UUID, body: CustomCardRequest, user_id: CurrentUserId, session: DatabaseSession
+) -> None:
+    """Changes nothing if the deck already has this client-made id, or this word and reading."""
+    deck.add_custom_card(session, user_id=user_id, card_id=card_id, request=body)
+
+
+@router.delete("/review/cards/{card_id}", status_code=204)
+def remove_card(card_id: UUID, user_id: CurrentUserId, session: DatabaseSession) -> None:
+    """Succeeds even if the card is already removed."""
+    deck.remove_card(session, user_id=user_id, card_id=card_id)
+
+
+@router.get("/lessons/{lesson_id}/kanji")
+def list_lesson_kanji(
+    lesson_id: UUID, access: CurrentAccess, session: DatabaseSession
+) -> list[KanjiResponse]:
+    """The kanji of the lesson's vocabulary. Answers 402 for a locked lesson."""
+    lesson = get_lesson(session, lesson_id=lesson_id)
+    access.require_content(get_lesson_scope(lesson.id))
+    return service.list_word_kanji(session, (item.word for item in lesson.vocabulary))
