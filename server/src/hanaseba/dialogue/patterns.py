@@ -1,0 +1,166 @@
+"""Matches `when` patterns against a message. docs/conversation.md has the syntax."""
+
+import re
+from collections.abc import Iterator, Mapping
+from dataclasses import dataclass, replace
+from enum import StrEnum
+from functools import cache
+
+from hanaseba.dialogue.keywords import Span, compile_keyword, find_keyword
+from hanaseba.dialogue.lines import Line, join_lines
+from hanaseba.dialogue.message import Message
+from hanaseba.dialogue.slots import Mention
+from hanaseba.japanese.tokenizer import tokenize_text
+
+Captures = dict[str, Line]
+
+FIRST_CAPTURE_NAME = "it"
+BUILT_IN_INTENTS = frozenset({"question", "negative", "echo"})
+_MAX_CAPTURED_VALUE_COUNT = 3
+_TERM = re.compile(r"(!?)([-~^=]?)(.+)")
+_INTENT_NAME = re.compile("[a-z_]+")
+_LEADING_FILLERS = re.compile(
+    r"(?:[\Wーあ]|あのう?|え[えー]?っ?と|うーん|えっ?|じゃ|す[みい]ません|ごめん(?:なさい)?)*"
+)
+_TRAILING_FILLERS = re.compile(r"(?:[\Wー]|です|だ|よ|ね|か|な|ください)*")
+# The word before these is the option that was passed over: 犬より猫, バスじゃなくて電車.
+_PASSED_OVER = re.compile("より|(?:じゃ|では)なく")
+
+
+class Modifier(StrEnum):
+    AFFIRMED = ""
+    NEGATED = "-"
+    EITHER = "~"
+    AT_START = "^"
+    ALONE = "="
+
+
+@dataclass(frozen=True)
+class Term:
+    must_be_absent: bool
+    modifier: Modifier
+    body: str
+
+    @property
+    def slot_name(self) -> str | None:
+        return self.body[1:] if self.body.startswith("$") else None
+
+    @property
+    def is_intent(self) -> bool:
+        return _INTENT_NAME.fullmatch(self.body) is not None
+
+
+@cache
+def parse_pattern(pattern: str) -> tuple[tuple[Term, ...], ...]:
+    """Return the alternatives of pattern, each as the terms that must all hold."""
+    return tuple(
+        tuple(_parse_term(term) for term in alternative.split("+"))
+        for alternative in pattern.split()
+    )
+
+
+def iterate_terms(pattern: str) -> Iterator[Term]:
+    for terms in parse_pattern(pattern):
+        yield from terms
+
+
+def _parse_term(text: str) -> Term:
+    match = _TERM.fullmatch(text)
+    if match is None:
+        raise ValueError("a pattern has an empty term next to '+'")
+    return Term(bool(match[1]), Modifier(match[2]), match[3])
+
+
+@dataclass(frozen=True)
+class Matcher:
+    message: Message
+    mentions: list[Mention]
+    intents: Mapping[str, str]
+    question: str
+    """The partner's last question, whose predicate the intent echo looks for."""
+
+    def select_clauses(self, *, is_question: bool) -> "Matcher":
+        return replace(self, message=self.message.select_clauses(is_question=is_question))
+
+    def matches(self, pattern: str) -> bool:
+        return self.match_pattern(pattern) is not None
+
+    def match_pattern(
+        self, pattern: str, modifier: Modifier = Modifier.AFFIRMED
+    ) -> Captures | None:
+        """Return the slots that the first matching alternative captures, or None."""
+        for terms in parse_pattern(pattern):
+            captures = self._match_terms(terms, modifier)
+            if captures is not None:
+                return captures
+        return None
+
+    def _match_terms(self, terms: tuple[Term, ...], inherited: Modifier) -> Captures | None:
+        captures: Captures = {}
+        for term in terms:
+            modifier = term.modifier if term.must_be_absent else term.modifier or inherited
+            term_captures = self._match_term(term, modifier)
+            if (term_captures is None) != term.must_be_absent:
+                return None
+            captures = (term_captures or {}) | captures
+        return captures
+
+    def _match_term(self, term: Term, modifier: Modifier) -> Captures | None:
+        if term.slot_name:
+            return self._capture_slot(term.slot_name, modifier)
+        if term.body in BUILT_IN_INTENTS:
+            return {} if self._has_built_in_intent(term.body) else None
+        if term.is_intent:
+            return self.match_pattern(self.intents[term.body], modifier)
+        return {} if self._has_keyword(term.body, modifier) else None
+
+    def _capture_slot(self, slot_name: str, modifier: Modifier) -> Captures | None:
+        values = dict.fromkeys(
+            mention.value
+            for mention in self.mentions
+            if mention.slot_name == slot_name and self._accepts_span(mention.span, modifier)
+        )
+        if not values:
+            return None
+        # The last noun of a Japanese phrase is its head: 母の料理.
+        chosen = list(values)[-1:] if slot_name == "thing" else list(values)
+        value = join_lines(chosen[:_MAX_CAPTURED_VALUE_COUNT], "と", " and ")
+        return {slot_name: value, FIRST_CAPTURE_NAME: value}
+
+    def _has_keyword(self, markup: str, modifier: Modifier) -> bool:
+        spans = find_keyword(compile_keyword(markup), self.message)
+        return any(self._accepts_span(span, modifier) for span in spans)
+
+    def _has_built_in_intent(self, name: str) -> bool:
+        if name == "question":
+            return self.message.has_question
+        if name == "negative":
+            return any(clause.negation_ends for clause in self.message.clauses)
+        statements = self.select_clauses(is_question=False)
+        predicate = _find_predicate(self.question)
+        return predicate is not None and statements._has_keyword(predicate, Modifier.AFFIRMED)
+
+    def _accepts_span(self, span: Span, modifier: Modifier) -> bool:
+        sounds = self.message.sounds
+        clause = self.message.find_clause(span.start)
+        if clause is None or _PASSED_OVER.match(sounds, span.end):
+            return False
+        if modifier in {Modifier.AT_START, Modifier.ALONE}:
+            return _LEADING_FILLERS.fullmatch(sounds, 0, span.start) is not None and (
+                modifier is Modifier.AT_START
+                or _TRAILING_FILLERS.fullmatch(sounds, span.end) is not None
+            )
+        is_negated = any(end > span.end for end in clause.negation_ends)
+        return modifier is Modifier.EITHER or is_negated == (modifier is Modifier.NEGATED)
+
+
+def _find_predicate(question: str) -> str | None:
+    """Return the last verb or adjective of question, other than the auxiliary in ている."""
+    predicate = None
+    previous_surface = ""
+    for token in tokenize_text(question):
+        is_predicate = token.part_of_speech in {"動詞", "形容詞", "形状詞"}
+        if is_predicate and previous_surface not in {"て", "で"} and token.lemma != "ない":
+            predicate = token.lemma
+        previous_surface = token.surface
+    return predicate

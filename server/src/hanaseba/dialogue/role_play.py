@@ -1,0 +1,86 @@
+"""Moves through the states of a scenario."""
+
+from dataclasses import dataclass
+
+from hanaseba.dialogue.patterns import Matcher
+from hanaseba.dialogue.repair import ask_for_another_reply, suggest_reply
+from hanaseba.dialogue.scripts import END_STATE, Scenario, State, get_next_state
+from hanaseba.dialogue.turn import RuleMatch, Turn, find_rule
+
+
+@dataclass(frozen=True)
+class RolePlay:
+    turn: Turn
+    script: Scenario
+
+    @property
+    def state(self) -> State:
+        return self.script.states[self.turn.memory.state_name]
+
+    def open_conversation(self) -> None:
+        self.turn.say_line(self.script.opening)
+        self.turn.enter_state(self.script.slug, next(iter(self.script.states)))
+        self.turn.ask_question(self.state.ask)
+
+    def answer_message(self, matcher: Matcher) -> None:
+        # コーヒーはいくらですか asks a side question; it does not order coffee.
+        aside = find_rule(self.script.anytime, matcher.select_clauses(is_question=True))
+        if aside:
+            self._apply_aside(aside)
+            matcher = matcher.select_clauses(is_question=False)
+        reply = find_rule(self.state.replies, matcher)
+        if reply:
+            self._apply_reply(reply, matcher)
+            return
+        if aside is None:
+            aside = find_rule(
+                [*self.script.anytime, *self.turn.library.reactions.scenario], matcher
+            )
+            if aside is None:
+                self._handle_miss()
+                return
+            self._apply_aside(aside)
+        if aside.rule.next:
+            self._move_to_state(aside.rule.next, matcher)
+        else:
+            self._ask_current_question()
+
+    def wind_up(self) -> None:
+        self.turn.say_line(self.turn.library.phrases.scenario_wind_up)
+
+    def _apply_aside(self, match: RuleMatch) -> None:
+        self.turn.record_match(match)
+        self.turn.say_line(match.rule.say, match.captures)
+
+    def _apply_reply(self, match: RuleMatch, matcher: Matcher) -> None:
+        self._apply_aside(match)
+        state_name = self.turn.memory.state_name
+        next_state = get_next_state(list(self.script.states), state_name, match.rule)
+        if next_state != state_name:
+            self._move_to_state(next_state, matcher)
+        elif not self.turn.lines or not self.turn.lines[-1].en.endswith("?"):
+            self._ask_current_question()
+        else:
+            self.turn.memory.question = self.turn.lines[-1].jp
+
+    def _move_to_state(self, state_name: str, matcher: Matcher) -> None:
+        if state_name == END_STATE:
+            self.turn.is_over = True
+            return
+        is_first_visit = not self.turn.has_visited(self.script.slug, state_name)
+        self.turn.enter_state(self.script.slug, state_name)
+        # Only the first rule is tried: the later ones, such as yes, answer the unasked question.
+        early_reply = find_rule(self.state.replies[:1], matcher)
+        if early_reply and is_first_visit and self.state.may_be_answered_early:
+            self._apply_reply(early_reply, matcher)
+        elif not self.turn.ask_question(self.state.ask):
+            self._ask_current_question()
+
+    def _ask_current_question(self) -> None:
+        if not self.turn.ask_again(self.state) and not self.turn.request.should_wind_up:
+            self.turn.say_line(self.state.ask)
+
+    def _handle_miss(self) -> None:
+        if ask_for_another_reply(self.turn, self.state) or suggest_reply(self.turn, self.state):
+            return
+        self._ask_current_question()

@@ -1,0 +1,97 @@
+"""Finds the slot values that a message mentions."""
+
+import re
+from dataclasses import dataclass, replace
+
+from hanaseba.dialogue.keywords import Keyword, Span, compile_keyword, find_keyword
+from hanaseba.dialogue.lines import Line, parse_japanese
+from hanaseba.dialogue.message import Message
+from hanaseba.dialogue.open_slots import describe_noun, find_name, find_nouns
+from hanaseba.dialogue.quantities import QUANTITY_SLOT_NAMES, find_quantities
+from hanaseba.dialogue.scripts import WordClasses
+from hanaseba.japanese.tokenizer import tokenize_text
+
+BUILT_IN_SLOT_NAMES = QUANTITY_SLOT_NAMES | {"name", "thing"}
+# Its words are too vague to be repeated as $thing.
+_VAGUE_CLASS = "vague"
+_COUNT_CONNECTOR = re.compile("[をおはもが、]?")
+
+
+@dataclass(frozen=True)
+class Word:
+    class_name: str
+    keyword: Keyword
+    value: Line
+
+
+@dataclass(frozen=True)
+class Mention:
+    slot_name: str
+    span: Span
+    value: Line
+
+
+def compile_words(word_classes: WordClasses) -> list[Word]:
+    words = []
+    for class_name, entries in word_classes.items():
+        for entry, en in entries.items():
+            spellings = entry.split("/")
+            value = parse_japanese(spellings[0], en)
+            words += [Word(class_name, compile_keyword(spelling), value) for spelling in spellings]
+    return words
+
+
+def find_mentions(message: Message, words: list[Word], question: str) -> list[Mention]:
+    """Return the mentions in order. A noun that only repeats question is not a $thing."""
+    quantities = [Mention(q.slot_name, q.span, q.value) for q in find_quantities(message)]
+    listed_words = _find_words(message, words)
+    mentions = [*quantities, *(_add_count(m, quantities, message) for m in listed_words)]
+    mentions += _find_things(message, listed_words, quantities, question)
+    name = find_name(message)
+    if name and not any(mention.value.jp == name.jp for mention in listed_words):
+        mentions.append(Mention("name", Span(0, len(message.sounds)), name))
+    return sorted(mentions, key=lambda mention: mention.span.start)
+
+
+def _find_words(message: Message, words: list[Word]) -> list[Mention]:
+    """Find the listed words, except those inside a longer one: 日本 in 日本酒."""
+    hits = [(word, span) for word in words for span in find_keyword(word.keyword, message)]
+    return [
+        Mention(word.class_name, span, word.value)
+        for word, span in hits
+        if not any(_is_part_of(word, span, *other) for other in hits)
+    ]
+
+
+def _is_part_of(word: Word, span: Span, other_word: Word, other_span: Span) -> bool:
+    text, other_text = word.keyword.text, other_word.keyword.text
+    if span == other_span:
+        return text != other_text and text in other_text
+    return other_span.start <= span.start and span.end <= other_span.end
+
+
+def _add_count(mention: Mention, quantities: list[Mention], message: Message) -> Mention:
+    for quantity in quantities:
+        if quantity.slot_name == "count" and _COUNT_CONNECTOR.fullmatch(
+            message.sounds, mention.span.end, quantity.span.start
+        ):
+            item, count = mention.value, quantity.value
+            value = Line(item.jp + count.jp, item.spoken + count.spoken, f"{item.en} ×{count.en}")
+            return replace(mention, value=value)
+    return mention
+
+
+def _find_things(
+    message: Message, listed_words: list[Mention], quantities: list[Mention], question: str
+) -> list[Mention]:
+    vague_spans = {word.span for word in listed_words if word.slot_name == _VAGUE_CLASS}
+    known_values = {word.span: word.value for word in listed_words}
+    question_sounds = "".join(token.reading for token in tokenize_text(question))
+    return [
+        Mention("thing", span, known_values.get(span) or describe_noun(noun))
+        for span, noun in find_nouns(message)
+        if span not in vague_spans
+        and noun not in question
+        and message.sounds[span.start : span.end] not in question_sounds
+        and not any(q.span.start < span.end and span.start < q.span.end for q in quantities)
+    ]
