@@ -17,6 +17,7 @@ from hanaseba.japanese.frontend import DEVOICING_MARK
 from hanaseba.japanese.pronunciation import LONG_VOWEL
 from hanaseba.japanese.utterance import Utterance
 from hanaseba.speech.encoding import resample_audio
+from hanaseba.speech.tempo import change_tempo
 
 SYNTHESIS_SAMPLE_RATE = 48_000
 # Leaves headroom for the overshoot of AAC encoding.
@@ -61,7 +62,7 @@ class Synthesiser:
     def synthesise_speech(
         self, utterance: Utterance, voice: Voice, speed: float = 1.0
     ) -> NDArray[np.float32]:
-        """Return mono samples in [-1, 1] at SYNTHESIS_SAMPLE_RATE."""
+        """Return mono samples in [-1, 1] at SYNTHESIS_SAMPLE_RATE. speed is at least 0.5."""
         if all(mora.pronunciation in (LONG_VOWEL, "ッ") for mora in utterance.morae):
             raise SynthesisError(f"text {utterance.text!r} has no morae to pronounce")
         labels = pyopenjtalk.make_label(_build_features(utterance))
@@ -69,10 +70,13 @@ class Synthesiser:
         with self._locks[voice]:
             engine_sample_rate = engine.get_sampling_frequency()
             sample_rate = config.playback_sample_rate or engine_sample_rate
-            engine.set_speed(speed * engine_sample_rate / sample_rate)
+            engine.set_speed(engine_sample_rate / sample_rate)
             engine.add_half_tone(config.pitch_shift_semitones)
             waveform = engine.synthesize(labels)
         samples = resample_audio(waveform.astype(np.float32), sample_rate, SYNTHESIS_SAMPLE_RATE)
+        if speed != 1.0:
+            # The engine's own speed goes mostly into the silences at each end.
+            samples = change_tempo(samples, speed, SYNTHESIS_SAMPLE_RATE)
         return _trim_silence(samples * (_PEAK_AMPLITUDE / np.abs(samples).max()))
 
 

@@ -7,6 +7,7 @@ from hanaseba.catalogue.content.faults import ContentFault
 from hanaseba.catalogue.content.line_checks import check_examples, check_readings, check_registers
 from hanaseba.catalogue.content.loader import read_course_files
 from hanaseba.catalogue.content.traversal import format_field_path
+from hanaseba.dialogue.checks import check_dialogue_content
 from hanaseba.schemas import ApiModel
 
 
@@ -32,6 +33,7 @@ def check_course(content_directory: Path) -> CourseReport:
             for path, message in check(content)
         ),
         *check_duplicates(files.contents_by_file),
+        *_check_dialogue(content_directory, [unit.slug for unit in files.units]),
     ]
     lessons = [lesson for unit in files.units for lesson in unit.lessons]
     intents = [intent for unit in files.units for intent in unit.phrases]
@@ -40,6 +42,13 @@ def check_course(content_directory: Path) -> CourseReport:
         lesson_count=len(lessons),
         phrase_count=sum(len(intent.lines_by_register) for intent in intents),
         vocab_item_count=sum(len(lesson.vocabulary) for lesson in lessons),
-        scenario_count=0,
+        scenario_count=len(list((content_directory / "scenarios").glob("*.yaml"))),
         errors=sorted(faults, key=lambda fault: fault.file),
     )
+
+
+def _check_dialogue(content_directory: Path, unit_slugs: list[str]) -> list[ContentFault]:
+    return [
+        ContentFault(file="scenarios", field="", message=message)
+        for message in check_dialogue_content(content_directory, unit_slugs)
+    ]
