@@ -112,6 +112,10 @@ steps:
       - jp: はい、暑いですね。
         reading: はい、あついですね。
       - jp: はい、そうですね。
+      - jp: そうですね。暑いですね。
+        reading: そうですね。あついですね。
+      - jp: 本当に暑いですね。
+        reading: ほんとうにあついですね。
   - type: quiz
     slug: weather
     audio:

@@ -105,6 +105,10 @@ steps:
         reading: がくせいです。
       - jp: いいえ、私は学生です。
         reading: いいえ、わたしはがくせいです。
+      - jp: いいえ、違います。学生です。
+        reading: いいえ、ちがいます。がくせいです。
+      - jp: 私は学生です。
+        reading: わたしはがくせいです。
   - type: quiz
     slug: who
     audio:
@@ -136,6 +140,8 @@ steps:
       - jp: こちらこそ。
       - jp: こちらこそ、よろしくお願いします。
         reading: こちらこそ、よろしくおねがいします。
+      - jp: どうぞよろしくお願いします。
+        reading: どうぞよろしくおねがいします。
   - type: vocab
     slug: words
 vocabulary:

@@ -105,6 +105,8 @@ steps:
         reading: イギリスしゅっしんです。
       - jp: イギリスから来ました。
         reading: イギリスからきました。
+      - jp: 私はイギリスから来ました。
+        reading: わたしはイギリスからきました。
   - type: speak
     slug: take-compliment
     cue: Ken praises your Japanese. Be modest, or just thank him.
@@ -120,6 +122,8 @@ steps:
       - jp: まだまだです。
       - jp: いいえ、まだまだです。
       - jp: ありがとうございます。
+      - jp: いえいえ。
+      - jp: どうもありがとうございます。
   - type: quiz
     slug: question
     audio:

@@ -98,6 +98,7 @@ steps:
         en: Thank you.
       - jp: わあ、ありがとうございます。
       - jp: どうもありがとうございます。
+      - jp: あ、ありがとうございます。
   - type: speak
     slug: me-too
     cue: Tell him that you had fun too.
@@ -116,6 +117,10 @@ steps:
         reading: ぼくもです。
       - jp: 楽しかったです。
         reading: たのしかったです。
+      - jp: はい、楽しかったです。
+        reading: はい、たのしかったです。
+      - jp: 僕も楽しかったです。
+        reading: ぼくもたのしかったです。
   - type: quiz
     slug: offer
     audio:

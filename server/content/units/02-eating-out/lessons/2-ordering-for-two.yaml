@@ -106,6 +106,10 @@ steps:
         reading: おみずください。
       - jp: お水、いいですか。
         reading: おみず、いいですか。
+      - jp: お水をください。
+        reading: おみずをください。
+      - jp: すみません、お水ください。
+        reading: すみません、おみずください。
   - type: quiz
     slug: recommended
     audio:
@@ -140,6 +144,8 @@ steps:
         reading: コーヒー、ふたつください。
       - jp: コーヒーを二つください。
         reading: コーヒーをふたつください。
+      - jp: はい、コーヒー、二つお願いします。
+        reading: はい、コーヒー、ふたつおねがいします。
   - type: vocab
     slug: words
 vocabulary:

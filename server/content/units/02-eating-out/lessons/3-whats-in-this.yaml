@@ -105,6 +105,10 @@ steps:
         reading: これ、たまご、はいってますか。
       - jp: 卵は入っていますか。
         reading: たまごははいっていますか。
+      - jp: 卵が入ってますか。
+        reading: たまごがはいってますか。
+      - jp: 卵が入っていますか。
+        reading: たまごがはいっていますか。
   - type: speak
     slug: no-wasabi
     cue: Ask to have it without wasabi.
@@ -122,6 +126,10 @@ steps:
         reading: ぬきでおねがいします。
       - jp: わさびなしでお願いします。
         reading: わさびなしでおねがいします。
+      - jp: いいえ、わさび抜きでお願いします。
+        reading: いいえ、わさびぬきでおねがいします。
+      - jp: すみません、わさび抜きでお願いします。
+        reading: すみません、わさびぬきでおねがいします。
   - type: quiz
     slug: verdict
     audio:

@@ -102,6 +102,12 @@ steps:
         reading: じゃあ、おちゃにする。
       - jp: お茶がいい。
         reading: おちゃがいい。
+      - jp: お茶にするよ。
+        reading: おちゃにするよ。
+      - jp: 僕はお茶にする。
+        reading: ぼくはおちゃにする。
+      - jp: 私はお茶にする。
+        reading: わたしはおちゃにする。
   - type: quiz
     slug: refill
     audio:
@@ -134,6 +140,9 @@ steps:
       - jp: うん、ありがとう。
       - jp: うん、食べたい。
         reading: うん、たべたい。
+      - jp: うん、食べるよ。
+        reading: うん、たべるよ。
+      - jp: うん。
   - type: vocab
     slug: words
 vocabulary:

@@ -105,6 +105,10 @@ steps:
         reading: わりかんにしようよ。
       - jp: 半分ずつ払おう。
         reading: はんぶんずつはらおう。
+      - jp: ううん、割り勘にしよう。
+        reading: ううん、わりかんにしよう。
+      - jp: 割り勘でいいよ。
+        reading: わりかんでいいよ。
   - type: speak
     slug: thank-for-meal
     cue: Yuki insists on treating you. Thank her for the meal.
@@ -117,6 +121,8 @@ steps:
         en: Thanks. That was a lovely meal.
       - jp: ごちそうさま。
       - jp: ごちそうさま。おいしかった。
+      - jp: ありがとう。
+      - jp: ごちそうさま。ありがとう。
   - type: quiz
     slug: next-time
     audio:

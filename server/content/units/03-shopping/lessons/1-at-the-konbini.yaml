@@ -110,6 +110,10 @@ steps:
         reading: いえ、だいじょうぶです。
       - jp: 要りません。
         reading: いりません。
+      - jp: いいえ、大丈夫です。
+        reading: いいえ、だいじょうぶです。
+      - jp: いいえ、要りません。
+        reading: いいえ、いりません。
   - type: quiz
     slug: cutlery
     audio:

@@ -105,6 +105,10 @@ steps:
         reading: すみません、かさ、ありますか。
       - jp: 傘を探してます。
         reading: かさをさがしてます。
+      - jp: すみません、傘はありますか。
+        reading: すみません、かさはありますか。
+      - jp: 傘がありますか。
+        reading: かさがありますか。
   - type: quiz
     slug: stock
     audio:
@@ -139,6 +143,10 @@ steps:
         reading: だいじょうぶです。みてるだけです。
       - jp: 見ているだけです。
         reading: みているだけです。
+      - jp: いいえ、見てるだけです。
+        reading: いいえ、みてるだけです。
+      - jp: ちょっと見てるだけです。
+        reading: ちょっとみてるだけです。
   - type: vocab
     slug: words
 vocabulary:

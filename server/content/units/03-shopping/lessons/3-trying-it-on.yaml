@@ -98,6 +98,7 @@ steps:
         en: It fits perfectly.
       - jp: はい、ぴったりです。
       - jp: ちょうどいいです。
+      - jp: サイズはぴったりです。
   - type: speak
     slug: ask-black
     cue: You'd rather have black (kuro). Ask whether they have it.
@@ -115,6 +116,10 @@ steps:
         reading: くろはないですか。
       - jp: 黒いの、ありますか。
         reading: くろいの、ありますか。
+      - jp: 黒がありますか。
+        reading: くろがありますか。
+      - jp: 黒いのはありますか。
+        reading: くろいのはありますか。
   - type: quiz
     slug: colours
     audio:

@@ -101,6 +101,10 @@ steps:
         reading: はい、つつんでください。
       - jp: お願いします。
         reading: おねがいします。
+      - jp: 包んでください。
+        reading: つつんでください。
+      - jp: はい、プレゼントです。お願いします。
+        reading: はい、プレゼントです。おねがいします。
   - type: speak
     slug: ask-advice
     cue: Ask which of the two he recommends.
@@ -115,6 +119,8 @@ steps:
       - jp: おすすめはどっちですか。
       - jp: どちらがおすすめですか。
       - jp: どっちがおいしいですか。
+      - jp: おすすめは何ですか。
+        reading: おすすめはなんですか。
   - type: quiz
     slug: box-choice
     audio:

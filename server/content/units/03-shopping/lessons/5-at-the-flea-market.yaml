@@ -140,6 +140,8 @@ steps:
         reading: はい、おねがいします。
       - jp: 買います。
         reading: かいます。
+      - jp: じゃあ、これにします。
+      - jp: じゃあ、それください。
   - type: vocab
     slug: words
 vocabulary:

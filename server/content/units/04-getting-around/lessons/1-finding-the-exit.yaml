@@ -114,6 +114,10 @@ steps:
         reading: えっと、ひがしぐちです。
       - jp: 東口を探してます。
         reading: ひがしぐちをさがしてます。
+      - jp: 東口はどこですか。
+        reading: ひがしぐちはどこですか。
+      - jp: 東口に行きたいです。
+        reading: ひがしぐちにいきたいです。
   - type: quiz
     slug: where-she-is
     audio:
@@ -226,8 +230,8 @@ passage:
     - jp: 西口じゃないですよ。
       reading: にしぐちじゃないですよ。
       en: Not the west exit!
-    - jp: 迷いましたか。じゃあ、そこで待ってください。
-      reading: まよいましたか。じゃあ、そこでまってください。
+    - jp: 迷いましたか。じゃあ、そこで待っていてください。
+      reading: まよいましたか。じゃあ、そこでまっていてください。
       en: Are you lost? Then wait where you are.
   questions:
     - question: Where is Yuki?

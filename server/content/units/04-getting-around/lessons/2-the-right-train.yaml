@@ -68,9 +68,9 @@ steps:
   - type: quiz
     slug: announcement
     audio:
-      jp: 次は上野です。お乗り換えです。
-      reading: つぎはうえのです。おのりかえです。
-      en: The next stop is Ueno. Change here.
+      jp: 次は上野です。地下鉄はお乗り換えです。
+      reading: つぎはうえのです。ちかてつはおのりかえです。
+      en: The next stop is Ueno. Change here for the underground.
     question: What does the announcement say about Ueno?
     choices:
       - You can change there
@@ -110,6 +110,10 @@ steps:
         reading: つぎ、しぶやですよね。
       - jp: 次は渋谷ですか。
         reading: つぎはしぶやですか。
+      - jp: 渋谷は次ですよね。
+        reading: しぶやはつぎですよね。
+      - jp: すみません、次は渋谷ですか。
+        reading: すみません、つぎはしぶやですか。
   - type: quiz
     slug: which-train
     audio:

@@ -104,6 +104,10 @@ steps:
         reading: まっすぐいって、ひだりにまがってください。
       - jp: まっすぐ行って、左に曲がります。
         reading: まっすぐいって、ひだりにまがります。
+      - jp: この道をまっすぐ行って、左です。
+        reading: このみちをまっすぐいって、ひだりです。
+      - jp: まっすぐ行って、左に行ってください。
+        reading: まっすぐいって、ひだりにいってください。
   - type: quiz
     slug: distance
     audio:
@@ -133,6 +137,8 @@ steps:
         reading: ここからちかいですか。
       - jp: この近くですか。
         reading: このちかくですか。
+      - jp: コンビニは近いですか。
+        reading: コンビニはちかいですか。
   - type: vocab
     slug: words
 vocabulary:

@@ -107,6 +107,8 @@ steps:
         reading: えきにいきたいです。
       - jp: 駅までです。
         reading: えきまでです。
+      - jp: 駅までお願いします。
+        reading: えきまでおねがいします。
   - type: speak
     slug: top-up
     cue: Your travel card is empty. Say that you'd like to top it up (chāji).
@@ -122,6 +124,9 @@ steps:
         reading: チャージ、おねがいします。
       - jp: チャージできますか。
       - jp: チャージしたいです。
+      - jp: すみません、チャージしたいんですけど。
+      - jp: じゃあ、チャージ、お願いします。
+        reading: じゃあ、チャージ、おねがいします。
   - type: quiz
     slug: last-stop
     audio:

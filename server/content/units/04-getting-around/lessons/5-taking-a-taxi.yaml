@@ -109,6 +109,8 @@ steps:
         reading: くうこうにいきたいんですけど。
       - jp: 空港まで。
         reading: くうこうまで。
+      - jp: 空港に行きたいです。
+        reading: くうこうにいきたいです。
   - type: quiz
     slug: advice
     audio:
@@ -141,6 +143,7 @@ steps:
       - jp: はい、ここで止めてください。
         reading: はい、ここでとめてください。
       - jp: ここでいいです。
+      - jp: はい、ここでいいです。
   - type: vocab
     slug: words
 vocabulary:

@@ -107,9 +107,13 @@ steps:
         reading: ともだちをまってるんだ。
       - jp: 友達、待ってるの。
         reading: ともだち、まってるの。
+      - jp: 友達を待ってるよ。
+        reading: ともだちをまってるよ。
+      - jp: 友達を待っている。
+        reading: ともだちをまっている。
   - type: speak
     slug: ask-back
-    cue: Say that you're well, and ask her back.
+    cue: Tell Yuki that you're well, and ask her back.
     prompt:
       jp: 久しぶり！元気？
       reading: ひさしぶり！げんき？
@@ -124,6 +128,12 @@ steps:
         reading: げんきだよ。ゆきは？
       - jp: うん、元気。ゆきは？
         reading: うん、げんき。ゆきは？
+      - jp: うん、元気だよ。そっちは？
+        reading: うん、げんきだよ。そっちは？
+      - jp: うん、元気だよ。ゆきは？
+        reading: うん、げんきだよ。ゆきは？
+      - jp: 元気。そっちは？
+        reading: げんき。そっちは？
   - type: quiz
     slug: seen-him
     audio:

@@ -103,6 +103,8 @@ steps:
         reading: ごめん、なまえ、なんだっけ？
       - jp: 弟さんの名前、何だっけ？
         reading: おとうとさんのなまえ、なんだっけ？
+      - jp: 弟の名前、何だっけ？
+        reading: おとうとのなまえ、なんだっけ？
   - type: speak
     slug: remember
     cue: Tell her that yes, you remember.
@@ -121,6 +123,8 @@ steps:
         reading: おぼえてるよ。
       - jp: もちろん覚えてるよ。
         reading: もちろんおぼえてるよ。
+      - jp: 覚えてる。
+        reading: おぼえてる。
   - type: quiz
     slug: forgotten
     audio:

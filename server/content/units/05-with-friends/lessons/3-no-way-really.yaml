@@ -104,6 +104,9 @@ steps:
         reading: プリクラって、どういういみ？
       - jp: それって何？
         reading: それってなに？
+      - jp: プリクラって？
+      - jp: それって、どういう意味？
+        reading: それって、どういういみ？
   - type: quiz
     slug: reaction
     audio:
@@ -134,6 +137,10 @@ steps:
         reading: えっ、ほんとう？
       - jp: えっ、ほんと？
       - jp: へえ、すごい！
+      - jp: うそ！
+      - jp: 本当？
+        reading: ほんとう？
+      - jp: えっ、まじで？
   - type: vocab
     slug: words
 vocabulary:

@@ -109,6 +109,10 @@ steps:
         reading: えいがをみない？
       - jp: 映画、見ようよ。
         reading: えいが、みようよ。
+      - jp: じゃあ、映画見ない？
+        reading: じゃあ、えいがみない？
+      - jp: 一緒に映画を見ない？
+        reading: いっしょにえいがをみない？
   - type: quiz
     slug: review
     audio:
@@ -142,6 +146,9 @@ steps:
       - jp: うん、行きたい。
         reading: うん、いきたい。
       - jp: いいね。
+      - jp: うん、行こう。
+        reading: うん、いこう。
+      - jp: うん、いいよ。
   - type: vocab
     slug: words
 vocabulary:

@@ -102,6 +102,7 @@ steps:
       - jp: すごいね。
       - jp: 上手じゃん。
         reading: じょうずじゃん。
+      - jp: すごい！
   - type: speak
     slug: of-course
     cue: You've given Yuki a present. Tell her of course (mochiron) she can.
@@ -115,6 +116,8 @@ steps:
       - jp: もちろん。
       - jp: もちろん、いいよ。
       - jp: うん、いいよ。
+      - jp: もちろん、開けていいよ。
+        reading: もちろん、あけていいよ。
   - type: quiz
     slug: realise
     audio:

@@ -111,6 +111,8 @@ steps:
         reading: やばい、いそがなきゃ。
       - jp: 急がなくちゃ。
         reading: いそがなくちゃ。
+      - jp: じゃあ、急がなきゃ。
+        reading: じゃあ、いそがなきゃ。
   - type: quiz
     slug: still-to-do
     audio:

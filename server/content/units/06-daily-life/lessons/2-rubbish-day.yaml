@@ -104,6 +104,10 @@ steps:
         reading: それはすてないでください。
       - jp: すみません、捨てないでください。
         reading: すみません、すてないでください。
+      - jp: いいえ、捨てないでください。
+        reading: いいえ、すてないでください。
+      - jp: その箱は捨てないでください。
+        reading: そのはこはすてないでください。
   - type: speak
     slug: take-note
     cue: Apologise, and say that you understand.
@@ -117,6 +121,8 @@ steps:
       - jp: わかりました。すみません。
       - jp: すみません、気をつけます。
         reading: すみません、きをつけます。
+      - jp: あ、すみません。わかりました。
+      - jp: はい、わかりました。すみません。
   - type: quiz
     slug: bottles
     audio:

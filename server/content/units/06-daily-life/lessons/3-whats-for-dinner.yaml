@@ -108,6 +108,10 @@ steps:
         reading: じゃあ、かってくる。
       - jp: 牛乳、買ってくるよ。
         reading: ぎゅうにゅう、かってくるよ。
+      - jp: スーパーで買ってくる。
+        reading: スーパーでかってくる。
+      - jp: じゃあ、牛乳買ってくる。
+        reading: じゃあ、ぎゅうにゅうかってくる。
   - type: speak
     slug: welcome-back
     cue: Your flatmate has just come in. Give the set reply.

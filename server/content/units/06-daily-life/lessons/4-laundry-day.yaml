@@ -108,6 +108,10 @@ steps:
         reading: ごめんね、たべちゃった。
       - jp: 食べちゃった。
         reading: たべちゃった。
+      - jp: ごめん、プリン、食べちゃった。
+        reading: ごめん、プリン、たべちゃった。
+      - jp: ごめん、食べた。
+        reading: ごめん、たべた。
   - type: quiz
     slug: dry-yet
     audio:
@@ -141,6 +145,8 @@ steps:
         reading: わすれちゃった。
       - jp: ごめん、忘れてた。
         reading: ごめん、わすれてた。
+      - jp: ごめん、忘れた。
+        reading: ごめん、わすれた。
   - type: vocab
     slug: words
 vocabulary:

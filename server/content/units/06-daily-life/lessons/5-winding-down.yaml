@@ -36,7 +36,7 @@ steps:
       - speaker: Mrs Tanaka
         jp: いえ、消してから、ドラマを三つ見ます。
         reading: いえ、けしてから、ドラマをみっつみます。
-        en: No, once it's off I watch three episodes of my drama.
+        en: No, once it's off I watch three TV dramas.
   - type: speak
     slug: bedtime
     target:
@@ -108,6 +108,10 @@ steps:
         reading: じゅういちじにねます。
       - jp: 十一時ごろです。
         reading: じゅういちじごろです。
+      - jp: 十一時ごろに寝ます。
+        reading: じゅういちじごろにねます。
+      - jp: 十一時ぐらいに寝ます。
+        reading: じゅういちじぐらいにねます。
   - type: quiz
     slug: why-sleepy
     audio:
@@ -139,6 +143,10 @@ steps:
         reading: いえ、たべてからはいります。
       - jp: 食べてから、お風呂に入ります。
         reading: たべてから、おふろにはいります。
+      - jp: いいえ、食べてから入ります。
+        reading: いいえ、たべてからはいります。
+      - jp: ご飯を食べてから、お風呂に入ります。
+        reading: ごはんをたべてから、おふろにはいります。
   - type: vocab
     slug: words
 vocabulary:

@@ -98,6 +98,12 @@ steps:
         reading: どようびならいいよ。
       - jp: 土曜なら空いてるよ。
         reading: どようならあいてるよ。
+      - jp: 土曜日なら大丈夫。
+        reading: どようびならだいじょうぶ。
+      - jp: 土曜ならいいよ。
+        reading: どようならいいよ。
+      - jp: ごめん、土曜なら大丈夫。
+        reading: ごめん、どようならだいじょうぶ。
   - type: speak
     slug: ask-tomorrow
     cue: Ask a friend if they are free tomorrow.
@@ -109,6 +115,10 @@ steps:
         reading: あした、ひま？
       - jp: 明日、時間ある？
         reading: あした、じかんある？
+      - jp: 明日は空いてる？
+        reading: あしたはあいてる？
+      - jp: 明日は暇？
+        reading: あしたはひま？
   - type: quiz
     slug: how-soon
     audio:

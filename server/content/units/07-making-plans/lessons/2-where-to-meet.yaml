@@ -98,6 +98,10 @@ steps:
         reading: ひがしぐちにしよう。
       - jp: 東口で会おう。
         reading: ひがしぐちであおう。
+      - jp: 東口にしない？
+        reading: ひがしぐちにしない？
+      - jp: 東口で会わない？
+        reading: ひがしぐちであわない？
   - type: quiz
     slug: when-ring
     audio:
@@ -124,6 +128,10 @@ steps:
         reading: ついたらおしえて。
       - jp: 着いたら電話してね。
         reading: ついたらでんわしてね。
+      - jp: 着いたら連絡してね。
+        reading: ついたられんらくしてね。
+      - jp: 着いたら教えてね。
+        reading: ついたらおしえてね。
   - type: vocab
     slug: words
 vocabulary:

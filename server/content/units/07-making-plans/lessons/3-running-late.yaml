@@ -97,6 +97,10 @@ steps:
         reading: ううん、さきにはいって。
       - jp: 先に入ってていいよ。
         reading: さきにはいってていいよ。
+      - jp: 先に入って。
+        reading: さきにはいって。
+      - jp: ううん、先に入ってて。
+        reading: ううん、さきにはいってて。
   - type: speak
     slug: will-make-it
     cue: Say yes, it looks like you will make it.
@@ -113,6 +117,10 @@ steps:
         reading: ぎりぎりまにあいそう。
       - jp: うん、間に合うと思う。
         reading: うん、まにあうとおもう。
+      - jp: 間に合いそう。
+        reading: まにあいそう。
+      - jp: うん、間に合いそうだよ。
+        reading: うん、まにあいそうだよ。
   - type: quiz
     slug: reaction
     audio:

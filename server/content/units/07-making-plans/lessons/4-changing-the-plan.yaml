@@ -87,6 +87,10 @@ steps:
         reading: べつのひにしてもいい？
       - jp: ほかの日でもいい？
         reading: ほかのひでもいい？
+      - jp: 別の日でもいい？
+        reading: べつのひでもいい？
+      - jp: ごめん、別の日にしてもいい？
+        reading: ごめん、べつのひにしてもいい？
   - type: quiz
     slug: what-changed
     audio:
@@ -113,6 +117,12 @@ steps:
         reading: おそくなるかも。
       - jp: ごめん、遅れるかもしれない。
         reading: ごめん、おくれるかもしれない。
+      - jp: 遅れるかも。
+        reading: おくれるかも。
+      - jp: ごめん、ちょっと遅れるかも。
+        reading: ごめん、ちょっとおくれるかも。
+      - jp: 少し遅くなるかも。
+        reading: すこしおそくなるかも。
   - type: quiz
     slug: which-part
     audio:

@@ -99,6 +99,12 @@ steps:
         reading: わたしがかっておきます。
       - jp: 僕が買っときます。
         reading: ぼくがかっときます。
+      - jp: 買っときます。
+        reading: かっときます。
+      - jp: 買っておきます。
+        reading: かっておきます。
+      - jp: 私がケーキを買っときます。
+        reading: わたしがケーキをかっときます。
   - type: speak
     slug: ask-fee
     cue: Ask how much each person pays.
@@ -110,6 +116,8 @@ steps:
         reading: ひとりいくらですか。
       - jp: 会費っていくらですか。
         reading: かいひっていくらですか。
+      - jp: 会費は1人いくらですか。
+        reading: かいひはひとりいくらですか。
   - type: quiz
     slug: his-job
     audio:

@@ -104,6 +104,10 @@ steps:
         reading: ほんをよむことです。
       - jp: 本を読むのが好きです。
         reading: ほんをよむのがすきです。
+      - jp: 私の趣味は読書です。
+        reading: わたしのしゅみはどくしょです。
+      - jp: 趣味は本を読むことです。
+        reading: しゅみはほんをよむことです。
   - type: speak
     slug: films-and-games
     cue: Say that you watch films, play games and so on.
@@ -119,6 +123,10 @@ steps:
         reading: えいがみたり、ゲームしたりしてます。
       - jp: ゲームをしたり、映画を見たりします。
         reading: ゲームをしたり、えいがをみたりします。
+      - jp: 映画を見たり、ゲームをしたりしてます。
+        reading: えいがをみたり、ゲームをしたりしてます。
+      - jp: 映画を見たり、ゲームしたりします。
+        reading: えいがをみたり、ゲームしたりします。
   - type: quiz
     slug: his-hobby
     audio:

@@ -99,6 +99,10 @@ steps:
         reading: いえ、しょしんしゃです。
       - jp: 今日が初めてです。
         reading: きょうがはじめてです。
+      - jp: 初めてです。
+        reading: はじめてです。
+      - jp: いいえ、ありません。初めてです。
+        reading: いいえ、ありません。はじめてです。
   - type: quiz
     slug: class-days
     audio:
@@ -129,6 +133,8 @@ steps:
         reading: おさら、つくってみたいです。
       - jp: お皿を作りたいです。
         reading: おさらをつくりたいです。
+      - jp: 小さいお皿を作ってみたいです。
+        reading: ちいさいおさらをつくってみたいです。
   - type: vocab
     slug: words
 vocabulary:

@@ -97,6 +97,10 @@ steps:
         reading: まだはじめたばかりだよ。
       - jp: 始めたばっかり。
         reading: はじめたばっかり。
+      - jp: 始めたばかり。
+        reading: はじめたばかり。
+      - jp: ううん、始めたばかりだよ。
+        reading: ううん、はじめたばかりだよ。
   - type: speak
     slug: sing-together
     cue: Suggest singing it together.
@@ -113,6 +117,10 @@ steps:
         reading: いっしょにうたわない？
       - jp: 知ってる。一緒に歌おうよ。
         reading: しってる。いっしょにうたおうよ。
+      - jp: 一緒に歌おう。
+        reading: いっしょにうたおう。
+      - jp: うん、一緒に歌わない？
+        reading: うん、いっしょにうたわない？
   - type: quiz
     slug: why-not-sing
     audio:

@@ -104,6 +104,10 @@ steps:
         reading: やっとおよげるようになった。
       - jp: 少し泳げるようになった。
         reading: すこしおよげるようになった。
+      - jp: 泳げるようになった。
+        reading: およげるようになった。
+      - jp: もう泳げるよ。
+        reading: もうおよげるよ。
   - type: speak
     slug: who-won
     cue: You missed the end of the match. Ask who won.
@@ -117,6 +121,8 @@ steps:
         reading: だれがかった？
       - jp: 試合、どっちが勝った？
         reading: しあい、どっちがかった？
+      - jp: 誰が勝ったの？
+        reading: だれがかったの？
   - type: quiz
     slug: what-changed
     audio:

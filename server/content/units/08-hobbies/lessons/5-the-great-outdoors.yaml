@@ -104,6 +104,12 @@ steps:
         reading: もういっこしかない。
       - jp: あと1つだけ。
         reading: あとひとつだけ。
+      - jp: 1つしかないよ。
+        reading: ひとつしかないよ。
+      - jp: 1個しかない。
+        reading: いっこしかない。
+      - jp: 1つだけあるよ。
+        reading: ひとつだけあるよ。
   - type: quiz
     slug: way-down
     audio:
@@ -130,6 +136,11 @@ steps:
         reading: ちょうじょうまで、あとなんぷん？
       - jp: 頂上まで、どれくらい？
         reading: ちょうじょうまで、どれくらい？
+      - jp: あとどのくらい？
+      - jp: 頂上まで、どのくらい？
+        reading: ちょうじょうまで、どのくらい？
+      - jp: 頂上まで、あとどれくらい？
+        reading: ちょうじょうまで、あとどれくらい？
   - type: vocab
     slug: words
 vocabulary:

@@ -103,6 +103,10 @@ steps:
         reading: タクシーをよんでください。
       - jp: タクシーをお願いします。
         reading: タクシーをおねがいします。
+      - jp: すみません、タクシーを呼んでもらえますか。
+        reading: すみません、タクシーをよんでもらえますか。
+      - jp: タクシーを呼んでもらえませんか。
+        reading: タクシーをよんでもらえませんか。
   - type: speak
     slug: breakfast-time
     cue: Ask what time breakfast starts.
@@ -120,6 +124,8 @@ steps:
         reading: あさごはんはなんじからですか。
       - jp: 朝食は何時ですか。
         reading: ちょうしょくはなんじですか。
+      - jp: 朝ご飯は何時ですか。
+        reading: あさごはんはなんじですか。
   - type: quiz
     slug: key
     audio:

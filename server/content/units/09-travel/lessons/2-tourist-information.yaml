@@ -98,6 +98,10 @@ steps:
         reading: チケットはどこでかえばいいですか。
       - jp: どこで買えますか。
         reading: どこでかえますか。
+      - jp: どこでチケットを買えばいいですか。
+        reading: どこでチケットをかえばいいですか。
+      - jp: チケットはどこで買えますか。
+        reading: チケットはどこでかえますか。
   - type: speak
     slug: speciality
     cue: Ask what the local speciality is.
@@ -109,6 +113,8 @@ steps:
         reading: めいぶつはなんですか。
       - jp: ここは何が有名ですか。
         reading: ここはなにがゆうめいですか。
+      - jp: 地元の名物は何ですか。
+        reading: じもとのめいぶつはなんですか。
   - type: quiz
     slug: early
     audio:

@@ -100,6 +100,12 @@ steps:
         reading: いちどだけあります。
       - jp: はい、1回行ったことあります。
         reading: はい、いっかいいったことあります。
+      - jp: はい、1回行ったことがあります。
+        reading: はい、いっかいいったことがあります。
+      - jp: はい、一度あります。
+        reading: はい、いちどあります。
+      - jp: 一度行ったことがあります。
+        reading: いちどいったことがあります。
   - type: quiz
     slug: dinner-place
     audio:
@@ -130,6 +136,10 @@ steps:
         reading: たべたことがありません。
       - jp: 食べたことないです。
         reading: たべたことないです。
+      - jp: いいえ、食べたことがありません。
+        reading: いいえ、たべたことがありません。
+      - jp: 食べたことがないです。
+        reading: たべたことがないです。
   - type: vocab
     slug: words
 vocabulary:

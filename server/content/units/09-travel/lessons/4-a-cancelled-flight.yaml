@@ -103,6 +103,8 @@ steps:
         reading: まどがわがいいです。
       - jp: 窓側をお願いします。
         reading: まどがわをおねがいします。
+      - jp: 窓側にします。
+        reading: まどがわにします。
   - type: speak
     slug: refund
     cue: Ask if you can get a refund.
@@ -118,6 +120,8 @@ steps:
         reading: はらいもどし、できますか。
       - jp: 払い戻ししてもらえますか。
         reading: はらいもどししてもらえますか。
+      - jp: 払い戻しをお願いできますか。
+        reading: はらいもどしをおねがいできますか。
   - type: quiz
     slug: bag-deadline
     audio:

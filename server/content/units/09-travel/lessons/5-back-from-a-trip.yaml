@@ -99,6 +99,8 @@ steps:
         reading: とおかったですけど、いってよかったです。
       - jp: でも、行ってよかったです。
         reading: でも、いってよかったです。
+      - jp: はい、遠かったですけど、行ってよかったです。
+        reading: はい、とおかったですけど、いってよかったです。
   - type: speak
     slug: how-was-trip
     cue: Your neighbour is back from holiday. Ask how the trip was.
@@ -110,6 +112,8 @@ steps:
         reading: りょこう、どうでした？
       - jp: 旅行は楽しかったですか。
         reading: りょこうはたのしかったですか。
+      - jp: 旅行、どうでしたか。
+        reading: りょこう、どうでしたか。
   - type: quiz
     slug: how-long
     audio:
@@ -221,8 +225,8 @@ passage:
     - jp: 飛行機は雪で遅くなりましたが、無事に帰りました。
       reading: ひこうきはゆきでおそくなりましたが、ぶじにかえりました。
       en: The snow made my flight late, but I got home safely.
-    - jp: 忘れた手袋を送ってくれて、ありがとうございました。
-      reading: わすれたてぶくろをおくってくれて、ありがとうございました。
+    - jp: 忘れた手袋を送ってくださって、ありがとうございました。
+      reading: わすれたてぶくろをおくってくださって、ありがとうございました。
       en: Thank you for sending on the gloves that I left behind.
     - jp: この旅館を選んでよかったです。
       reading: このりょかんをえらんでよかったです。

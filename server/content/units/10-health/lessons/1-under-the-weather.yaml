@@ -103,6 +103,10 @@ steps:
         reading: きょうはねたほうがいいよ。
       - jp: 行かないほうがいいよ。
         reading: いかないほうがいいよ。
+      - jp: 休んだほうがいいよ。
+        reading: やすんだほうがいいよ。
+      - jp: 今日は休んだほうがいい。
+        reading: きょうはやすんだほうがいい。
   - type: speak
     slug: slight-fever
     cue: Say that you have a slight temperature.
@@ -120,6 +124,10 @@ steps:
         reading: ちょっとねつがあるみたい。
       - jp: ちょっと熱っぽい。
         reading: ちょっとねつっぽい。
+      - jp: ちょっと熱がある。
+        reading: ちょっとねつがある。
+      - jp: 少し熱があるんだ。
+        reading: すこしねつがあるんだ。
   - type: quiz
     slug: stay-away
     audio:

@@ -100,6 +100,8 @@ steps:
         reading: きのうからはきけがします。
       - jp: 昨日から気持ちが悪いんです。
         reading: きのうからきもちがわるいんです。
+      - jp: 昨日から気持ちが悪いです。
+        reading: きのうからきもちがわるいです。
   - type: speak
     slug: since-when
     cue: Say that it started about three days ago.
@@ -116,6 +118,10 @@ steps:
         reading: みっかまえからです。
       - jp: 3日ほど前からです。
         reading: みっかほどまえからです。
+      - jp: 3日前ぐらいからです。
+        reading: みっかまえぐらいからです。
+      - jp: 3日くらい前からです。
+        reading: みっかくらいまえからです。
   - type: quiz
     slug: symptom
     audio:

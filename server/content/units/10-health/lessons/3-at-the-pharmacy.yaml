@@ -102,6 +102,8 @@ steps:
         reading: めがかゆいです。
       - jp: 目がすごくかゆいんです。
         reading: めがすごくかゆいんです。
+      - jp: 目がかゆくて。
+        reading: めがかゆくて。
   - type: quiz
     slug: finish-course
     audio:
@@ -128,6 +130,10 @@ steps:
         reading: ふくさようってありますか。
       - jp: この薬、副作用はないですか。
         reading: このくすり、ふくさようはないですか。
+      - jp: 副作用がありますか。
+        reading: ふくさようがありますか。
+      - jp: この薬は副作用がありますか。
+        reading: このくすりはふくさようがありますか。
   - type: vocab
     slug: words
 vocabulary:

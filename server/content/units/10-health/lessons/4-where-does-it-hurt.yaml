@@ -42,7 +42,7 @@ steps:
     pattern: 〜と痛いです
     pattern_reading: 〜といたいです
     meaning: it hurts whenever I …
-    explanation: To after a dictionary form means that one thing always brings on the other. It tells a doctor or dentist exactly what sets off the pain.
+    explanation: After a dictionary form, the particle to means that one thing always brings on the other. It tells a doctor or dentist exactly what sets off the pain.
     examples:
       - jp: 膝を曲げると痛いです。
         reading: ひざをまげるといたいです。
@@ -106,6 +106,8 @@ steps:
         reading: あるくときにいたいです。
       - jp: 歩くと痛みます。
         reading: あるくといたみます。
+      - jp: 歩くとき、痛いです。
+        reading: あるくとき、いたいです。
   - type: speak
     slug: how-long
     cue: Ask how long it will take to heal.

@@ -101,6 +101,8 @@ steps:
         reading: まいにちあるくようにしています。
       - jp: 毎日散歩するようにしてます。
         reading: まいにちさんぽするようにしてます。
+      - jp: はい、毎日歩くようにしてます。
+        reading: はい、まいにちあるくようにしてます。
   - type: speak
     slug: earlier-nights
     cue: Promise to try to go to bed early.
@@ -117,6 +119,10 @@ steps:
         reading: これからははやくねるようにします。
       - jp: 夜更かししないようにします。
         reading: よふかししないようにします。
+      - jp: はい、早く寝るようにします。
+        reading: はい、はやくねるようにします。
+      - jp: もっと早く寝るようにします。
+        reading: もっとはやくねるようにします。
   - type: quiz
     slug: still-drinks
     audio:
@@ -226,8 +232,8 @@ passage:
     - jp: お酒と激しい運動は控えてください。
       reading: おさけとはげしいうんどうはひかえてください。
       en: Avoid alcohol and hard exercise.
-    - jp: 当日の朝は、水だけ飲んでもかまいません。
-      reading: とうじつのあさは、みずだけのんでもかまいません。
+    - jp: 当日の朝は、水だけは飲んでもかまいません。
+      reading: とうじつのあさは、みずだけはのんでもかまいません。
       en: On the morning itself you may drink water only.
     - jp: 結果は、3週間後にご自宅に届きます。
       reading: けっかは、さんしゅうかんごにごじたくにとどきます。
