@@ -18,6 +18,7 @@ from pydantic import (
 
 from hanaseba.japanese.accent import format_accent_notation
 from hanaseba.japanese.kana import contains_japanese
+from hanaseba.japanese.level import Level
 from hanaseba.japanese.register import Register
 from hanaseba.speech.synthesis import Voice
 
@@ -36,13 +37,6 @@ def _require_japanese(text: str) -> str:
 Text = Annotated[str, Field(min_length=1, max_length=2000), AfterValidator(_normalise_spelling)]
 JapaneseText = Annotated[Text, AfterValidator(_require_japanese)]
 Slug = Annotated[str, Field(pattern=r"^[a-z0-9]+(-[a-z0-9]+)*$", max_length=64)]
-
-
-class Level(StrEnum):
-    BEGINNER = "beginner"
-    ELEMENTARY = "elementary"
-    INTERMEDIATE = "intermediate"
-    ADVANCED = "advanced"
 
 
 class UnitColour(StrEnum):
