@@ -10,8 +10,8 @@ from hanaseba.accounts.schemas import RegisterPreference
 from hanaseba.accounts.users import find_user
 from hanaseba.billing.schemas import Plan
 from hanaseba.billing.service import grant_entitlement
-from hanaseba.catalogue.content.models import Level
 from hanaseba.clock import get_current_time
+from hanaseba.japanese.level import Level
 
 FREE_EMAIL = "free@example.com"
 SUBSCRIBED_EMAIL = "subscribed@example.com"

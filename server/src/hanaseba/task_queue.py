@@ -37,6 +37,8 @@ def create_celery(settings: StorageSettings) -> Celery:
         worker_prefetch_multiplier=1,
         # A child process loads the acoustic model before it reports that it is alive.
         worker_proc_alive_timeout=60,
+        # Beat notices a shutdown only when it wakes.
+        beat_max_loop_interval=1,
         worker_enable_remote_control=False,
     )
     return celery

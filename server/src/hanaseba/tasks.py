@@ -10,6 +10,7 @@ from celery.signals import setup_logging, worker_process_init
 from hanaseba.accounts.codes import delete_expired_codes
 from hanaseba.accounts.sessions import delete_expired_sessions
 from hanaseba.attempts.jobs import AnalysisJob, requeue_stale_attempts
+from hanaseba.catalogue.service import list_course_texts
 from hanaseba.database import create_session_factory
 from hanaseba.events.publisher import EventPublisher
 from hanaseba.logs import configure_logging, request_id_variable
@@ -34,11 +35,13 @@ def create_worker(settings: StorageSettings, acoustic_model_path: Path) -> Celer
 
     @cache
     def get_analysis_job() -> AnalysisJob:
+        with session_factory() as session:
+            course_texts = list_course_texts(session)
         return AnalysisJob(
             session_factory=session_factory,
             media_storage=MediaStorage(settings.media_directory),
             event_publisher=EventPublisher(settings),
-            analyser=SpeechAnalyser(acoustic_model_path),
+            analyser=SpeechAnalyser(acoustic_model_path, course_texts=course_texts),
         )
 
     @celery.task(name=ANALYSE_ATTEMPT_TASK, shared=False, soft_time_limit=ANALYSIS_TIMEOUT_SECONDS)

@@ -73,6 +73,12 @@ def test_duplicate_slug_is_refused(session, course):
         publish_course(session, content_directory=course)
 
 
+def test_reading_that_does_not_fit_is_refused_with_its_field(session, course):
+    edit_paid_lesson(course, "コーヒーをおねがいします。", "こんにちは")
+    with pytest.raises(ContentError, match=r"2-paid\.yaml: steps\[0\]\.target\.reading"):
+        publish_course(session, content_directory=course)
+
+
 def test_native_recording_replaces_the_synthetic_clip(session, services):
     spec = ClipSpec("コーヒーをお願いします。", "コーヒーをおねがいします。")
     audio_path = SPEECH_DIRECTORY / "koohii-o-onegai-shimasu.flac"

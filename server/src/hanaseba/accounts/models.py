@@ -5,9 +5,9 @@ from sqlalchemy import String
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from hanaseba.accounts.schemas import MAX_DISPLAY_NAME_LENGTH, MAX_EMAIL_LENGTH, RegisterPreference
-from hanaseba.catalogue.content.models import Level
 from hanaseba.clock import get_current_time
 from hanaseba.database import Base, UserId
+from hanaseba.japanese.level import Level
 
 
 class User(Base):

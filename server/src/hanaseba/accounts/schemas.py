@@ -8,8 +8,8 @@ from uuid import UUID
 from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, Field, StringConstraints
 
-from hanaseba.catalogue.content.models import Level
 from hanaseba.fields import TimezoneName, build_input_error
+from hanaseba.japanese.level import Level
 from hanaseba.schemas import ApiModel
 
 CODE_LENGTH = 6

@@ -1,6 +1,7 @@
 """The analysis job. Its state is the attempt's row, so a task can be lost or repeated safely."""
 
 import logging
+import traceback
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
@@ -70,9 +71,11 @@ class AnalysisJob:
             return FailureReason.UNREADABLE_AUDIO
         except AudioTooLongError:
             return FailureReason.RECORDING_TOO_LONG
-        except Exception:
+        except Exception as error:
             # The learner is waiting: fail now with Retry, not after MAX_TRY_COUNT requeues.
-            logger.exception("Analysis of attempt %s failed", attempt.id)
+            # The exception's message is left out because it can quote the learner's text.
+            stack = "".join(traceback.format_tb(error.__traceback__))
+            logger.error("Analysis of %s raised %s\n%s", attempt.id, type(error).__name__, stack)
             return FailureReason.ANALYSIS_FAILED
 
     def _store_result(self, attempt_id: UUID, result: AttemptResult | FailureReason) -> None:

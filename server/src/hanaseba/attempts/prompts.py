@@ -10,6 +10,7 @@ from hanaseba.catalogue.models import Lesson
 from hanaseba.catalogue.schemas import SpeakStep
 from hanaseba.catalogue.service import get_lesson
 from hanaseba.errors import NotFoundError
+from hanaseba.media.models import AudioClip
 from hanaseba.media.private_lines import create_private_line
 from hanaseba.media.schemas import Line
 from hanaseba.media.scopes import SUBSCRIPTION_SCOPE, AccessScope, get_lesson_scope, get_unit_scope
@@ -27,7 +28,7 @@ def resolve_prompt(session: Session, *, access: Access, request: AttemptRequest)
             speech_register=request.speech_register,
         )
     if lesson and (line := _find_vocabulary_line(lesson, request.target_text)):
-        return _build_practice_prompt(line, line.reading, get_lesson_scope(lesson.id), request)
+        return _build_practice_prompt(session, line, get_lesson_scope(lesson.id), request)
     line = create_private_line(
         session,
         user_id=access.user_id,
@@ -35,7 +36,7 @@ def resolve_prompt(session: Session, *, access: Access, request: AttemptRequest)
         reading=request.target_reading,
         meaning=request.target_meaning,
     )
-    return _build_practice_prompt(line, request.target_reading, SUBSCRIPTION_SCOPE, request)
+    return _build_practice_prompt(session, line, SUBSCRIPTION_SCOPE, request)
 
 
 def _build_step_prompt(lesson: Lesson, request: AttemptRequest) -> Prompt:
@@ -58,12 +59,14 @@ def _find_vocabulary_line(lesson: Lesson, text: str) -> Line | None:
 
 
 def _build_practice_prompt(
-    line: Line, reading: str | None, scope: AccessScope, request: AttemptRequest
+    session: Session, line: Line, scope: AccessScope, request: AttemptRequest
 ) -> Prompt:
+    # The clip has the reading and accent as authored; the line's reading may be a prediction.
+    clip = session.get_one(AudioClip, line.audio_key)
     return Prompt(
         id=uuid5(NAMESPACE_OID, line.text),
         scope=scope,
         answers=[line],
-        targets=[SpeechTarget(text=line.text, reading=reading)],
+        targets=[SpeechTarget(text=line.text, reading=clip.reading, accent=clip.accent)],
         speech_register=request.speech_register,
     )

@@ -34,5 +34,8 @@ class LineBuilder:
         self.clips = register_clips(session, specs, scope=scope)
 
     def build_line(self, line: content.Line) -> Line:
+        if line.accent is not None:
+            # Raises AccentError now, not when a learner first plays the line.
+            build_utterance(line.jp, line.reading, line.accent)
         spec = get_clip_spec(line)
         return build_line(spec, self.clips[spec], meaning=line.en)

@@ -5,10 +5,11 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, String, Text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from hanaseba.catalogue.content.models import Level, UnitColour
+from hanaseba.catalogue.content.models import UnitColour
 from hanaseba.catalogue.schemas import Passage, Step, ThemeWord
 from hanaseba.database import Base, PydanticJson
 from hanaseba.japanese.annotated_text import AnnotatedText, PitchMora
+from hanaseba.japanese.level import Level
 from hanaseba.japanese.register import Register
 from hanaseba.media.schemas import Line
 from hanaseba.speech.analysis import SpeechTarget

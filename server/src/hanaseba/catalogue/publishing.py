@@ -9,15 +9,16 @@ from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 from tqdm import tqdm
 
-from hanaseba.catalogue.content import models as content
 from hanaseba.catalogue.content.duplicate_checks import check_duplicates
 from hanaseba.catalogue.content.faults import ContentError, ContentFault
 from hanaseba.catalogue.content.line_checks import check_readings
-from hanaseba.catalogue.content.loader import read_course_files
+from hanaseba.catalogue.content.loader import CourseFiles, read_course_files
 from hanaseba.catalogue.content.traversal import format_field_path
 from hanaseba.catalogue.models import CatalogueRow, Lesson, Phrase, Publication, Unit, VocabItem
 from hanaseba.catalogue.rows import build_unit_rows
 from hanaseba.database import insert_missing_rows
+from hanaseba.japanese.accent import AccentError
+from hanaseba.japanese.alignment import ReadingError
 from hanaseba.media.models import NativeRecording
 
 PUBLICATION_ID = 1
@@ -35,12 +36,7 @@ def publish_course(session: Session, *, content_directory: Path, force: bool = F
     source_digest = _compute_source_digest(session, content_directory)
     if publication.source_digest == source_digest and not force:
         return False
-    units = tqdm(_load_units(content_directory), desc="Publishing", unit="unit", disable=None)
-    rows = [
-        row
-        for order, unit in enumerate(units, start=1)
-        for row in build_unit_rows(session, unit, order)
-    ]
+    rows = _build_rows(session, _read_valid_files(content_directory))
     for model in CATALOGUE_MODELS:
         _replace_rows(session, model, [row for row in rows if isinstance(row, model)])
     publication.source_digest = source_digest
@@ -58,22 +54,35 @@ def _compute_source_digest(session: Session, content_directory: Path) -> str:
     return digest.hexdigest()
 
 
-def _load_units(content_directory: Path) -> list[content.Unit]:
+def _read_valid_files(content_directory: Path) -> CourseFiles:
     """Refuse the faults that would publish wrong rows; `catalogue check` also finds the rest."""
     files = read_course_files(content_directory)
-    reading_faults = [
-        ContentFault(file=file, field=format_field_path(path), message=message)
-        for file, file_content in files.contents_by_file.items()
-        for path, message in check_readings(file_content)
-    ]
     id_faults = [
         fault
         for fault in check_duplicates(files.contents_by_file)
         if fault.field.endswith(("slug", "intent"))
     ]
-    if faults := [*files.faults, *reading_faults, *id_faults]:
+    if faults := [*files.faults, *id_faults]:
         raise ContentError(faults)
-    return files.units
+    return files
+
+
+def _build_rows(session: Session, files: CourseFiles) -> list[CatalogueRow]:
+    units = tqdm(files.units, desc="Publishing", unit="unit", disable=None)
+    try:
+        return [
+            row
+            for order, unit in enumerate(units, start=1)
+            for row in build_unit_rows(session, unit, order)
+        ]
+    except (AccentError, ReadingError) as error:
+        # Locating the faults costs as much as building the rows, so it is done only on failure.
+        faults = [
+            ContentFault(file=file, field=format_field_path(path), message=message)
+            for file, file_content in files.contents_by_file.items()
+            for path, message in check_readings(file_content)
+        ]
+        raise ContentError(faults) from error
 
 
 def _replace_rows(

@@ -3,8 +3,9 @@ from uuid import UUID
 
 from pydantic import Field
 
-from hanaseba.catalogue.content.models import Level, UnitColour
+from hanaseba.catalogue.content.models import UnitColour
 from hanaseba.japanese.annotated_text import AnnotatedText, PitchMora
+from hanaseba.japanese.level import Level
 from hanaseba.japanese.register import Register
 from hanaseba.media.schemas import Line
 from hanaseba.schemas import ApiModel

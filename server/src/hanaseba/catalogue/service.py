@@ -7,10 +7,11 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from hanaseba.billing.access import Access, can_try_lesson
-from hanaseba.catalogue.models import Lesson, Unit
+from hanaseba.catalogue.models import Lesson, Phrase, Unit, VocabItem
 from hanaseba.catalogue.schemas import LessonHeader, LessonSummary, UnitHeader, UnitResponse
 from hanaseba.errors import NotFoundError
 from hanaseba.media.scopes import get_lesson_scope
+from hanaseba.speech.analysis import SpeechTarget
 
 
 def list_units(session: Session, *, access: Access) -> list[UnitResponse]:
@@ -29,6 +30,16 @@ def get_lesson(session: Session, *, lesson_id: UUID) -> Lesson:
     if lesson is None:
         raise NotFoundError("We couldn't find that lesson.")
     return lesson
+
+
+def list_course_texts(session: Session) -> list[SpeechTarget]:
+    """Return what the course teaches learners to say, for the transcriber's lexicon."""
+    words = session.execute(select(VocabItem.word, VocabItem.reading).where(~VocabItem.is_retired))
+    phrases = session.execute(select(Phrase.jp, Phrase.reading).where(~Phrase.is_retired))
+    texts = [SpeechTarget(text=text, reading=reading) for text, reading in [*words, *phrases]]
+    for targets in session.scalars(select(Lesson.speech_targets).where(~Lesson.is_retired)):
+        texts += [target for step_targets in targets.values() for target in step_targets]
+    return texts
 
 
 def _summarise_lesson(lesson: Lesson, access: Access) -> LessonSummary:

@@ -20,6 +20,7 @@ from hanaseba.progress.schemas import (
     QuizAnswerRequest,
 )
 from hanaseba.progress.scores import compute_lesson_scores
+from hanaseba.reviews.deck import add_lesson_cards
 
 
 def list_progress(session: Session, *, user_id: UUID) -> list[LessonProgressResponse]:
@@ -45,6 +46,9 @@ def save_progress(
         (progress.updated_at, progress.step_index), (request.updated_at, step_index)
     )
     if request.state is LessonState.COMPLETED:
+        # Only the first completion, so that a replay does not restore cards since removed.
+        if progress.completed_at is None:
+            add_lesson_cards(session, user_id=user_id, lesson=lesson)
         progress.completed_at = min(progress.completed_at or request.updated_at, request.updated_at)
     session.add(progress)
     if request.quiz_answers:
