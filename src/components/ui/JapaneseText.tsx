@@ -16,6 +16,8 @@ type Props = {
   script?: Script;
   /** Overrides the learner's romaji setting. */
   isRomajiShown?: boolean;
+  /** Words that are underlined as mistakes. */
+  markedWords?: readonly TextWord[];
   onWordPress?: (word: TextWord) => void;
 };
 
@@ -34,12 +36,17 @@ export function JapaneseText({ text, size = 18, colour, isCentred, onWordPress, 
   const furiganaSize = Math.max(MINIMUM_FURIGANA_SIZE, Math.min(size * FURIGANA_RATIO, 15));
   const maxFontSizeMultiplier = size >= LARGE_TEXT_SIZE ? 1.25 : 2;
   const baseStyle = [styles.japanese, { color, fontSize: size, lineHeight: size * 1.35 }];
+  const markedStyle = [styles.marked, { color: colors.error }];
   const furiganaStyle = [
     styles.japanese,
     { color, fontSize: furiganaSize, lineHeight: furiganaSize * 1.2 },
   ];
 
-  function renderSegment({ text: surface, furigana }: TextSegment, index: number) {
+  function renderSegment(
+    { text: surface, furigana }: TextSegment,
+    index: number,
+    isMarked: boolean,
+  ) {
     return (
       <View key={index} style={styles.segment}>
         {script === "furigana" && furigana !== null && (
@@ -47,7 +54,10 @@ export function JapaneseText({ text, size = 18, colour, isCentred, onWordPress, 
             {furigana}
           </Text>
         )}
-        <Text maxFontSizeMultiplier={maxFontSizeMultiplier} style={baseStyle}>
+        <Text
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          style={[baseStyle, isMarked && markedStyle]}
+        >
           {script === "kana" ? (furigana ?? surface) : surface}
         </Text>
       </View>
@@ -55,7 +65,10 @@ export function JapaneseText({ text, size = 18, colour, isCentred, onWordPress, 
   }
 
   function renderWord(word: TextWord, index: number) {
-    const segments = word.segments.map(renderSegment);
+    const isMarked = props.markedWords?.includes(word) ?? false;
+    const segments = word.segments.map((segment, segmentIndex) =>
+      renderSegment(segment, segmentIndex, isMarked),
+    );
     if (!onWordPress || word.lemma === null) {
       return (
         <View key={index} style={styles.word}>
@@ -111,6 +124,7 @@ const styles = StyleSheet.create({
   phrase: { maxWidth: "100%" },
   word: { flexDirection: "row", alignItems: "flex-end", maxWidth: "100%" },
   segment: { alignItems: "center", flexShrink: 1 },
+  marked: { textDecorationLine: "underline" },
   pressed: { opacity: 0.5 },
   japanese: { fontFamily: JAPANESE_FONT, includeFontPadding: false },
 });

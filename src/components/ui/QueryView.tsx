@@ -1,16 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { describeError, isPaymentRequired } from "@/data/errors";
+import type { QueryState } from "@/data/queryState";
 
 import { Skeleton } from "./Skeleton";
 import { StatusMessage } from "./StatusMessage";
 
 type Props<Data> = {
-  query: Pick<UseQueryResult<Data>, "data" | "error" | "isPaused" | "isFetching"> & {
-    refetch: () => unknown;
-  };
+  query: QueryState<Data>;
   skeletonHeights?: number[];
   offlineMessage?: string;
   children: (data: Data) => ReactNode;

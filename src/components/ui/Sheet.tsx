@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, type ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import {
@@ -13,6 +14,7 @@ import { useAppTheme } from "@/theme/theme";
 import { GAP, SCREEN_MARGIN, SHEET_RADIUS } from "@/theme/tokens";
 
 import { AppText } from "./AppText";
+import { Toast } from "./Toast";
 
 type Props = {
   /** Names the sheet for screen readers, and is its heading unless `isTitleHidden`. */
@@ -30,10 +32,12 @@ const ENTRY_MILLISECONDS = 180;
 const DISMISS_DISTANCE = 80;
 const HEADER_HEIGHT = 60;
 
-/** A bottom sheet that is open while it is mounted. */
+/** A bottom sheet that is open while it is mounted and its screen is on top. */
 export function Sheet(props: Props) {
+  const isFocused = useIsFocused();
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -43,6 +47,7 @@ export function Sheet(props: Props) {
       <GestureHandlerRootView style={styles.fill}>
         <ColourScope>
           <SheetContent {...props} />
+          <Toast />
         </ColourScope>
       </GestureHandlerRootView>
     </Modal>

@@ -1,7 +1,8 @@
+import { useEffect, useId } from "react";
 import { StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 
-import { dismissToast, useToastStore } from "@/stores/toast";
+import { dismissToast, registerToastHost, useToastStore } from "@/stores/toast";
 import { useAppTheme } from "@/theme/theme";
 import { RADIUS } from "@/theme/tokens";
 
@@ -11,7 +12,9 @@ const VISIBLE_MILLISECONDS = 5000;
 
 export function Toast() {
   const { colors } = useAppTheme();
-  const toast = useToastStore((state) => state.toast);
+  const hostId = useId();
+  const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
+  useEffect(() => registerToastHost(hostId), [hostId]);
   if (!toast) return null;
   return (
     <Snackbar

@@ -1,0 +1,67 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import type { Issue, MoraFeedback } from "@/data/generated";
+import { playClips, type Clip } from "@/stores/playback";
+import { formatCount } from "@/utils/text";
+
+import { BeatCell } from "./BeatCell";
+
+type Props = { issue: Issue; morae: MoraFeedback[]; spokenClip: Clip; exampleAudioKey: string };
+
+const ROWS = [
+  { label: "Target", field: "kana" },
+  { label: "You", field: "recognisedKana" },
+] as const;
+
+/** For a slip of length: the beats of the word as it is and as it was said. */
+export function BeatComparison({ issue, morae, spokenClip, exampleAudioKey }: Props) {
+  const navigation = useNavigation();
+  const startSeconds = issue.startSeconds ?? 0;
+  const endSeconds = issue.endSeconds ?? Infinity;
+  const wordMorae = morae.filter(
+    (mora) => mora.startSeconds >= startSeconds && mora.endSeconds <= endSeconds,
+  );
+  return (
+    <View style={styles.comparison}>
+      {ROWS.map(({ label, field }) => {
+        const beats = wordMorae.filter((mora) => mora[field] !== "");
+        return (
+          <View key={label} style={styles.row}>
+            <AppText variant="caption" tone="secondary" style={styles.label}>
+              {label} · {formatCount(beats.length, "beat")}
+            </AppText>
+            {beats.map((mora, index) => (
+              <BeatCell key={index} kana={mora[field]} isCorrect={mora.verdict === "correct"} />
+            ))}
+          </View>
+        );
+      })}
+      <View style={styles.actions}>
+        <Button
+          label="Hear both"
+          icon="play"
+          variant="tonal"
+          isCompact
+          onPress={() => playClips([spokenClip, { audioKey: exampleAudioKey }])}
+        />
+        <Button
+          label="Train your ear"
+          icon="ear-hearing"
+          variant="tonal"
+          isCompact
+          onPress={() => navigation.navigate("ListeningDrills", { issueCode: issue.issueCode })}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  comparison: { gap: 4, paddingHorizontal: 14, paddingBottom: 14 },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", rowGap: 2 },
+  label: { minWidth: 112 },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: 8, marginTop: 6 },
+});

@@ -1,0 +1,92 @@
+import { AppText } from "@/components/ui/AppText";
+import { Skeleton } from "@/components/ui/Skeleton";
+import { StatusMessage } from "@/components/ui/StatusMessage";
+import type { AttemptOutcome, Line } from "@/data/generated";
+import { OFFLINE_MESSAGE, type AttemptState } from "@/hooks/useAttempt";
+
+import { AttemptResult } from "./AttemptResult";
+import { ExampleRow } from "./ExampleRow";
+import { TranscriptConfirmation } from "./TranscriptConfirmation";
+
+type Props = {
+  state: AttemptState;
+  example: Line | undefined;
+  onConfirmText?: (text: string) => void;
+};
+
+type Status = Parameters<typeof StatusMessage>[0];
+
+const UNSCORED_OUTCOMES: Partial<Record<AttemptOutcome, Status>> = {
+  no_speech: {
+    icon: "microphone-question",
+    title: "We didn't hear you",
+    message: "Hold the button, then speak close to the phone.",
+  },
+  not_japanese: {
+    icon: "translate",
+    title: "Try that in Japanese",
+    message: "Type kana, kanji or romaji. This one isn’t scored.",
+  },
+  unrelated: {
+    icon: "comment-question-outline",
+    title: "That doesn’t quite fit",
+    message: "Have a look at the example and try again. This one isn’t scored.",
+  },
+};
+
+function getStatus(state: AttemptState): Status | undefined {
+  switch (state.status) {
+    case "offline":
+      return { icon: "cloud-off-outline", title: "Saved for later", message: OFFLINE_MESSAGE };
+    case "rate_limited":
+      return {
+        icon: "timer-sand",
+        tone: "warning",
+        title: state.message,
+        message: "Your answer is saved.",
+      };
+    case "failed":
+      return {
+        icon: "alert-circle-outline",
+        tone: "error",
+        title: "We couldn’t check that",
+        message: state.message,
+      };
+    case "unreadable":
+      return {
+        icon: "waveform",
+        tone: "error",
+        title: "Try again",
+        message: "That recording didn’t come through.",
+      };
+    case "done":
+      return state.attempt.outcome ? UNSCORED_OUTCOMES[state.attempt.outcome] : undefined;
+  }
+}
+
+export function FeedbackBody({ state, example, onConfirmText }: Props) {
+  const status = getStatus(state);
+  if (status) {
+    return (
+      <>
+        <StatusMessage {...status} />
+        {example && <ExampleRow line={example} />}
+      </>
+    );
+  }
+  if (state.status !== "done") {
+    return (
+      <>
+        <AppText role="heading" variant="title">
+          Listening closely…
+        </AppText>
+        <Skeleton heights={[140, 48, 48, 110]} />
+      </>
+    );
+  }
+  const { attempt } = state;
+  if (attempt.outcome === "unmatched" && attempt.score === null && onConfirmText) {
+    return <TranscriptConfirmation attempt={attempt} example={example} onConfirm={onConfirmText} />;
+  }
+  return <AttemptResult attempt={attempt} example={example} />;
+}

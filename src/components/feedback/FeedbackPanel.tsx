@@ -1,0 +1,86 @@
+import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Sheet } from "@/components/ui/Sheet";
+import type { Line } from "@/data/generated";
+import { useAttempt } from "@/hooks/useAttempt";
+import { markAttemptRead } from "@/stores/attempts";
+import { stopPlayback } from "@/stores/playback";
+import { GAP } from "@/theme/tokens";
+
+import { FeedbackBody } from "./FeedbackBody";
+import { SavePhraseButton } from "./SavePhraseButton";
+
+type Props = {
+  attemptId: string;
+  /** Shown until the attempt names the accepted answer that it is closest to. */
+  example?: Line;
+  onConfirmText?: (text: string) => void;
+  /** Returns to the prompt. Absent when the feedback is read later, away from its prompt. */
+  onRetry?: () => void;
+  onContinue: () => void;
+  /** Defaults to `onRetry`. */
+  onClose?: () => void;
+};
+
+export function FeedbackPanel({
+  attemptId,
+  example,
+  onConfirmText,
+  onRetry,
+  onContinue,
+  onClose,
+}: Props) {
+  const state = useAttempt(attemptId);
+  const target = (state.status === "done" ? state.attempt.target : null) ?? example;
+  const retry = "retry" in state ? state.retry : onRetry;
+  const isFinal = state.status === "done" || state.status === "unreadable";
+  const isScored = state.status === "done" && state.attempt.score !== null;
+  const isContinuePrimary =
+    isScored || !retry || state.status === "offline" || state.status === "analysing";
+
+  useEffect(() => {
+    if (isFinal) markAttemptRead(attemptId);
+  }, [isFinal, attemptId]);
+  useEffect(() => stopPlayback, []);
+
+  const footer = (
+    <>
+      <View style={styles.actions}>
+        {retry && (
+          <Button
+            label="Retry"
+            icon="refresh"
+            variant={isContinuePrimary ? "tonal" : "filled"}
+            style={styles.action}
+            onPress={retry}
+          />
+        )}
+        {target && <SavePhraseButton line={target} style={styles.action} />}
+      </View>
+      <Button
+        label="Continue"
+        variant={isContinuePrimary ? "filled" : "tonal"}
+        onPress={onContinue}
+      />
+    </>
+  );
+
+  return (
+    <Sheet
+      title="Feedback"
+      isTitleHidden
+      isTall
+      footer={footer}
+      onClose={onClose ?? onRetry ?? onContinue}
+    >
+      <FeedbackBody state={state} example={target} onConfirmText={onConfirmText} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: GAP },
+  action: { flexGrow: 1 },
+});

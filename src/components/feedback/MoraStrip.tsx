@@ -1,0 +1,75 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import type { MoraFeedback } from "@/data/generated";
+import { ColourScope } from "@/theme/ColourScope";
+import { useAppTheme } from "@/theme/theme";
+import { RADIUS, SCREEN_MARGIN } from "@/theme/tokens";
+
+import { BEAT_WIDTH, BeatCell } from "./BeatCell";
+import { PitchPlot } from "./PitchPlot";
+
+type Props = { morae: MoraFeedback[] };
+
+const PADDING = 10;
+
+/** Groups morae by accent phrase, and splits a phrase that is longer than a line. */
+function groupMorae(morae: MoraFeedback[], maximumLength: number): MoraFeedback[][] {
+  const groups: MoraFeedback[][] = [];
+  for (const mora of morae) {
+    const group = groups.at(-1);
+    if (group?.[0]?.phraseIndex === mora.phraseIndex && group.length < maximumLength)
+      group.push(mora);
+    else groups.push([mora]);
+  }
+  return groups;
+}
+
+export function MoraStrip({ morae }: Props) {
+  const { colors } = useAppTheme();
+  const lineWidth = useWindowDimensions().width - 2 * (SCREEN_MARGIN + PADDING);
+  const correctCount = morae.filter(({ verdict }) => verdict === "correct").length;
+  return (
+    // The voice is always indigo, because some unit colours look like the colour of a mistake.
+    <ColourScope unitColour="indigo">
+      <View
+        accessible
+        role="img"
+        aria-label={`${correctCount} of ${morae.length} beats right, with your pitch over the target’s`}
+        style={[styles.strip, { backgroundColor: colors.background }]}
+      >
+        <View style={styles.phrases}>
+          {groupMorae(morae, Math.floor(lineWidth / BEAT_WIDTH)).map((group, groupIndex) => (
+            <View key={groupIndex}>
+              <PitchPlot morae={group} />
+              <View style={styles.beats}>
+                {group.map(({ kana, recognisedKana, verdict }, index) => (
+                  <BeatCell
+                    key={index}
+                    kana={kana || `+${recognisedKana}`}
+                    isCorrect={verdict === "correct"}
+                  />
+                ))}
+              </View>
+            </View>
+          ))}
+        </View>
+        <View style={styles.legend}>
+          <AppText variant="footnote" tone="secondary">
+            ● Target pitch
+          </AppText>
+          <AppText variant="footnote" tone="primary">
+            — Your voice
+          </AppText>
+        </View>
+      </View>
+    </ColourScope>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { gap: 8, padding: PADDING, borderRadius: RADIUS },
+  phrases: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", rowGap: 4 },
+  beats: { flexDirection: "row" },
+  legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: 20 },
+});

@@ -1,0 +1,61 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { LineCard } from "@/components/speaking/LineCard";
+import { ListenButtons } from "@/components/speaking/ListenButtons";
+import { AnswerChoices } from "@/components/ui/AnswerChoices";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Screen } from "@/components/ui/Screen";
+import type { QuizStep } from "@/data/generated";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useAutoplay } from "@/hooks/useAutoplay";
+
+import type { StepProps } from "./stepProps";
+
+type Props = StepProps<QuizStep> & { onAnswer: (choiceIndex: number) => void };
+
+export function QuizStepView({ step, header, onAnswer, onContinue }: Props) {
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const isAnswered = selectedIndex !== null;
+  const verdict = selectedIndex === step.answerIndex ? "That’s right" : "Not quite";
+  useAutoplay([step.audio.audioKey]);
+  useAnnouncement(isAnswered ? verdict : null);
+
+  function selectChoice(choiceIndex: number) {
+    setSelectedIndex(choiceIndex);
+    onAnswer(choiceIndex);
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={<Button label="Continue" isDisabled={!isAnswered} onPress={onContinue} />}
+    >
+      <View style={styles.question}>
+        <AppText role="heading" variant="overline" isCentred>
+          {isAnswered ? verdict : "Listening quiz"}
+        </AppText>
+        <AppText variant="title" isCentred>
+          {step.text}
+        </AppText>
+        {isAnswered ? (
+          <LineCard line={step.audio} />
+        ) : (
+          <ListenButtons audioKey={step.audio.audioKey} />
+        )}
+        {isAnswered && step.explanation !== null && <AppText isCentred>{step.explanation}</AppText>}
+      </View>
+      <AnswerChoices
+        choices={step.choices}
+        answerIndex={step.answerIndex}
+        selectedIndex={selectedIndex}
+        onSelect={selectChoice}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { flexGrow: 1, justifyContent: "center", gap: 16 },
+});

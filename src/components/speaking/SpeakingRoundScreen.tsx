@@ -1,0 +1,67 @@
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { Screen } from "@/components/ui/Screen";
+import { StatusMessage } from "@/components/ui/StatusMessage";
+import { prefetchAudio } from "@/data/audio";
+import type { Line } from "@/data/generated";
+import { usePracticeTimer } from "@/hooks/usePracticeTimer";
+import { ColourScope } from "@/theme/ColourScope";
+import type { UnitColour } from "@/theme/tokens";
+import { formatCount } from "@/utils/text";
+
+import { PlayerHeader } from "./PlayerHeader";
+import { SpeakView } from "./SpeakView";
+
+type Props = StaticScreenProps<{
+  lines: Line[];
+  lessonId?: string;
+  sessionId?: string;
+  unitColour?: UnitColour;
+}>;
+
+/** Speaking practice outside a lesson's steps. The caller checks that the learner has access. */
+export function SpeakingRoundScreen({ route }: Props) {
+  const { lines, lessonId, sessionId, unitColour } = route.params;
+  const navigation = useNavigation();
+  const [lineIndex, setLineIndex] = useState(0);
+  const recordActivity = usePracticeTimer("speaking");
+  const line = lines[lineIndex];
+
+  useEffect(() => prefetchAudio(lines.map(({ audioKey }) => audioKey)), [lines]);
+
+  function advanceRound() {
+    recordActivity();
+    if (lines.length === 1) navigation.goBack();
+    else setLineIndex(lineIndex + 1);
+  }
+
+  return (
+    <ColourScope unitColour={unitColour} isFullColour>
+      {line ? (
+        <SpeakView
+          key={lineIndex}
+          header={<PlayerHeader stepIndex={lineIndex} stepCount={lines.length} />}
+          task={{ example: line }}
+          prompt={{
+            targetText: line.text,
+            targetReading: line.reading,
+            targetMeaning: line.meaning,
+            lessonId,
+            sessionId,
+          }}
+          onContinue={advanceRound}
+        />
+      ) : (
+        <Screen footer={<Button label="Done" onPress={() => navigation.goBack()} />}>
+          <StatusMessage
+            icon="check-bold"
+            title="お疲れさま！"
+            message={`You practised ${formatCount(lines.length, "sentence")}. Each try makes the next one easier.`}
+          />
+        </Screen>
+      )}
+    </ColourScope>
+  );
+}
