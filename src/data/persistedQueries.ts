@@ -4,6 +4,8 @@ import {
   zGetEntitlementResponse,
   zGetProfileResponse,
   zGetTodayResponse,
+  zListDueCardsResponse,
+  zListLessonKanjiResponse,
   zListProgressResponse,
   zListUnitsResponse,
 } from "./generated/zod.gen";
@@ -15,7 +17,9 @@ export const CATALOGUE_SCHEMAS: Record<string, z.ZodType> = {
 };
 
 export const LEARNER_SCHEMAS: Record<string, z.ZodType> = {
+  dueCards: zListDueCardsResponse,
   entitlement: zGetEntitlementResponse,
+  lessonKanji: zListLessonKanjiResponse,
   profile: zGetProfileResponse,
   progress: zListProgressResponse,
   today: zGetTodayResponse,

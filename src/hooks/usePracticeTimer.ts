@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
 import { useCallback, useEffect, useRef } from "react";
 import { AppState } from "react-native";
@@ -9,6 +10,14 @@ import { queueWrite } from "@/stores/outbox/outbox";
 
 /** Longer than the longest recording with its feedback; time beyond it counts as idle. */
 const MAXIMUM_ACTIVITY_SECONDS = 120;
+
+type Stopwatch = { startTime: number | null; elapsedMilliseconds: number };
+
+function setRunning(stopwatch: Stopwatch, isRunning: boolean): void {
+  if (stopwatch.startTime !== null)
+    stopwatch.elapsedMilliseconds += Date.now() - stopwatch.startTime;
+  stopwatch.startTime = isRunning ? Date.now() : null;
+}
 
 export function recordPractice(
   eventType: PracticeEventType,
@@ -26,29 +35,25 @@ export function recordPractice(
 }
 
 /**
- * Returns a function to call after each step, card or turn. It records the foreground time since
- * the previous call, or since mount.
+ * Returns a function to call after each step, card or turn. It records the time since the previous
+ * call, or since mount, during which the app was in the foreground with this screen on top.
  */
 export function usePracticeTimer(eventType: PracticeEventType, lessonId?: string): () => void {
-  const clock = useRef({ startTime: 0, elapsedMilliseconds: 0, isRunning: true });
+  const isFocused = useIsFocused();
+  const stopwatch = useRef<Stopwatch>({ startTime: null, elapsedMilliseconds: 0 });
 
   useEffect(() => {
-    clock.current.startTime = Date.now();
-    const subscription = AppState.addEventListener("change", (appState) => {
-      const { startTime, elapsedMilliseconds, isRunning } = clock.current;
-      clock.current = {
-        startTime: Date.now(),
-        elapsedMilliseconds: elapsedMilliseconds + (isRunning ? Date.now() - startTime : 0),
-        isRunning: appState === "active",
-      };
-    });
+    setRunning(stopwatch.current, isFocused);
+    const subscription = AppState.addEventListener("change", (appState) =>
+      setRunning(stopwatch.current, isFocused && appState === "active"),
+    );
     return () => subscription.remove();
-  }, []);
+  }, [isFocused]);
 
   return useCallback(() => {
-    const seconds =
-      (clock.current.elapsedMilliseconds + Date.now() - clock.current.startTime) / 1000;
-    clock.current = { startTime: Date.now(), elapsedMilliseconds: 0, isRunning: true };
-    recordPractice(eventType, Math.max(0, Math.min(seconds, MAXIMUM_ACTIVITY_SECONDS)), lessonId);
+    setRunning(stopwatch.current, true);
+    const seconds = Math.max(0, stopwatch.current.elapsedMilliseconds / 1000);
+    stopwatch.current.elapsedMilliseconds = 0;
+    recordPractice(eventType, Math.min(seconds, MAXIMUM_ACTIVITY_SECONDS), lessonId);
   }, [eventType, lessonId]);
 }

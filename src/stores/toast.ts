@@ -3,7 +3,20 @@ import { create } from "zustand";
 type ToastAction = { label: string; onPress: () => void };
 type Toast = { id: number; message: string; action?: ToastAction };
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+type ToastState = {
+  toast: Toast | null;
+  /** The app and each open sheet can draw the toast; the last one is on top, so it does. */
+  hostIds: string[];
+};
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, hostIds: [] }));
+
+/** Returns the function that unregisters the host. */
+export function registerToastHost(hostId: string): () => void {
+  useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+  return () =>
+    useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+}
 
 let nextToastId = 0;
 

@@ -1,10 +1,101 @@
-import type { StaticScreenProps } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
+import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
-import { StackHeader } from "@/components/ui/StackHeader";
+import { TabHeader } from "@/components/ui/TabHeader";
+import { combineQueries } from "@/data/queryState";
+import { useCourse } from "@/hooks/useCourse";
+import { useProfile } from "@/hooks/useProfile";
+import { useToday } from "@/hooks/useToday";
+import { ColourScope } from "@/theme/ColourScope";
+import { useAppTheme } from "@/theme/theme";
+import { FLAME } from "@/theme/tokens";
 
-type Props = StaticScreenProps<undefined>;
+import { ConversationTile } from "./ConversationTile";
+import { DailyRoundHero } from "./DailyRoundHero";
+import { GoalCard } from "./GoalCard";
+import { LessonHero } from "./LessonHero";
+import { ReviewTile } from "./ReviewTile";
+import { UnreadFeedbackCard } from "./UnreadFeedbackCard";
+import { WeakSpotCard } from "./WeakSpotCard";
 
-export function TodayScreen(_props: Props) {
-  return <Screen header={<StackHeader title="Today" />}>{null}</Screen>;
+function getGreeting(name: string | null | undefined): string {
+  const hour = new Date().getHours();
+  let greeting = "こんばんは";
+  if (hour >= 4 && hour < 11) greeting = "おはよう";
+  if (hour >= 11 && hour < 18) greeting = "こんにちは";
+  return name ? `${greeting}、${name}` : greeting;
 }
+
+export function TodayScreen() {
+  const { colors } = useAppTheme();
+  const navigation = useNavigation();
+  const profile = useProfile();
+  const course = useCourse();
+  const today = useToday();
+  const data = course.data &&
+    today.data && { nextLesson: course.data.nextLesson, summary: today.data };
+  const streak = today.data?.streak;
+
+  const actions = (
+    <>
+      {streak !== undefined && (
+        <View
+          accessible
+          role="img"
+          aria-label={`${streak}-day streak`}
+          style={[styles.streak, { backgroundColor: colors.surface }]}
+        >
+          <Icon name="fire" size={20} colour={streak > 0 ? FLAME : colors.onSurfaceVariant} />
+          <AppText variant="label">{streak}</AppText>
+        </View>
+      )}
+      <IconButton
+        icon="cog-outline"
+        label="Settings"
+        onPress={() => navigation.navigate("Settings")}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <TabHeader title="Today" greeting={getGreeting(profile?.displayName)} actions={actions} />
+      }
+    >
+      <QueryView query={combineQueries([course, today], data)} skeletonHeights={[210, 152, 126]}>
+        {({ nextLesson, summary }) => (
+          <>
+            <UnreadFeedbackCard />
+            <ColourScope unitColour={nextLesson?.unit.colour} isFullColour>
+              {nextLesson ? <LessonHero location={nextLesson} /> : <DailyRoundHero />}
+            </ColourScope>
+            <GoalCard today={summary} />
+            <View style={styles.tiles}>
+              <ConversationTile />
+              <ReviewTile />
+            </View>
+            <WeakSpotCard />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  streak: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    paddingHorizontal: 12,
+    paddingVertical: 7,
+    borderRadius: 20,
+  },
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: 14 },
+});

@@ -1,0 +1,41 @@
+import { captureScreen } from "../support/capture";
+import { createEmail, PASSWORD, signIn } from "../support/learner";
+import { getButton } from "../support/lesson";
+import { test } from "../support/test";
+
+test("welcome, Onboarding and Today", async ({ page, context }) => {
+  await page.goto("/");
+  await getButton(page, "Start speaking").waitFor({ timeout: 90_000 });
+  await captureScreen(page, "welcome");
+  await getButton(page, "Start speaking").click();
+  await captureScreen(page, "welcome-invalid");
+  await page.getByLabel("E-mail", { exact: true }).fill(createEmail());
+  await getButton(page, "E-mail me a code instead").click();
+  await page.getByText("Check your e-mail").waitFor();
+  await captureScreen(page, "welcome-code");
+  await getButton(page, "Use another address or a password").click();
+  await page.getByLabel("Password", { exact: true }).fill(PASSWORD);
+  await getButton(page, "Start speaking").click();
+  await page.getByText("How’s your Japanese?").waitFor();
+  for (const question of ["level", "goal", "register"]) {
+    await captureScreen(page, `onboarding-${question}`);
+    await getButton(page, "Continue").click();
+  }
+  await page.getByLabel("What should we call you?").fill("Sam");
+  await captureScreen(page, "onboarding-reminder");
+  await getButton(page, "Remind me and start").click();
+  await getButton(page, /^Next lesson/).waitFor();
+  await captureScreen(page, "today-empty");
+  await context.setOffline(true);
+  await captureScreen(page, "today-offline");
+});
+
+test("Today while loading and after an error", async ({ page, learner }) => {
+  const heldRoute = Promise.withResolvers();
+  await page.route("**/catalogue/units", heldRoute.resolve);
+  await signIn(page, learner.email);
+  await captureScreen(page, "today-loading");
+  await (await heldRoute.promise).abort();
+  await getButton(page, "Retry").waitFor();
+  await captureScreen(page, "today-error");
+});

@@ -1,0 +1,46 @@
+import { sleep } from "@/utils/time";
+
+import type { Recorder, RecorderStatus } from "./recorder";
+
+export type RecordingResult =
+  | { outcome: "recorded"; uri: string }
+  | { outcome: "too_short" | "silent" | "interrupted"; uri: string | null };
+
+const MINIMUM_MILLISECONDS = 1000;
+const MAXIMUM_MILLISECONDS = 60_000;
+const METER_INTERVAL_MILLISECONDS = 70;
+/** In dBFS. Lower than quiet speech at arm's length, because the server judges what is close. */
+const SILENCE_THRESHOLD = -50;
+
+/** Some devices report a constant level, so a meter that never moves proves nothing. */
+function isSilent(levels: number[]): boolean {
+  return new Set(levels).size > 1 && Math.max(...levels) < SILENCE_THRESHOLD;
+}
+
+/** Records until `releaseSignal` aborts, the time limit is reached, or the system stops it. */
+export async function captureRecording(
+  recorder: Recorder,
+  releaseSignal: AbortSignal,
+  onStatus: (status: RecorderStatus) => void,
+): Promise<RecordingResult> {
+  await recorder.start();
+  const levels: number[] = [];
+  let hasStarted = false;
+  let status: RecorderStatus;
+  while (true) {
+    status = recorder.getStatus();
+    hasStarted ||= status.isRecording;
+    if (status.level !== undefined) levels.push(status.level);
+    const isStopped = hasStarted && !status.isRecording;
+    if (releaseSignal.aborted || isStopped || status.durationMilliseconds >= MAXIMUM_MILLISECONDS)
+      break;
+    onStatus(status);
+    await sleep(METER_INTERVAL_MILLISECONDS, releaseSignal);
+  }
+  // Android throws when it stops before any audio has been written.
+  const uri = await recorder.stop().catch(() => null);
+  if (hasStarted && !status.isRecording) return { outcome: "interrupted", uri };
+  if (status.durationMilliseconds < MINIMUM_MILLISECONDS) return { outcome: "too_short", uri };
+  if (uri === null) return { outcome: "interrupted", uri };
+  return isSilent(levels) ? { outcome: "silent", uri } : { outcome: "recorded", uri };
+}
