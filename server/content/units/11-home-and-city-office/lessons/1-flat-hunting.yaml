@@ -104,6 +104,10 @@ steps:
         reading: やちんがやすければだいじょうぶです。
       - jp: 安ければ、遠くても大丈夫です。
         reading: やすければ、とおくてもだいじょうぶです。
+      - jp: 安ければ大丈夫です。
+        reading: やすければだいじょうぶです。
+      - jp: 安ければ、遠くても平気です。
+        reading: やすければ、とおくてもへいきです。
   - type: speak
     slug: viewing
     cue: Ask if you can view the flat today.
@@ -115,6 +119,10 @@ steps:
         reading: きょう、へやをみられますか。
       - jp: 今日、部屋を見せてもらえますか。
         reading: きょう、へやをみせてもらえますか。
+      - jp: 今日、内見してもいいですか。
+        reading: きょう、ないけんしてもいいですか。
+      - jp: 今日、部屋を見てもいいですか。
+        reading: きょう、へやをみてもいいですか。
   - type: quiz
     slug: drawback
     audio:

@@ -105,6 +105,10 @@ steps:
         reading: じゅうみんひょうがほしいんですが。
       - jp: 住民票を取りたいんですけど。
         reading: じゅうみんひょうをとりたいんですけど。
+      - jp: 住民票を1通ください。
+        reading: じゅうみんひょうをいっつうください。
+      - jp: 住民票が1通ほしいんですけど。
+        reading: じゅうみんひょうがいっつうほしいんですけど。
   - type: speak
     slug: come-again
     cue: Ask if you have to come again.
@@ -120,6 +124,8 @@ steps:
         reading: もういちどこないといけませんか。
       - jp: また来ないといけないんですか。
         reading: またこないといけないんですか。
+      - jp: また来なければなりませんか。
+        reading: またこなければなりませんか。
   - type: quiz
     slug: what-is-needed
     audio:

@@ -101,6 +101,8 @@ steps:
         reading: トイレがつまってるみたいなんです。
       - jp: トイレが詰まったみたいです。
         reading: トイレがつまったみたいです。
+      - jp: トイレが詰まってるみたいです。
+        reading: トイレがつまってるみたいです。
   - type: speak
     slug: cost
     cue: Ask how much it will cost.
@@ -116,6 +118,9 @@ steps:
       - jp: いくらかかりますか。
       - jp: 修理はいくらぐらいですか。
         reading: しゅうりはいくらぐらいですか。
+      - jp: 費用はいくらですか。
+        reading: ひようはいくらですか。
+      - jp: いくらぐらいかかりますか。
   - type: quiz
     slug: visit
     audio:

@@ -36,7 +36,7 @@ steps:
       - speaker: Emma
         jp: お互い様ですから。ところで、あのドラマ、犯人は誰でした？
         reading: おたがいさまですから。ところで、あのドラマ、はんにんはだれでした？
-        en: 'We all make a noise sometimes. By the way, that drama: who did it?'
+        en: 'We all make some noise. By the way, that drama: who did it?'
   - type: grammar
     slug: pattern
     pattern: 〜っぱなし
@@ -101,6 +101,8 @@ steps:
         reading: すみません、これからきをつけます。
       - jp: すみませんでした。気をつけます。
         reading: すみませんでした。きをつけます。
+      - jp: すみません、これからは気をつけます。
+        reading: すみません、これからはきをつけます。
   - type: speak
     slug: window-open
     cue: Tell a neighbour that their window has been left open.
@@ -112,6 +114,8 @@ steps:
         reading: まど、あけっぱなしですよ。
       - jp: 窓が開いてますよ。
         reading: まどがあいてますよ。
+      - jp: 窓が開けっぱなしですよ。
+        reading: まどがあけっぱなしですよ。
   - type: quiz
     slug: children
     audio:

@@ -101,6 +101,10 @@ steps:
         reading: いくかどうか、まだきめてない。
       - jp: まだ行くかどうかわからない。
         reading: まだいくかどうかわからない。
+      - jp: 行くかどうか、まだ迷ってる。
+        reading: いくかどうか、まだまよってる。
+      - jp: 留学するかどうか迷ってる。
+        reading: りゅうがくするかどうかまよってる。
   - type: speak
     slug: faculty
     cue: Ask a new classmate which faculty they are in.
@@ -114,6 +118,10 @@ steps:
         reading: どこのがくぶ？
       - jp: 学部はどこなの？
         reading: がくぶはどこなの？
+      - jp: 学部はどこ？
+        reading: がくぶはどこ？
+      - jp: どの学部？
+        reading: どのがくぶ？
   - type: quiz
     slug: grading
     audio:

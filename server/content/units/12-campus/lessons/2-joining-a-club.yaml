@@ -102,6 +102,8 @@ steps:
         reading: がっしゅくにいこうとおもっています。
       - jp: 合宿に参加しようと思ってます。
         reading: がっしゅくにさんかしようとおもってます。
+      - jp: 合宿に行こうと思ってるんです。
+        reading: がっしゅくにいこうとおもってるんです。
   - type: quiz
     slug: leaving
     audio:
@@ -128,6 +130,10 @@ steps:
         reading: ぶいんはなんにんですか。
       - jp: メンバーは何人いますか。
         reading: メンバーはなんにんいますか。
+      - jp: 部員は何人いますか。
+        reading: ぶいんはなんにんいますか。
+      - jp: 何人いるんですか。
+        reading: なんにんいるんですか。
   - type: vocab
     slug: words
 vocabulary:

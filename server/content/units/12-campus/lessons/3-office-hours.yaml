@@ -102,6 +102,10 @@ steps:
         reading: いつまでにていしゅつすればいいですか。
       - jp: いつまでに出せばいいですか。
         reading: いつまでにだせばいいですか。
+      - jp: 締め切りはいつまでですか。
+        reading: しめきりはいつまでですか。
+      - jp: レポートの締め切りはいつですか。
+        reading: レポートのしめきりはいつですか。
   - type: speak
     slug: confess
     cue: Apologise and say that you couldn't get through it all.
@@ -117,6 +121,8 @@ steps:
         reading: すみません、ぜんぶはよみきれませんでした。
       - jp: すみません、全部は読めませんでした。
         reading: すみません、ぜんぶはよめませんでした。
+      - jp: すみません、全部読みきれませんでした。
+        reading: すみません、ぜんぶよみきれませんでした。
   - type: quiz
     slug: professor-away
     audio:

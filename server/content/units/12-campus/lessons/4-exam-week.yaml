@@ -104,6 +104,8 @@ steps:
         reading: たしか、じゅうじのはず。
       - jp: 10時に始まるはずだよ。
         reading: じゅうじにはじまるはずだよ。
+      - jp: 10時のはず。
+        reading: じゅうじのはず。
   - type: speak
     slug: borrow-notes
     cue: Ask a friend to lend you their notes.
@@ -117,6 +119,10 @@ steps:
         reading: ノートかりてもいい？
       - jp: ノート見せてくれる？
         reading: ノートみせてくれる？
+      - jp: ノート貸してくれる？
+        reading: ノートかしてくれる？
+      - jp: ノートを貸してくれない？
+        reading: ノートをかしてくれない？
   - type: quiz
     slug: result
     audio:

@@ -97,6 +97,10 @@ steps:
         reading: にほんでしゅうしょくするつもり。
       - jp: うん、日本で働くつもりだよ。
         reading: うん、にほんではたらくつもりだよ。
+      - jp: 日本で働くつもりだよ。
+        reading: にほんではたらくつもりだよ。
+      - jp: うん、日本で働くつもり。
+        reading: うん、にほんではたらくつもり。
   - type: quiz
     slug: interviews
     audio:
@@ -127,6 +131,10 @@ steps:
         reading: がんばって。
       - jp: 頑張ってね。応援してる。
         reading: がんばってね。おうえんしてる。
+      - jp: 頑張ってね。
+        reading: がんばってね。
+      - jp: 面接、頑張って。
+        reading: めんせつ、がんばって。
   - type: vocab
     slug: words
 vocabulary:

@@ -105,6 +105,10 @@ steps:
         reading: いま、そっちにむかってるところだよ。
       - jp: 今、向かってるよ。
         reading: いま、むかってるよ。
+      - jp: 今、向かってる。
+        reading: いま、むかってる。
+      - jp: 今、向かってるところだよ。
+        reading: いま、むかってるところだよ。
   - type: speak
     slug: ring-later
     cue: Say sorry, you'll ring back later.
@@ -121,6 +125,8 @@ steps:
         reading: ごめん、あとでかけなおす。
       - jp: ごめん、あとで電話するね。
         reading: ごめん、あとででんわするね。
+      - jp: ごめん、あとで電話する。
+        reading: ごめん、あとででんわする。
   - type: quiz
     slug: missed-call
     audio:

@@ -34,12 +34,12 @@ steps:
       - speaker: Driver
         voice: male
         jp: わかりました。3箱あるので、重いですよ。
-        reading: わかりました。さんぱこあるので、おもいですよ。
+        reading: わかりました。さんはこあるので、おもいですよ。
         en: Got it. There are three boxes, so it's heavy.
       - speaker: Mika
         voice: female
         jp: えっ、3箱もですか。
-        reading: えっ、さんぱこもですか。
+        reading: えっ、さんはこもですか。
         en: What, three whole boxes?
   - type: grammar
     slug: pattern
@@ -108,6 +108,10 @@ steps:
         reading: ろくじいこうがいいです。
       - jp: 6時以降なら大丈夫です。
         reading: ろくじいこうならだいじょうぶです。
+      - jp: 6時以降にお願いします。
+        reading: ろくじいこうにおねがいします。
+      - jp: 6時以降ならいつでもいいです。
+        reading: ろくじいこうならいつでもいいです。
   - type: speak
     slug: due-yesterday
     cue: Say your parcel was supposed to arrive yesterday.
@@ -123,6 +127,10 @@ steps:
         reading: きのうとどくはずだったんです。
       - jp: 昨日、荷物が届くはずだったんですが。
         reading: きのう、にもつがとどくはずだったんですが。
+      - jp: 荷物が昨日届くはずだったんです。
+        reading: にもつがきのうとどくはずだったんです。
+      - jp: 昨日届くはずだったんですけど。
+        reading: きのうとどくはずだったんですけど。
   - type: quiz
     slug: arrival-time
     audio:
@@ -235,14 +243,14 @@ passage:
     - jp: 差出人は青森の祖母でした。
       reading: さしだしにんはあおもりのそぼでした。
       en: The sender was my grandmother in Aomori.
-    - jp: 電話で聞くと、1箱だけ送るはずだったそうです。
-      reading: でんわできくと、ひとはこだけおくるはずだったそうです。
+    - jp: 電話で聞くと、1箱だけ送るつもりだったそうです。
+      reading: でんわできくと、ひとはこだけおくるつもりだったそうです。
       en: When I rang, she said she had only meant to send one box.
     - jp: 明日、残りを会社で配ります。
       reading: あした、のこりをかいしゃでくばります。
       en: Tomorrow I'll hand the rest out at work.
   questions:
-    - question: How many boxes was Grandma meant to send?
+    - question: How many boxes did Grandma mean to send?
       choices:
         - One
         - Two

@@ -9,9 +9,9 @@ steps:
       - speaker: Support
         voice: female
         register: formal
-        jp: お待たせいたしました。お問い合わせをどうぞ。
-        reading: おまたせいたしました。おといあわせをどうぞ。
-        en: Thank you for waiting. Please go ahead with your enquiry.
+        jp: お待たせいたしました。どのようなお問い合わせでしょうか。
+        reading: おまたせいたしました。どのようなおといあわせでしょうか。
+        en: Thank you for waiting. What is your enquiry about?
       - speaker: Kenta
         voice: male
         jp: ネットが今朝から切れたままなんです。
@@ -64,8 +64,8 @@ steps:
     slug: which-key
     audio:
       register: formal
-      jp: 修理は2番を、料金については3番を押してください。
-      reading: しゅうりはにばんを、りょうきんについてはさんばんをおしてください。
+      jp: 修理については2番を、料金については3番を押してください。
+      reading: しゅうりについてはにばんを、りょうきんについてはさんばんをおしてください。
       en: For repairs press two. For charges press three.
     question: You have a question about your bill. What do you press?
     choices:
@@ -105,6 +105,10 @@ steps:
         reading: まだかたまったままなんです。
       - jp: まだ固まっています。
         reading: まだかたまっています。
+      - jp: 画面が固まったままです。
+        reading: がめんがかたまったままです。
+      - jp: 固まったままなんです。
+        reading: かたまったままなんです。
   - type: quiz
     slug: lights
     audio:
@@ -132,6 +136,7 @@ steps:
       - jp: あ、つながりました。ありがとうございました。
       - jp: 直りました。ありがとうございます。
         reading: なおりました。ありがとうございます。
+      - jp: あ、つながりました。ありがとうございます。
   - type: vocab
     slug: words
 vocabulary:

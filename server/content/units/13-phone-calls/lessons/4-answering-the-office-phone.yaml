@@ -88,6 +88,10 @@ steps:
         reading: あいにく、がいしゅつしております。
       - jp: 申し訳ございません。森は外出しております。
         reading: もうしわけございません。もりはがいしゅつしております。
+      - jp: あいにく、森はただいま外出しております。
+        reading: あいにく、もりはただいまがいしゅつしております。
+      - jp: 申し訳ございません。あいにく外出しております。
+        reading: もうしわけございません。あいにくがいしゅつしております。
   - type: quiz
     slug: where-is-he
     audio:
@@ -118,6 +122,8 @@ steps:
         reading: どのようなごようけんでしょうか。
       - jp: ご用件を伺ってもよろしいでしょうか。
         reading: ごようけんをうかがってもよろしいでしょうか。
+      - jp: ご用件をお伺いできますか。
+        reading: ごようけんをおうかがいできますか。
   - type: quiz
     slug: distant-phone
     audio:
@@ -220,9 +226,9 @@ vocabulary:
     meanings:
       - to put a call through
     example:
-      jp: すぐに取り次ぎます。
-      reading: すぐにとりつぎます。
-      en: I'll put the call through right away.
+      jp: 担当者に電話を取り次ぎました。
+      reading: たんとうしゃにでんわをとりつぎました。
+      en: I put the call through to the person in charge.
 passage:
   title: A note beside the phone
   lines:

@@ -102,6 +102,8 @@ steps:
         reading: でんわがあったことをおつたえください。
       - jp: 電話があったとお伝えいただけますか。
         reading: でんわがあったとおつたえいただけますか。
+      - jp: 電話したとお伝えください。
+        reading: でんわしたとおつたえください。
   - type: speak
     slug: ring-again
     cue: Decline, and say you will ring again.
@@ -120,6 +122,10 @@ steps:
         reading: いえ、のちほどおでんわいたします。
       - jp: いえ、後ほど改めてお電話いたします。
         reading: いえ、のちほどあらためておでんわいたします。
+      - jp: いえ、またお電話いたします。
+        reading: いえ、またおでんわいたします。
+      - jp: いえ、結構です。改めてお電話いたします。
+        reading: いえ、けっこうです。あらためておでんわいたします。
   - type: quiz
     slug: changed-time
     audio:

@@ -96,6 +96,7 @@ steps:
         en: I'm over the moon.
       - jp: もう、うれしくてしょうがないよ。
       - jp: うれしくてたまらない。
+      - jp: うれしくてしょうがないよ。
   - type: speak
     slug: calm-him
     cue: Tell him it's fine and to calm down.
@@ -112,6 +113,8 @@ steps:
         reading: だいじょうぶだから、おちついて。
       - jp: 落ち着いて。大丈夫だよ。
         reading: おちついて。だいじょうぶだよ。
+      - jp: 大丈夫だよ。落ち着いて。
+        reading: だいじょうぶだよ。おちついて。
   - type: quiz
     slug: his-worry
     audio:

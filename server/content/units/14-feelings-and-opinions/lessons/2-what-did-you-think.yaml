@@ -100,6 +100,8 @@ steps:
         reading: きらいってほどじゃない。
       - jp: いや、嫌いってほどじゃないけど。
         reading: いや、きらいってほどじゃないけど。
+      - jp: ううん、嫌いってほどじゃないよ。
+        reading: ううん、きらいってほどじゃないよ。
   - type: quiz
     slug: her-complaint
     audio:
@@ -131,6 +133,8 @@ steps:
         reading: おもったよりよかったよ。
       - jp: 意外とよかった。
         reading: いがいとよかった。
+      - jp: 思ったよりおもしろかった。
+        reading: おもったよりおもしろかった。
   - type: vocab
     slug: words
 vocabulary:

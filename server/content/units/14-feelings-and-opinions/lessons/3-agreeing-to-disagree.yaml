@@ -87,6 +87,10 @@ steps:
         reading: べつにおこってるわけじゃない。
       - jp: ううん、怒ってるわけじゃないよ。
         reading: ううん、おこってるわけじゃないよ。
+      - jp: 怒ってるわけじゃない。
+        reading: おこってるわけじゃない。
+      - jp: 別に怒ってるわけじゃないよ。
+        reading: べつにおこってるわけじゃないよ。
   - type: quiz
     slug: real-reason
     audio:
@@ -119,6 +123,10 @@ steps:
         reading: うん、さんせい。
       - jp: いいね、賛成だよ。
         reading: いいね、さんせいだよ。
+      - jp: 賛成。
+        reading: さんせい。
+      - jp: 私も賛成だよ。
+        reading: わたしもさんせいだよ。
   - type: quiz
     slug: convinced
     audio:

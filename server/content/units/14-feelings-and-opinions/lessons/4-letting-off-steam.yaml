@@ -87,7 +87,7 @@ steps:
     tip: The u in sukkiri is whispered, and a silent beat follows it.
   - type: speak
     slug: sympathise
-    cue: 'Sympathise: say that would be annoying.'
+    cue: Sympathise. Say how annoying that is.
     prompt:
       jp: 1時間待ったのに、謝りもしないんだよ。
       reading: いちじかんまったのに、あやまりもしないんだよ。
@@ -98,6 +98,7 @@ steps:
       - jp: それはいらいらするね。
       - jp: それはひどいね。
       - jp: うわ、それはむかつく。
+      - jp: それ、むかつくね。
   - type: speak
     slug: tease
     cue: 'Tease him: he''s pleased really.'

@@ -4,7 +4,7 @@ register: casual
 steps:
   - type: listen
     slug: dialogue
-    situation: Kenta's date has turned him down, and Mika has brought coffee.
+    situation: The woman Kenta likes has turned him down, and Mika has brought coffee.
     lines:
       - speaker: Mika
         voice: female
@@ -102,6 +102,10 @@ steps:
         reading: あやまらなくていいよ。
       - jp: 全然、謝ることないよ。
         reading: ぜんぜん、あやまることないよ。
+      - jp: 謝ることないって。
+        reading: あやまることないって。
+      - jp: ううん、謝ることないよ。
+        reading: ううん、あやまることないよ。
   - type: quiz
     slug: her-advice
     audio:
@@ -131,6 +135,8 @@ steps:
         reading: うん、げんきでた。ありがとう。
       - jp: ありがとう、元気が出たよ。
         reading: ありがとう、げんきがでたよ。
+      - jp: うん、ありがとう。元気出た。
+        reading: うん、ありがとう。げんきでた。
   - type: vocab
     slug: words
 vocabulary:
@@ -218,7 +224,7 @@ vocabulary:
     example:
       jp: みんなが励ましてくれた。
       reading: みんながはげましてくれた。
-      en: Everyone cheered me on.
+      en: Everyone cheered me up.
 passage:
   title: A late-night message
   lines:
