@@ -39,7 +39,10 @@ def get_word_key(token: Token) -> WordKey:
     if token.part_of_speech in ("助詞", "助動詞"):
         return token.surface, token.reading, f"{token.surface}/{token.part_of_speech_details[0]}"
     details = "/".join(token.part_of_speech_details[:2])
-    tag = f"{token.part_of_speech}/{details}/{token.conjugation_form}"
+    # The class matters because 食べ and 話し can precede て, and 飲み cannot.
+    is_su_verb = token.conjugation_type == "五段-サ行"
+    word_class = token.conjugation_type if is_su_verb else get_word_class(token.conjugation_type)
+    tag = f"{token.part_of_speech}/{details}/{token.conjugation_form}/{word_class}"
     return token.normalised_form, token.reading, tag
 
 

@@ -6,7 +6,7 @@ Rules read and edit the standard spelling. Issues and the correction use the lea
 import re
 import unicodedata
 from dataclasses import dataclass, replace
-from os.path import commonprefix
+from itertools import takewhile
 
 from hanaseba.japanese.kana import contains_kanji
 from hanaseba.japanese.tokenizer import tokenize_text
@@ -16,6 +16,8 @@ _CHARACTER_PATTERN = re.compile("(\\S[\u3099\u309aﾞﾟ]?)[\\s\u200b-\u200d\ufe
 _PUNCTUATION = str.maketrans({".": "。", ",": "、"})
 # The one kanji whose reading changes with conjugation, so its typed kana cannot be reused.
 _KURU_KANJI = "来"
+# Sudachi gives these words their formal readings.
+_SPOKEN_READINGS = {"私": "わたし", "明日": "あした", "言う": "いう"}
 
 
 @dataclass(frozen=True, slots=True)
@@ -40,7 +42,7 @@ def split_characters(text: str) -> list[Character]:
 
 def respell_characters(characters: list[Character], spelling: str) -> list[Character]:
     """Return the characters of one word with spelling as their standard text."""
-    prefix_length, suffix_length = _count_shared_ends(join_standard(characters), spelling)
+    prefix_length, suffix_length = count_shared_ends(join_standard(characters), spelling)
     suffix_start = len(characters) - suffix_length
     changed = characters[prefix_length:suffix_start]
     changed_spelling = spelling[prefix_length : len(spelling) - suffix_length]
@@ -61,7 +63,7 @@ def rewrite_characters(
     offsets = (characters[0].start_offset, characters[-1].end_offset)
     typed = _spell_in_kana(replacement) if use_kana else list(replacement)
     rewritten = [Character(*pair, *offsets) for pair in zip(replacement, typed, strict=True)]
-    prefix_length, suffix_length = _count_shared_ends(join_standard(characters), replacement)
+    prefix_length, suffix_length = count_shared_ends(join_standard(characters), replacement)
     for index in [*range(prefix_length), *range(-suffix_length, 0)]:
         if characters[index].standard != _KURU_KANJI or not use_kana:
             rewritten[index] = characters[index]
@@ -80,20 +82,30 @@ def join_typed(characters: list[Character]) -> str:
     return "".join(character.typed for character in characters)
 
 
-def _count_shared_ends(first: str, second: str) -> tuple[int, int]:
+def count_shared_ends(first: str, second: str) -> tuple[int, int]:
     """Return the lengths of the common prefix and of the common suffix of what follows it."""
-    prefix_length = len(commonprefix([first, second]))
-    remainders = [first[prefix_length:][::-1], second[prefix_length:][::-1]]
-    return prefix_length, len(commonprefix(remainders))
+    prefix_length = _count_shared_prefix(first, second)
+    suffix_length = _count_shared_prefix(first[prefix_length:][::-1], second[prefix_length:][::-1])
+    return prefix_length, suffix_length
+
+
+def convert_to_kana(text: str) -> str:
+    return "".join(_spell_in_kana(text))
+
+
+def _count_shared_prefix(first: str, second: str) -> int:
+    pairs = zip(first, second, strict=False)
+    return len(list(takewhile(lambda pair: pair[0] == pair[1], pairs)))
 
 
 def _spell_in_kana(text: str) -> list[str]:
     """Return the kana of each character of text, as Character.typed holds it."""
     spellings: list[str] = []
     for token in tokenize_text(text):
-        # Sudachi reads 私 as わたくし.
-        reading = "わたし" if token.surface == "私" else token.reading
-        kana = split_characters(reading if contains_kanji(token.surface) else token.surface)
+        if not contains_kanji(token.surface):
+            spellings += token.surface
+            continue
+        kana = split_characters(_SPOKEN_READINGS.get(token.surface, token.reading))
         typed = [character.typed for character in respell_characters(kana, token.surface)]
         spellings += typed if len(typed) == len(token.surface) else token.surface
     return spellings

@@ -1,9 +1,11 @@
 """Checks a learner's text for grammar, word choice and register."""
 
 from collections.abc import Iterable
+from dataclasses import replace
 
 from hanaseba.grammar.aligned_text import (
     Character,
+    convert_to_kana,
     join_standard,
     join_typed,
     rewrite_characters,
@@ -52,7 +54,8 @@ def check_text(text: str, register: Register | None) -> TextCheck:
             original = characters[finding.start : finding.end]
             rewritten = rewrite_characters(original, finding.replacement, use_kana=use_kana)
             characters[finding.start : finding.end] = rewritten
-            issues.append(_create_issue(text, finding, original, rewritten))
+            note = convert_to_kana(finding.note) if use_kana else finding.note
+            issues.append(_create_issue(text, replace(finding, note=note), original, rewritten))
         if findings:
             words = parse_words(join_standard(characters))
     issues.sort(key=lambda issue: issue.start_offset)

@@ -9,7 +9,6 @@ from hanaseba.grammar.syntax import conjugate_lemma
 from hanaseba.grammar.words import Word
 from hanaseba.japanese.conjugation import Form
 
-
 # What can follow the stem of every verb, whatever its class.
 _STEM_SUFFIX_PATTERN = re.compile("ま[すしせ]|た[いくか]|ながら|に")
 _REPLACEABLE_FORMS = (

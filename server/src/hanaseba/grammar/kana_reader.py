@@ -10,9 +10,13 @@ from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cache
-from os.path import commonprefix
 
-from hanaseba.grammar.aligned_text import Character, join_standard, respell_characters
+from hanaseba.grammar.aligned_text import (
+    Character,
+    count_shared_ends,
+    join_standard,
+    respell_characters,
+)
 from hanaseba.grammar.lexicon import BOUNDARY_INDEX, Lemma, load_lexicon
 from hanaseba.grammar.misconjugations import load_misconjugations
 from hanaseba.grammar.word_lists import get_word_table
@@ -20,7 +24,8 @@ from hanaseba.japanese.conjugation import Form, build_paradigm
 from hanaseba.japanese.kana import contains_kanji, to_hiragana
 
 # Costs are negative log probabilities, set on the benchmark's tuning split.
-_MISCONJUGATION_COST = 4.0
+_MISCONJUGATION_COST = 4.5
+_AMBIGUOUS_MISCONJUGATION_COST = 6.5
 _PHONETIC_PARTICLE_COST = 0.5
 _PHONETIC_PARTICLE_COST_WITH_KANJI = 4.0
 _UNKNOWN_CHARACTER_COST = 7.0
@@ -91,8 +96,13 @@ def _list_arcs(text: str, start: int) -> Iterator[tuple[int, _Arc]]:
     particle = _PHONETIC_PARTICLES.get(text[start])
     # Someone who typed を elsewhere, or chose kanji, probably does not mean を by お.
     if particle and not (particle == "を" and particle in text):
-        cost = _PHONETIC_PARTICLE_COST_WITH_KANJI if contains_kanji(text) else _PHONETIC_PARTICLE_COST
-        yield start + 1, _Arc(particle, _get_entry_index(particle), _get_entry_index(particle), cost)
+        cost = (
+            _PHONETIC_PARTICLE_COST_WITH_KANJI if contains_kanji(text) else _PHONETIC_PARTICLE_COST
+        )
+        yield (
+            start + 1,
+            _Arc(particle, _get_entry_index(particle), _get_entry_index(particle), cost),
+        )
     noun_index, number_index = _get_entry_index("ケン"), _get_entry_index("2")
     yield start + 1, _Arc(text[start], noun_index, noun_index, _UNKNOWN_CHARACTER_COST)
     if match := _UNKNOWN_WORD_PATTERN.match(text, start):
@@ -114,14 +124,27 @@ def _load_arcs() -> dict[str, list[_Arc]]:
     for key, spelling in get_word_table("extra_readings").items():
         index = _get_entry_index(spelling)
         arcs[key].append(_Arc(spelling, index, index))
-    for wrong_form, misconjugation in load_misconjugations().items():
-        lemma = misconjugation.lemma
-        entry_index = _get_lemma_index(lemma)
-        ending = next(filter(misconjugation.correct_form.endswith, _FINAL_MORPHEMES), "て")
-        arc = _Arc(wrong_form, entry_index, _get_entry_index(ending), _MISCONJUGATION_COST)
-        for key in {wrong_form, _spell_in_kana(wrong_form, lemma)}:
-            arcs[key].append(arc)
+    for key, arc in _list_misconjugation_arcs():
+        arcs[key].append(arc)
     return dict(arcs)
+
+
+def _list_misconjugation_arcs() -> Iterator[tuple[str, _Arc]]:
+    valid_readings = {
+        _spell_in_kana(form, lemma)
+        for lemma in load_lexicon().lemmas
+        for form in build_paradigm(lemma.text, lemma.word_class).values()
+    }
+    for wrong_form, misconjugation in load_misconjugations().items():
+        entry_index = _get_lemma_index(misconjugation.lemma)
+        if entry_index is None:
+            continue
+        ending = next(filter(misconjugation.correct_form.endswith, _FINAL_MORPHEMES), "て")
+        for key in {wrong_form, _spell_in_kana(wrong_form, misconjugation.lemma)}:
+            # あいて is far more likely to be 空いて than a mistake for 会って.
+            is_ambiguous = key.removesuffix("ら") in valid_readings
+            cost = _AMBIGUOUS_MISCONJUGATION_COST if is_ambiguous else _MISCONJUGATION_COST
+            yield key, _Arc(wrong_form, entry_index, _get_entry_index(ending), cost)
 
 
 @cache
@@ -138,19 +161,19 @@ def _get_entry_index(surface: str) -> int:
 
 
 @cache
-def _get_lemma_index(lemma: Lemma) -> int:
-    """Return the entry of the most frequent form of lemma."""
+def _get_lemma_index(lemma: Lemma) -> int | None:
+    """Return the entry of the most frequent form of lemma, or None for a rarer spelling."""
     forms = build_paradigm(lemma.text, lemma.word_class)
     indexes = _index_entries_by_surface()
     surfaces = (lemma.text, forms[Form.STEM], forms[Form.PAST][:-1])
     candidates = [indexes[surface] for surface in surfaces if surface in indexes]
     entries = load_lexicon().entries
-    return max(candidates, key=lambda index: entries[index].count, default=_get_entry_index(""))
+    return max(candidates, key=lambda index: entries[index].count, default=None)
 
 
 def _spell_in_kana(form: str, lemma: Lemma) -> str:
     if not contains_kanji(lemma.text):
         return to_hiragana(form)
-    shared_length = len(commonprefix([lemma.text[::-1], lemma.reading[::-1]]))
+    _, shared_length = count_shared_ends(lemma.text, lemma.reading)
     kanji = lemma.text[: len(lemma.text) - shared_length]
     return form.replace(kanji, lemma.reading[: len(lemma.reading) - shared_length], 1)

@@ -1,4 +1,4 @@
-"""The forms that come of conjugating a word by another class's rule, such as 飲みて and 寒いくない."""
+"""Forms that come of conjugating a word by the wrong rule, such as 飲みて and 寒いくない."""
 
 from collections.abc import Iterator
 from dataclasses import dataclass
@@ -41,10 +41,12 @@ def load_misconjugations() -> dict[str, Misconjugation]:
     """Return the wrong forms of common words, less those that are right for another word."""
     lexicon = load_lexicon()
     valid_forms = {entry.surface for entry in lexicon.entries} | get_word_list("valid_forms")
-    for lemma in lexicon.lemmas:
+    for lemma in lexicon.lemmas + _list_na_adjectives():
         valid_forms.update(_list_valid_forms(lemma))
+    # 好く is a real but rare verb, and 好きます is nearly always a mistake for 好きです.
+    valid_forms -= {"好きます", "好きません"}
     misconjugations: dict[str, Misconjugation] = {}
-    for lemma in list_common_lemmas():
+    for lemma in _list_common_lemmas():
         for wrong_form, correct_form, issue_code in _list_wrong_forms(lemma):
             if wrong_form not in valid_forms:
                 misconjugations.setdefault(
@@ -53,25 +55,33 @@ def load_misconjugations() -> dict[str, Misconjugation]:
     return misconjugations
 
 
-def list_common_lemmas() -> list[Lemma]:
+def _list_common_lemmas() -> list[Lemma]:
     """Return verbs and adjectives of both kinds, the most frequent first."""
-    lexicon = load_lexicon()
-    na_adjectives = [
+    lemmas = load_lexicon().lemmas + _list_na_adjectives()
+    common_lemmas = [lemma for lemma in lemmas if lemma.count >= _MIN_LEMMA_COUNT]
+    return sorted(common_lemmas, key=lambda lemma: -lemma.count)
+
+
+def _list_na_adjectives() -> list[Lemma]:
+    return [
         Lemma(entry.surface, entry.typed_forms[0], WordClass.NA_ADJECTIVE, entry.count)
-        for entry in lexicon.entries
+        for entry in load_lexicon().entries
         if entry.surface in get_na_adjectives()
     ]
-    lemmas = [lemma for lemma in lexicon.lemmas + na_adjectives if lemma.count >= _MIN_LEMMA_COUNT]
-    return sorted(lemmas, key=lambda lemma: -lemma.count)
 
 
 def _list_valid_forms(lemma: Lemma) -> Iterator[str]:
     forms = build_paradigm(lemma.text, lemma.word_class)
     yield from forms.values()
+    yield forms[Form.PAST] + "ら"
     yield from (forms[Form.NEGATIVE][:-2] + ending for ending in _NEGATIVE_ENDINGS)
     if lemma.word_class is WordClass.I_ADJECTIVE:
         yield from (forms[Form.STEM] + ending for ending in _ADVERB_VERB_ENDINGS)
-    elif not parse_words(lemma.text)[0].is_potential:
+    elif (
+        lemma.word_class is not WordClass.NA_ADJECTIVE
+        and not parse_words(lemma.text)[0].is_potential
+    ):
+        yield forms[Form.VOLITIONAL] + "と思"
         # The second is the everyday 食べれる.
         for potential in (forms[Form.POTENTIAL], forms[Form.POTENTIAL].replace("られる", "れる")):
             if lemma.text not in _DEKIRU_LEMMAS:
@@ -96,6 +106,11 @@ def _list_wrong_i_adjective_forms(lemma: str, forms: dict[Form, str]) -> Iterato
     stem = forms[Form.STEM]
     yield stem + "かった", forms[Form.PAST], IssueCode.ADJECTIVE_PAST
     yield stem + "ないかった", forms[Form.NEGATIVE_PAST], IssueCode.ADJECTIVE_PAST
+    yield lemma + "たら", forms[Form.PAST] + "ら", IssueCode.ADJECTIVE_PAST
+    yield lemma + "ないです", forms[Form.POLITE_NEGATIVE], IssueCode.ADJECTIVE_NEGATIVE
+    yield lemma + "ありません", stem + "ありません", IssueCode.ADJECTIVE_NEGATIVE
+    if lemma not in get_word_list("adjectives_used_as_nouns"):
+        yield stem + "でした", forms[Form.POLITE_PAST], IssueCode.ADJECTIVE_PAST
     yield stem + "じゃない", forms[Form.NEGATIVE], IssueCode.ADJECTIVE_NEGATIVE
     for ending in _ADVERB_VERB_ENDINGS:
         yield lemma + "く" + ending, stem + ending, IssueCode.ADVERB_FORM
@@ -103,6 +118,13 @@ def _list_wrong_i_adjective_forms(lemma: str, forms: dict[Form, str]) -> Iterato
 
 def _list_wrong_na_adjective_forms(lemma: str, forms: dict[Form, str]) -> Iterator[_Row]:
     issue_code = IssueCode.NA_ADJECTIVE_FORM
+    yield lemma + "ます", forms[Form.POLITE], issue_code
+    yield lemma + "ません", forms[Form.POLITE_NEGATIVE], issue_code
+    yield lemma + "ませんでした", forms[Form.POLITE_NEGATIVE_PAST], issue_code
+    if lemma not in get_word_list("na_adjectives_before_nai"):
+        yield lemma + "ないです", forms[Form.POLITE_NEGATIVE], issue_code
+        yield lemma + "ありません", lemma + "じゃありません", issue_code
+    yield lemma + "いです", forms[Form.POLITE], issue_code
     # きれい and 嫌い look like い-adjectives, so learners also drop their い.
     for base in {lemma, lemma.removesuffix("い")}:
         for ending, (form, _) in _ADJECTIVE_ENDINGS.items():
@@ -129,11 +151,17 @@ def _list_wrong_verb_forms(lemma: Lemma, forms: dict[Form, str]) -> Iterator[_Ro
         yield te_form, forms[Form.TE], IssueCode.VERB_TE_FORM
         yield past, forms[Form.PAST], IssueCode.VERB_PAST_FORM
     yield forms[Form.NEGATIVE] + "かった", forms[Form.NEGATIVE_PAST], IssueCode.VERB_NEGATIVE_FORM
-    yield negative_stem + "くない", forms[Form.NEGATIVE], IssueCode.VERB_NEGATIVE_FORM
+    if contains_kanji(lemma.text):
+        yield negative_stem + "くない", forms[Form.NEGATIVE], IssueCode.VERB_NEGATIVE_FORM
+        for base in (lemma.text, stem):
+            yield base + "ようと思", forms[Form.VOLITIONAL] + "と思", IssueCode.VERB_PATTERN
+            yield base + "れば", forms[Form.CONDITIONAL], IssueCode.VERB_PATTERN
+        yield lemma.text + "ば", forms[Form.CONDITIONAL], IssueCode.VERB_PATTERN
     if lemma.word_class is WordClass.GODAN or lemma.text in _DEKIRU_LEMMAS:
         potential = forms[Form.POTENTIAL if lemma.word_class is WordClass.GODAN else Form.PLAIN]
         for ending in ("る", "た", "ない", *_POLITE_ENDINGS):
-            for suffix in ("れ", "られ"):
+            # The causative of many verbs ends in す, and させられる is its passive.
+            for suffix in ("れ",) if lemma.text.endswith("す") else ("れ", "られ"):
                 wrong_form = potential[:-1] + suffix + ending
                 yield wrong_form, potential[:-1] + ending, IssueCode.VERB_POTENTIAL_FORM
 
@@ -157,9 +185,9 @@ def _list_wrong_bases(lemma: Lemma, forms: dict[Form, str]) -> tuple[list[str], 
     te_forms.append(stem + "て")
     if not contains_kanji(text):
         return polite_bases, negative_bases, te_forms
-    te_forms += [root + ending for ending in ("って", "んで", "んて", "いて")]
-    if text.endswith("く"):
-        te_forms.append(root + "いで")
+    te_forms += [root + ending for ending in ("って", "んで", "んて")]
+    if text.endswith(("く", "ぐ")):
+        te_forms.append(root + "いて")
     if text.endswith("る"):
         return [*polite_bases, root], [*negative_bases, root], [*te_forms, root + "て"]
     return polite_bases, negative_bases, te_forms

@@ -97,7 +97,7 @@ def find_governing_verb(particle: Word, *, across_arguments: bool = False) -> Wo
         is_adverbial = word.is_in("adverbs") or word.text_before.endswith("一緒")
         is_quantity = "数詞" in word.tags or "数詞" in word.previous.tags
         is_argument = (
-            word.is_noun or "接頭辞" in word.tags or word.surface in ("を", "と", "の", "に")
+            word.is_noun or "接頭辞" in word.tags or word.surface in ("を", "と", "の", "に", "へ")
         )
         if not (is_adverbial or is_quantity or (across_arguments and is_argument)):
             return None
@@ -117,7 +117,7 @@ def find_last_auxiliary(verb: Word) -> Word:
 
 
 def is_main_verb(verb: Word) -> bool:
-    """Return whether verb is active and ends its clause, so that the particles before it are its own."""
+    """Return whether verb is active and ends its clause, and so owns the earlier particles."""
     following = verb.next if verb.is_verb else verb.next.next
     if following.has_lemma("せる", "させる", "れる", "られる"):
         return False

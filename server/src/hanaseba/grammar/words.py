@@ -4,7 +4,13 @@ from collections.abc import Iterator
 from itertools import pairwise
 
 from hanaseba.grammar.word_lists import get_na_adjectives, get_word_list
-from hanaseba.japanese.conjugation import Form, WordClass, build_paradigm, can_conjugate, get_word_class
+from hanaseba.japanese.conjugation import (
+    Form,
+    WordClass,
+    build_paradigm,
+    can_conjugate,
+    get_word_class,
+)
 from hanaseba.japanese.tokenizer import Token, tokenize_text
 
 _SENTENCE_MARKS = frozenset("。!?♪")
@@ -63,7 +69,11 @@ class Word:
     def is_potential(self) -> bool:
         """Whether the word is a form such as 飲める, which Sudachi normalises to 飲む."""
         is_ichidan = self.word_class is WordClass.ICHIDAN
-        return is_ichidan and self.normalised_form[-2:] != self.lemma[-2:] and self.lemma[-2] in "えけげせてねべめれ"
+        return (
+            is_ichidan
+            and self.normalised_form[-2:] != self.lemma[-2:]
+            and self.lemma[-2] in "えけげせてねべめれ"
+        )
 
     @property
     def is_dictionary_form(self) -> bool:

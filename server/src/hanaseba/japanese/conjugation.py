@@ -132,7 +132,7 @@ _UNIDIC_TYPE_PREFIXES = {
 
 
 def get_word_class(conjugation_type: str) -> WordClass | None:
-    """Return the class of a Token.conjugation_type, or None if it is no modern verb or adjective."""
+    """Return the class of a Token.conjugation_type, or None if it has no modern paradigm."""
     for word_class, prefixes in _UNIDIC_TYPE_PREFIXES.items():
         if conjugation_type.startswith(prefixes):
             return word_class

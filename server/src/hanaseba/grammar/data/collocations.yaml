@@ -33,3 +33,5 @@
 - { nouns: 背, wrong: 短い, correct: 低い, note: A short person is 背が低い. }
 - { nouns: 水 ジュース ビール コーヒー お茶 牛乳, wrong: 寒い, correct: 冷たい, note: 寒い is for weather; things are 冷たい. }
 - { nouns: 値段 物価, wrong: 大きい, correct: 高い, note: Prices are 高い. }
+- { nouns: 電気 テレビ エアコン, wrong: つく 付く 点く, correct: つける, note: Switching on is つける. }
+- { nouns: バス 電車 タクシー, wrong: 取る とる, correct: 使う, note: "To take transport, say 使う or に乗る." }

@@ -117,3 +117,33 @@
   noun_lists: [places]
   allows_other_arguments: true
   note: The place where you do something takes で.
+- issue_code: place_particle
+  wrong: を
+  correct: で
+  verbs: 遊ぶ 働く 会う
+  noun_lists: [places]
+  note: The place where you do something takes で.
+- issue_code: verb_particle
+  wrong: を に
+  correct: と
+  verbs: 遊ぶ デート
+  noun_lists: [people]
+  note: The person that you do it with takes と.
+- issue_code: verb_particle
+  wrong: を
+  correct: と
+  verbs: 話す
+  noun_lists: [people]
+  note: The person that you talk with takes と.
+- issue_code: verb_particle
+  wrong: を
+  correct: に
+  verbs: 聞く
+  noun_lists: [respected_people]
+  note: The person that you ask takes に.
+- issue_code: verb_particle
+  wrong: が に
+  correct: を
+  verbs: 読む 見る 勉強
+  noun_lists: [media, languages]
+  note: What you read, watch or study takes を.

@@ -21,6 +21,7 @@ _NEGATIVE_FORMS = {
     Form.PLAIN: Form.NEGATIVE,
     Form.PAST: Form.NEGATIVE_PAST,
 }
+_CLAUSE_PARTICLES = ("と", "って", "より", "けど", "から", "まで")
 _COPULA_FORMS = {"です": Form.POLITE, "でした": Form.POLITE_PAST}
 _COUNTER = "([1-9一二三四五六七八九])(つ|人|匹|本|枚|冊|台|個|杯)"
 _COUNT_AFTER_NOUN_PATTERN = re.compile(f"[がをは]{_COUNTER}(?![でと目ずのもに分前暮当用]|だけで)")
@@ -66,7 +67,7 @@ def find_missing_negative(word: Word) -> Finding | None:
     if not predicate or predicate.form not in _NEGATIVE_FORMS:
         return None
     head = predicate.head
-    if head.has_lemma("ない", "無い") or head.is_in("negative_in_meaning"):
+    if head.has_lemma("ない", "無い", "らしい") or head.is_in("negative_in_meaning"):
         return None
     # 全然大丈夫 and 全然いける are everyday speech.
     if word.has_lemma("全然") and not head.is_in("negated_after_zenzen"):
@@ -81,7 +82,9 @@ def find_missing_negative(word: Word) -> Finding | None:
 
 def find_wrong_counter(word: Word) -> Finding | None:
     """犬が二人います → 犬が二匹います."""
-    counters = "人" if word.is_in("people") else get_word_table("counters").get(word.normalised_form)
+    counters = (
+        "人" if word.is_in("people") else get_word_table("counters").get(word.normalised_form)
+    )
     if not counters or word.previous.is_noun:
         return None
     match = _COUNT_AFTER_NOUN_PATTERN.match(word.text, word.end)
@@ -90,12 +93,16 @@ def find_wrong_counter(word: Word) -> Finding | None:
         # 二人の本 is a book that belongs to two people.
         if match and match.group(2) == "人" and not word.is_in("animals"):
             return None
-    elif match and (word.next.surface == "は" or word.next.surface == "が" and not _counts_subject(word)):
+    elif match and (
+        word.next.surface == "は" or (word.next.surface == "が" and not _counts_subject(word))
+    ):
         return None
     if match is None or match.group(2) in counters:
         return None
     note = f"{word.surface} is counted with {counters[0]}."
-    return Finding(IssueCode.COUNTER, match.start(1), match.end(2), match.group(1) + counters[0], note)
+    return Finding(
+        IssueCode.COUNTER, match.start(1), match.end(2), match.group(1) + counters[0], note
+    )
 
 
 def _counts_subject(noun: Word) -> bool:
@@ -107,19 +114,24 @@ def _counts_subject(noun: Word) -> bool:
 def _find_only_predicate(word: Word) -> Predicate | None:
     """Return the first predicate after word, if it ends the sentence."""
     for head in word.iterate_following():
-        if head.is_particle_of("と", "って", "より", "けど", "から", "まで") and not head.previous.is_noun:
-            return None
         predicate = _read_copula_predicate(head) or read_predicate(head)
-        is_attributive = head.is_i_adjective and (head.next.is_noun or head.form.startswith("連用"))
         if predicate and is_sentence_final(predicate.last):
             return predicate
-        if head.has_lemma("ない", "無い"):
+        if _ends_clause(head):
             return None
-        is_purpose = head.is_verb and head.next.surface == "に"
-        if (predicate or head.is_auxiliary) and not (is_attributive or is_purpose):
-            if not (head.surface in ("な", "に") or head.next.next.has_lemma("居る")):
-                return None
     return None
+
+
+def _ends_clause(word: Word) -> bool:
+    """Adjectives that describe a later word, 見に行く and 〜ている stay inside their clause."""
+    if word.is_particle:
+        return word.surface in _CLAUSE_PARTICLES and not word.previous.is_noun
+    if word.is_i_adjective:
+        is_modifier = word.next.is_noun or word.form.startswith("連用")
+        return word.has_lemma("無い") or not is_modifier
+    if word.is_verb:
+        return word.next.surface != "に" and not word.next.next.has_lemma("居る")
+    return word.is_auxiliary and word.surface not in ("な", "に")
 
 
 def _read_copula_predicate(head: Word) -> Predicate | None:

@@ -13,13 +13,15 @@ from hanaseba.japanese.kana import contains_kanji
 _MAX_FORM_LENGTH = 12
 # After these, a final た is part of たい or of another word: 待ちたくない, 飲みたて.
 _NOT_PAST_PATTERN = re.compile("[いくぃーっげてちまびめ]|か[っろ]|が[らりるっ]|そう|けれ|さ")
+# These show that って is the topic or quoting particle, and that ば begins ばかり.
+_NOT_VERB_ENDING_PATTERN = re.compile("あ[りる]|言|かり|っか")
 _NOTES = {
     IssueCode.VERB_TE_FORM: "The て-form of {lemma} is {form}.",
     IssueCode.VERB_PAST_FORM: "The plain past of {lemma} is {form}.",
     IssueCode.VERB_POLITE_FORM: "In polite speech, {lemma} becomes {form}.",
     IssueCode.VERB_NEGATIVE_FORM: "In the negative, {lemma} becomes {form}.",
     IssueCode.VERB_POTENTIAL_FORM: "{form} already says what can be done, so it needs no extra れ.",
-    IssueCode.VERB_PATTERN: "たい joins the part of a verb that comes before ます.",
+    IssueCode.VERB_PATTERN: "In this pattern, {lemma} becomes {form}.",
     IssueCode.ADJECTIVE_PAST: "In the past, {lemma} becomes {form}.",
     IssueCode.ADJECTIVE_NEGATIVE: "In the negative, {lemma} becomes {form}.",
     IssueCode.ADJECTIVE_TE_FORM: "To lead into what follows, {lemma} becomes {form}.",
@@ -80,7 +82,9 @@ def find_noun_with_adjective_ending(word: Word) -> Finding | None:
     """学生くない → 学生じゃない, and 雨かった → 雨だった."""
     if not word.text_after.startswith(tuple(_NOUN_ENDINGS)):
         return None
-    is_predicate = word.is_na_adjective or "形状詞可能" in word.tags or word.is_in("predicate_nouns")
+    is_predicate = (
+        word.is_na_adjective or "形状詞可能" in word.tags or word.is_in("predicate_nouns")
+    )
     # After other nouns, かった can be 買った.
     is_noun = word.is_noun and len(word.surface) > 1 and word.text_after.startswith("く")
     if not (is_predicate or (is_noun and contains_kanji(word.surface))):
@@ -88,7 +92,9 @@ def find_noun_with_adjective_ending(word: Word) -> Finding | None:
     ending = next(filter(word.text_after.startswith, _NOUN_ENDINGS))
     note = f"{word.surface} takes the endings of です, not those of an い-adjective."
     replacement = word.surface + _NOUN_ENDINGS[ending]
-    return Finding(IssueCode.NA_ADJECTIVE_FORM, word.start, word.end + len(ending), replacement, note)
+    return Finding(
+        IssueCode.NA_ADJECTIVE_FORM, word.start, word.end + len(ending), replacement, note
+    )
 
 
 def find_noun_with_verb_ending(word: Word) -> Finding | None:
@@ -102,7 +108,11 @@ def find_noun_with_verb_ending(word: Word) -> Finding | None:
         return Finding(IssueCode.MISSING_SURU, word.start, end, f"{word.surface}し{ending}", note)
     is_adjective = word.is_na_adjective or (word.is_i_adjective and word.is_dictionary_form)
     # Sudachi reads the stems of some verbs as nouns: 汗かき + ます.
-    is_noun = word.is_noun and not word.is_unknown and word.surface[-1] not in "いきぎしちびみりけめれ"
+    is_noun = (
+        word.is_noun
+        and not word.is_unknown
+        and word.surface[-1] not in "いきぎしちびみりえけげせてべめれ"
+    )
     if ending in _POLITE_COPULA_FORMS and (is_adjective or is_noun):
         note = "ます is for verbs, so nouns and adjectives end in です."
         replacement = word.conjugate(_POLITE_COPULA_FORMS[ending])
@@ -154,16 +164,24 @@ def _is_whole_form(first: Word, end: int, misconjugation: Misconjugation) -> boo
     form, lemma = first.text[first.start : end], misconjugation.lemma.text
     if first.end >= end or (form[-1] in "ただ" and _NOT_PAST_PATTERN.match(first.text, end)):
         return False
+    if form.endswith(("って", "ば")) and _NOT_VERB_ENDING_PATTERN.match(first.text, end):
+        return False
     # Speech follows a noun with って or ない: 話って, 休みない.
     is_noun = first.is_noun or first.next.surface == "ない"
-    if is_noun and first.surface in get_word_list("verbal_nouns") and form[len(first.surface)] in "っな":
+    if (
+        is_noun
+        and first.surface in get_word_list("verbal_nouns")
+        and form[len(first.surface)] in "っな"
+    ):
         return False
     if contains_kanji(form):
         return "接頭辞" not in first.previous.tags or form.startswith(lemma)
     last = first
     while last.end < end:
         last = last.next
-    if first.is_particle or first.is_auxiliary or not (last.end == end or last.is_verb):
+    is_adjective = misconjugation.lemma.word_class is WordClass.I_ADJECTIVE
+    starts_inside_word = (first.is_particle or first.is_auxiliary) and not is_adjective
+    if starts_inside_word or not (last.end == end or last.is_verb):
         return False
     return form.startswith(lemma) or not (first.previous.is_verb or first.previous.is_i_adjective)
 

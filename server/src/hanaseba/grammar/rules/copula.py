@@ -14,7 +14,7 @@ _NEGATIVE_COPULA_PATTERN = re.compile(
     "(?:じゃ|では)(ありませんでした|ありません(?!でした)|なかったです|ないです|なかった(?!です))(?![かけっ?])"
 )
 _PLAIN_COPULA_PATTERN = re.compile("だ(と(思|おも|言|聞)|から|けど|し、|そうです|[よね]?([。!]|$))")
-_COPULA_BEFORE_POLITE_PATTERN = re.compile("[だな](?=です|でした)|だった(?=でした)")
+_COPULA_BEFORE_POLITE_PATTERN = re.compile("[だな](?=です|でした)|(だった|です)(?=でした)")
 
 
 def find_copula_as_adjective_past(word: Word) -> Finding | None:
@@ -44,7 +44,22 @@ def find_copula_as_adjective_negative(word: Word) -> Finding | None:
         return None
     note = "In the negative, the final い becomes く, with no じゃ."
     replacement = word.conjugate(Form.STEM) + match.group(1)
-    return Finding(IssueCode.ADJECTIVE_NEGATIVE, word.start, word.end + match.end(), replacement, note)
+    return Finding(
+        IssueCode.ADJECTIVE_NEGATIVE, word.start, word.end + match.end(), replacement, note
+    )
+
+
+def find_copula_as_verb_negative(word: Word) -> Finding | None:
+    """行くじゃありません → 行きません."""
+    match = _NEGATIVE_COPULA_PATTERN.match(word.text_after)
+    if not match or not (word.is_verb and word.conjugates_as_verb and word.is_dictionary_form):
+        return None
+    is_past = match.group(1).endswith(("た", "たです"))
+    replacement = word.conjugate(Form.POLITE_NEGATIVE_PAST if is_past else Form.POLITE_NEGATIVE)
+    note = "A verb has its own negative, with no じゃ."
+    return Finding(
+        IssueCode.VERB_NEGATIVE_FORM, word.start, word.end + match.end(), replacement, note
+    )
 
 
 def find_plain_copula_after_predicate(word: Word) -> Finding | None:
@@ -71,6 +86,15 @@ def find_polite_copula_after_verb(word: Word) -> Finding | None:
     last = copula.next if is_past else copula
     if not (is_past or copula.surface == "です") or not is_clause_final(last):
         return None
+    if any(
+        other.has_lemma("趣味", "夢") and other.next.surface == "は"
+        for other in word.iterate_preceding()
+    ):
+        note = "こと turns a verb into a noun, so that です can follow."
+        replacement = (
+            f"{word.text[word.start : copula.start]}こと{word.text[copula.start : last.end]}"
+        )
+        return replace_words(IssueCode.VERB_PATTERN, word, last, replacement, note)
     form = Form.POLITE_PAST if is_past else PLAIN_TO_POLITE[predicate.form]
     note = "A verb is made polite with ます, not です."
     return replace_words(IssueCode.VERB_POLITE_FORM, word, last, word.conjugate(form), note)
@@ -94,11 +118,15 @@ def find_wrong_copula_before_conjunction(word: Word) -> Finding | None:
         end, replacement = word.end + match.end(), f"{word.surface}な{match.group(1)}"
     elif is_na_adjective and (match := re.match("ので(?![はも])|んです", word.text_after)):
         end, replacement = word.end + match.end(), f"{word.surface}な{match.group()}"
-    elif is_na_adjective and (match := re.match("から|けど|と思い?[まう]", word.text_after)):
+    elif is_na_adjective and (
+        match := re.match("から(?!始|はじ)|けど|と思い?[まう]", word.text_after)
+    ):
         end, replacement = word.next.end, f"{word.surface}だ{word.next.surface}"
     else:
         return None
-    note = "A noun or a な-adjective takes だ before から, けど and と, and な before ので and んです."
+    note = (
+        "A noun or a な-adjective takes だ before から, けど and と, and な before ので and んです."
+    )
     return Finding(IssueCode.COPULA, word.start, end, replacement, note)
 
 
@@ -110,6 +138,7 @@ def _is_misparsed(word: Word) -> bool:
 RULES = (
     find_copula_as_adjective_past,
     find_copula_as_adjective_negative,
+    find_copula_as_verb_negative,
     find_plain_copula_after_predicate,
     find_polite_copula_after_verb,
     find_doubled_copula,

@@ -11,7 +11,11 @@ from hanaseba.grammar.syntax import (
 from hanaseba.grammar.word_lists import get_word_table
 from hanaseba.grammar.words import Word
 
-_KNOWING_FORMS = {"ていますか": "ご存じですか", "てますか": "ご存じですか", "ています": "ご存じです"}
+_KNOWING_FORMS = {
+    "ていますか": "ご存じですか",
+    "てますか": "ご存じですか",
+    "ています": "ご存じです",
+}
 
 
 def find_missing_honorific(word: Word) -> Finding | None:
@@ -66,12 +70,48 @@ def find_reversed_respect(word: Word) -> Finding | None:
 
 def find_honorific_for_own_family(word: Word) -> Finding | None:
     """私のお母さん → 私の母."""
-    if word.previous.surface != "の" or not word.previous.previous.is_in("first_person"):
+    is_own = word.previous.surface == "の" and word.previous.previous.is_in("first_person")
+    return _replace_family_term(word) if is_own else None
+
+
+def find_honorific_for_unowned_family(word: Word) -> Finding | None:
+    """お母さんは医者です → 母は医者です. A question or a ね is about the listener's family."""
+    if not word.previous.is_sentence_boundary or word.text.startswith(
+        ("ご", "奥様", "お子"), word.start
+    ):
         return None
+    if any(
+        other.surface in ("か", "ね")
+        or other.next.surface.startswith("?")
+        or other.is_in("honorific_words")
+        for other in word.iterate_following()
+    ):
+        return None
+    return _replace_family_term(word)
+
+
+def find_plain_formal_request(word: Word) -> Finding | None:
+    """待ってください → お待ちください."""
+    honorific = get_word_table("honorific_requests").get(word.normalised_form)
+    if (
+        not honorific
+        or word.is_quoted
+        or not word.next.text_after.startswith(("ください", "下さい"))
+    ):
+        return None
+    if not word.next.is_particle_of("て", "で") or word.previous.is_particle_of("て"):
+        return None
+    note = f"In formal talk, the request is {honorific}ください."
+    last = word.next.next
+    return replace_words(IssueCode.HONORIFIC_VERB, word, last, honorific + last.surface, note)
+
+
+def _replace_family_term(word: Word) -> Finding | None:
     for term, plain_term in get_word_table("own_family_terms").items():
         if word.text.startswith(term, word.start) and not word.is_quoted:
             note = f"Outside the family, call your own {term} {plain_term}."
-            return Finding(IssueCode.FAMILY_TERM, word.start, word.start + len(term), plain_term, note)
+            end = word.start + len(term)
+            return Finding(IssueCode.FAMILY_TERM, word.start, end, plain_term, note)
     return None
 
 
@@ -112,4 +152,9 @@ POLITE_RULES = (
     find_honorific_for_own_family,
     find_plain_term_for_other_family,
 )
-FORMAL_RULES = (find_missing_honorific, find_missing_humble_verb)
+FORMAL_RULES = (
+    find_honorific_for_unowned_family,
+    find_plain_formal_request,
+    find_missing_honorific,
+    find_missing_humble_verb,
+)

@@ -8,8 +8,10 @@ from hanaseba.grammar.syntax import is_concrete_noun, is_marked_noun, read_predi
 from hanaseba.grammar.word_lists import get_word_list, get_word_table
 from hanaseba.grammar.words import Word
 from hanaseba.japanese.conjugation import Form
+from hanaseba.japanese.kana import to_hiragana
 
 _ADVERB_NOTE = "Before a verb, an い-adjective ends in く and a な-adjective in に."
+_BECOMING_PATTERN = re.compile("な(る(?!べく|ほど)|り[また]|っ[たて])")
 _EXCESS_PATTERN = re.compile("(すぎ|過ぎ)[るまて]")
 
 
@@ -25,7 +27,9 @@ def find_wrong_adjective_link(word: Word) -> Finding | None:
     if following.is_auxiliary or following.has_lemma("有る", "御座る", "御", "おじゃる"):
         return None
     note = "An い-adjective joins the next description with くて."
-    return replace_words(IssueCode.ADJECTIVE_TE_FORM, word, word.next, word.conjugate(Form.TE), note)
+    return replace_words(
+        IssueCode.ADJECTIVE_TE_FORM, word, word.next, word.conjugate(Form.TE), note
+    )
 
 
 def find_wrong_na_adjective_link(word: Word) -> Finding | None:
@@ -70,8 +74,11 @@ def find_wrong_na_adverb(word: Word) -> Finding | None:
     if not (word.is_na_adjective or word.is_in("occupations")):
         return None
     verb = word.next
-    if re.match("な(る(?!べく|ほど)|り[また]|っ[たて])", word.text_after):
-        return Finding(IssueCode.ADVERB_FORM, word.start, word.end, word.surface + "に", _ADVERB_NOTE)
+    # 多大なる努力 has the literary copula なる.
+    if _BECOMING_PATTERN.match(word.text_after) and not _is_described_noun(verb.next):
+        return Finding(
+            IssueCode.ADVERB_FORM, word.start, word.end, word.surface + "に", _ADVERB_NOTE
+        )
     if verb.surface in ("な", "く"):
         verb = verb.next
     elif not word.is_in("manner_adjectives"):
@@ -118,10 +125,10 @@ def find_missing_na(word: Word) -> Finding | None:
     noun = word.next.next if link else word.next
     if link == "の" and word.is_in("na_adjectives_with_no"):
         return None
-    if word.surface + noun.surface in get_word_list("compounds") or word.is_in("adverbs") and not link:
+    if not link and _can_form_compound(word, noun):
         return None
     is_noun_like = word.is_in("na_adjectives_used_as_nouns") or link == "だ"
-    if not link and "形状詞" not in word.tags:
+    if not link and ("形状詞" not in word.tags or word.surface.endswith("的")):
         is_noun_like = True
     if not (is_concrete_noun(noun) if is_noun_like else _is_described_noun(noun)):
         return None
@@ -167,11 +174,60 @@ def find_determiner_without_noun(word: Word) -> Finding | None:
     return replace_words(IssueCode.DEMONSTRATIVE, word, word, pronoun, note)
 
 
+def find_missing_no(word: Word) -> Finding | None:
+    """私名前は → 私の名前は, and 机上に → 机の上に."""
+    noun = word.next
+    is_owner = word.is_in("first_person") and (
+        noun.is_in("family") or noun.has_lemma("名前", "趣味")
+    )
+    is_reference = (
+        word.is_in("things", "places") and noun.is_in("positions") and "名詞" in noun.tags
+    )
+    has_particle = noun.next.is_particle_of("は") if is_owner else noun.next.is_particle_of("に")
+    if (
+        not (is_owner or is_reference)
+        or not has_particle
+        or noun.has_lemma("前", "中", "近く", "側", "横")
+    ):
+        return None
+    replacement = f"{word.surface}の{noun.surface}"
+    return replace_words(
+        IssueCode.NOUN_MODIFIER, word, noun, replacement, "Two nouns join with の."
+    )
+
+
+def find_link_after_onaji(word: Word) -> Finding | None:
+    """同じな本 → 同じ本."""
+    noun = word.next.next
+    if (
+        not word.has_lemma("同じ")
+        or word.next.surface not in ("な", "の")
+        or not _is_described_noun(noun)
+    ):
+        return None
+    note = "同じ goes straight before its noun."
+    return replace_words(IssueCode.NOUN_MODIFIER, word, noun, word.surface + noun.surface, note)
+
+
+def _can_form_compound(adjective: Word, noun: Word) -> bool:
+    """Speech drops な from loanwords and from some set pairs: シンプル家電, 得意料理."""
+    return (
+        adjective.is_in("adverbs", "na_adjectives_used_as_prefixes")
+        or adjective.surface + noun.surface in get_word_list("compounds")
+        or (
+            any(to_hiragana(word.surface) != word.surface for word in (adjective, noun))
+            and not adjective.is_in("na_adjectives")
+        )
+    )
+
+
 def _is_described_noun(word: Word) -> bool:
     if is_concrete_noun(word):
         return True
     head = word.next if "接頭辞" in word.tags else word
-    is_adverbial = "副詞可能" in head.tags and not head.has_lemma("所", "日", "時", "朝", "夜", "夏", "冬")
+    is_adverbial = "副詞可能" in head.tags and not head.has_lemma(
+        "所", "日", "時", "朝", "夜", "夏", "冬"
+    )
     if head.tags & {"代名詞", "数詞", "形状詞可能", "サ変形状詞可能"} or is_adverbial:
         return False
     return is_marked_noun(word) and not head.is_in("formal_nouns")
@@ -185,6 +241,8 @@ RULES = (
     find_extra_link_before_noun,
     find_missing_na,
     find_na_after_noun,
+    find_missing_no,
+    find_link_after_onaji,
     find_pronoun_before_noun,
     find_determiner_without_noun,
 )

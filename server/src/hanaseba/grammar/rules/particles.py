@@ -12,14 +12,26 @@ from hanaseba.grammar.syntax import (
     is_main_verb,
     is_person,
     is_place,
+    is_sentence_final,
     list_clause_words,
+    read_predicate,
 )
 from hanaseba.grammar.word_lists import list_particle_patterns
 from hanaseba.grammar.words import Word
+from hanaseba.japanese.conjugation import Form
 
 _CLOCK_PATTERN = re.compile("([0-9一二三四五六七八九十何]時半?|曜日)$")
 _DURATION_PATTERN = re.compile("[0-9一二三四五六七八九十](時間|週間|年間|日間|分間)$")
-_DOUBLED_PARTICLES = {"をも": "も", "がも": "も", "はも": "も", "もを": "も", "をは": "は", "がは": "は", "はが": "は", "はを": "は"}
+_DOUBLED_PARTICLES = {
+    "をも": "も",
+    "がも": "も",
+    "はも": "も",
+    "もを": "も",
+    "をは": "は",
+    "がは": "は",
+    "はが": "は",
+    "はを": "は",
+}
 
 
 def find_wrong_verb_particle(word: Word) -> Finding | None:
@@ -57,25 +69,51 @@ def find_de_for_existence(word: Word) -> Finding | None:
         exists = exists and verb.next.has_lemma("ます")
     else:
         verb = subject.next.next
-        exists = subject.next.surface == "が" and subject.is_in("people", "animals", "things", "places")
+        exists = subject.next.surface == "が" and subject.is_in(
+            "people", "animals", "things", "places"
+        )
     if not exists or not verb.has_lemma("有る", "居る") or not is_main_verb(verb):
         return None
     note = "The place where something is takes に."
     return replace_particle(IssueCode.PLACE_PARTICLE, word, "に", note)
 
 
+def find_ni_for_event(word: Word) -> Finding | None:
+    """公園に祭りがあります → 公園で祭りがあります."""
+    event = word.next.next if "接頭辞" in word.next.tags else word.next
+    if (
+        not word.is_particle_of("に")
+        or not is_place(word.previous)
+        or not event.is_in("held_events")
+    ):
+        return None
+    if event.next.surface != "が" or not event.next.next.has_lemma("有る"):
+        return None
+    note = "The place where an event happens takes で."
+    return replace_particle(IssueCode.PLACE_PARTICLE, word, "で", note)
+
+
 def find_ni_after_relative_time(word: Word) -> Finding | None:
     """明日に行きます → 明日行きます."""
     time = word.previous
-    if not word.is_particle_of("に") or not time.is_in("relative_times") or word.next.is_particle:
+    if not word.is_particle_of("に") or not time.is_in("relative_times"):
+        return None
+    if word.next.is_particle and word.next.surface != "の":
         return None
     verb = next((other for other in word.iterate_following() if other.is_verb), None)
     # 予定を明日に… and 昨日から今日に… move something to that time.
-    if verb is None or time.previous.surface in ("を", "から", "の", "な") or time.previous.word_class:
+    if (
+        verb is None
+        or time.previous.surface in ("を", "から", "の", "な")
+        or time.previous.word_class
+    ):
         return None
     action = verb.previous if verb.has_lemma("する") and "サ変可能" in verb.previous.tags else verb
     has_object = verb.previous.surface == "を"
-    if not has_object and (action.is_in("verbs_after_time_and_ni") or verb.previous.surface == "に" and verb.has_lemma("成る")):
+    if not has_object and (
+        action.is_in("verbs_after_time_and_ni")
+        or (verb.previous.surface == "に" and verb.has_lemma("成る"))
+    ):
         return None
     note = f"{time.surface} needs no に, which is for clock times and dates."
     return replace_particle(IssueCode.TIME_PARTICLE, word, "", note)
@@ -100,7 +138,9 @@ def find_wrong_clock_particle(word: Word) -> Finding | None:
 
 def find_topic_on_question_word(word: Word) -> Finding | None:
     """誰は来る → 誰が来る."""
-    if not word.is_particle_of("は") or word.text_after.startswith(("とも", "さて", "なく", "無く")):
+    if not word.is_particle_of("は") or word.text_after.startswith(
+        ("とも", "さて", "なく", "無く")
+    ):
         return None
     host = word.previous
     is_question_word = host.has_lemma("誰", "何", "どれ", "どちら", "どっち", "何処", "どなた")
@@ -113,11 +153,47 @@ def find_topic_on_question_word(word: Word) -> Finding | None:
 def find_doubled_particle(word: Word) -> Finding | None:
     """本をも → 本も."""
     particle = _DOUBLED_PARTICLES.get(word.surface + word.next.surface)
-    if not particle or not word.previous.is_noun or not (word.is_particle and word.next.is_particle):
+    if (
+        not particle
+        or not word.previous.is_noun
+        or not (word.is_particle and word.next.is_particle)
+    ):
         return None
     note = f"{particle} takes the place of が and を, so one particle is enough."
     host = word.previous
     return replace_words(IssueCode.EXTRA_PARTICLE, host, word.next, host.surface + particle, note)
+
+
+def find_second_object(word: Word) -> Finding | None:
+    """友達を本をあげる → 友達に本をあげる, and 日本語を勉強をする → 日本語を勉強する."""
+    noun, particle = word.next, word.next.next
+    if not word.is_particle_of("を") or not noun.is_noun or not particle.is_particle_of("を"):
+        return None
+    if "サ変可能" in noun.tags and particle.next.has_lemma("する") and not is_person(word.previous):
+        note = "A verb takes one を, so put する straight after its noun."
+        return replace_particle(IssueCode.EXTRA_PARTICLE, particle, "", note)
+    if is_person(word.previous):
+        note = "The person on the receiving end takes に."
+        return replace_particle(IssueCode.VERB_PARTICLE, word, "に", note)
+    return None
+
+
+def find_object_of_adjective(word: Word) -> Finding | None:
+    """頭を痛いです → 頭が痛いです."""
+    if not word.is_particle_of("を"):
+        return None
+    adjective = word.next.next if word.next.is_in("adverbs") else word.next
+    predicate = read_predicate(adjective) if adjective.is_i_adjective else None
+    if (
+        not predicate
+        or predicate.form in (Form.STEM, Form.TE)
+        or adjective.is_in("preference_words")
+    ):
+        return None
+    if not is_sentence_final(predicate.last):
+        return None
+    note = "An adjective takes が, because only verbs take を."
+    return replace_particle(IssueCode.SUBJECT_PARTICLE, word, "が", note)
 
 
 def find_object_of_preference(word: Word) -> Finding | None:
@@ -161,7 +237,9 @@ def _has_other_governor(particle: Word, verb: Word) -> bool:
     if particle.surface == "を":
         return bool(later_verbs) and verb.is_in("manner_verbs")
     if particle.surface == "に" and is_place(particle.previous):
-        return following.surface == "に" or any(word.is_in("location_verbs") for word in later_verbs)
+        return following.surface == "に" or any(
+            word.is_in("location_verbs") for word in later_verbs
+        )
     return bool(later_verbs) or particle.surface == "が"
 
 
@@ -169,8 +247,11 @@ RULES = (
     find_doubled_particle,
     find_wrong_verb_particle,
     find_de_for_existence,
+    find_ni_for_event,
     find_ni_after_relative_time,
     find_wrong_clock_particle,
     find_topic_on_question_word,
+    find_second_object,
+    find_object_of_adjective,
     find_object_of_preference,
 )

@@ -63,7 +63,11 @@ def find_written_negative(word: Word) -> Finding | None:
 
 def find_final_farewell(word: Word) -> Finding | None:
     """さようなら → またね."""
-    if word.surface not in ("さようなら", "さよなら") or word.is_quoted or not word.next.is_boundary:
+    if (
+        word.surface not in ("さようなら", "さよなら")
+        or word.is_quoted
+        or not word.next.is_boundary
+    ):
         return None
     note = "さようなら sounds like a long goodbye, so friends say またね."
     return replace_words(IssueCode.TEXTBOOK_PHRASING, word, word, "またね", note)

@@ -28,7 +28,13 @@ _POLITE_PARTICLES = {
     "かい": "か",
     "い": "か",
 }
-_POLITE_COPULAS = {"だ": "です", "だった": "でした", "だろう": "でしょう", "だろ": "でしょう"}
+_POLITE_COPULAS = {
+    "だ": "です",
+    "だった": "でした",
+    "だろう": "でしょう",
+    "だろ": "でしょう",
+    "でしょ": "でしょう",
+}
 _TRAILING_CONJUNCTIONS = ("けど", "から", "し", "が", "けれど")
 
 
@@ -85,7 +91,7 @@ def find_plain_predicate(word: Word) -> Finding | None:
     predicate = read_predicate(word)
     if not predicate or predicate.form not in PLAIN_TO_POLITE or _is_exempt(word):
         return None
-    if word.is_in("exclamations") and predicate.last.next.is_boundary and word.previous.is_boundary:
+    if word.is_in("exclamations") and word.next.is_boundary and word.previous.is_boundary:
         return None
     following = predicate.last.next
     if following.surface == "の" and is_sentence_final(following):
@@ -98,7 +104,11 @@ def find_plain_predicate(word: Word) -> Finding | None:
 def find_plain_copula(word: Word) -> Finding | None:
     """学生だ → 学生です, and 本当なの？ → 本当なんですか？."""
     host = word.previous
-    if word.lemma != "だ" or word.has_lemma("た") or _is_exempt(word):
+    if (
+        not (word.lemma == "だ" or word.surface == "でしょ")
+        or word.has_lemma("た")
+        or _is_exempt(word)
+    ):
         return None
     first = word if host.is_boundary else host
     prefix = word.text[first.start : word.start]
@@ -111,15 +121,15 @@ def find_plain_copula(word: Word) -> Finding | None:
 
 def find_missing_polite_copula(word: Word) -> Finding | None:
     """そうね → そうですね, and 駅はどこ？ → 駅はどこですか？."""
-    if not (word.is_noun or "形状詞" in word.tags or word.has_lemma("そう", "どう")):
+    if not (word.is_noun or "形状詞" in word.tags or word.has_lemma("そう", "どう", "幾ら")):
         return None
     has_particle = word.next.is_particle_of("ね", "よ", "さ", "かい")
-    asks = word.text_after.startswith("?") and (
-        word.is_in("question_words") or word.is_na_adjective
-    )
+    is_asked = word.next.is_sentence_boundary and word.is_in("question_words")
+    asks = is_asked or (word.text_after.startswith("?") and word.is_na_adjective)
     if _is_exempt(word) or not (has_particle or asks):
         return None
-    return _create_polite_finding(word, word, word.surface + "です")
+    needs_ka = is_asked and not word.text_after.startswith("?")
+    return _create_polite_finding(word, word, word.surface + ("ですか" if needs_ka else "です"))
 
 
 def find_plain_request(word: Word) -> Finding | None:
@@ -183,7 +193,7 @@ def _create_polite_finding(first: Word, last: Word, polite: str) -> Finding | No
     while last.next is not mark:
         last = last.next
         particles += _POLITE_PARTICLES.get(last.surface, last.surface)
-    if not particles and mark.surface.startswith("?"):
+    if not particles and mark.surface.startswith("?") and not polite.endswith("でしょう"):
         particles = "か"
     return replace_words(IssueCode.TOO_CASUAL, first, last, polite + particles, _POLITE_NOTE)
 

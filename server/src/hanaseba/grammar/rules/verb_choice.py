@@ -8,6 +8,7 @@ from hanaseba.grammar.syntax import (
     find_last_auxiliary,
     is_main_verb,
     is_person,
+    is_sentence_final,
     list_clause_words,
     read_predicate,
 )
@@ -22,7 +23,10 @@ def find_wrong_existence_verb(word: Word) -> Finding | None:
     """猫があります → 猫がいます, and 本がいます → 本があります."""
     if not word.is_verb or not word.has_lemma("有る", "居る"):
         return None
-    if word.previous.surface in ("て", "で", "く") or word.previous.previous.surface in ("て", "で"):
+    if word.previous.surface in ("て", "で", "く") or word.previous.previous.surface in (
+        "て",
+        "で",
+    ):
         return None
     # In 友達が興味ある, the noun before the verb has dropped its が.
     if "普通名詞" in word.previous.tags and not word.previous.tags & {"副詞可能", "助数詞可能"}:
@@ -33,9 +37,15 @@ def find_wrong_existence_verb(word: Word) -> Finding | None:
     if word.has_lemma("有る"):
         is_animate = subject.is_in("people", "animals") and not subject.is_in("edible_animals")
         if is_animate and is_main_verb(word):
-            return replace_verb(IssueCode.EXISTENCE_VERB, word, "いる", "People and animals take いる.")
+            return replace_verb(
+                IssueCode.EXISTENCE_VERB, word, "いる", "People and animals take いる."
+            )
     # いる and いらない can also be 要る, "to need".
-    elif word.surface in ("い", "居") and subject.is_in("things", "places", "foods", "events"):
+    elif (
+        word.surface in ("い", "居")
+        and subject.is_in("things", "places", "foods", "events")
+        and not subject.is_in("first_person")
+    ):
         note = "Things, places and events take ある."
         return replace_verb(IssueCode.EXISTENCE_VERB, word, "ある", note)
     return None
@@ -73,11 +83,19 @@ def find_state_as_action(word: Word) -> Finding | None:
     predicate = read_predicate(word) if word.is_verb else None
     if not predicate:
         return None
-    if word.has_lemma("知る") and word.text_after.startswith("ていません") and predicate.last.text_after[4:5] != "か":
+    if (
+        word.has_lemma("知る")
+        and word.text_after.startswith("ていません")
+        and predicate.last.text_after[4:5] != "か"
+    ):
         note = "The opposite of 知っています is 知りません."
         end = predicate.last.end + len("いません")
-        return Finding(IssueCode.STATE_VERB, word.start, end, word.conjugate(Form.POLITE_NEGATIVE), note)
-    is_now = any(other.has_lemma("今") and other.next.surface != "から" for other in list_clause_words(word))
+        return Finding(
+            IssueCode.STATE_VERB, word.start, end, word.conjugate(Form.POLITE_NEGATIVE), note
+        )
+    is_now = any(
+        other.has_lemma("今") and other.next.surface != "から" for other in list_clause_words(word)
+    )
     is_state = word.has_lemma("知る", "似る") or (is_now and word.is_in("state_verbs"))
     is_present = predicate.form is Form.POLITE or (
         predicate.form is Form.PLAIN and word.text_after.startswith("?")
@@ -89,9 +107,28 @@ def find_state_as_action(word: Word) -> Finding | None:
     return replace_words(IssueCode.STATE_VERB, word, predicate.last, replacement, note)
 
 
+def find_past_after_mada(word: Word) -> Finding | None:
+    """まだ食べませんでした → まだ食べていません."""
+    predicate = read_predicate(word) if word.is_verb else None
+    if not predicate or predicate.form is not Form.POLITE_NEGATIVE_PAST:
+        return None
+    has_mada = any(other.has_lemma("未だ") for other in list_clause_words(word))
+    if (
+        not has_mada
+        or word.is_potential
+        or word.has_lemma("有る", "居る", "知る", "分かる", "出来る")
+    ):
+        return None
+    note = "For what has not happened yet, say まだ〜ていません."
+    replacement = word.conjugate(Form.TE) + "いません"
+    return replace_words(IssueCode.STATE_VERB, word, predicate.last, replacement, note)
+
+
 def find_wrong_collocation(word: Word) -> Finding | None:
     """薬を食べる → 薬を飲む, by data/collocations.yaml."""
-    collocations = load_collocations().get(word.normalised_form) or load_collocations().get(word.lemma)
+    collocations = load_collocations().get(word.normalised_form) or load_collocations().get(
+        word.lemma
+    )
     if not collocations or not word.next.is_particle_of("を", "が"):
         return None
     other = word.next.next
@@ -101,7 +138,9 @@ def find_wrong_collocation(word: Word) -> Finding | None:
         if not other.has_lemma(*collocation.wrong_words) or other.next.has_lemma("せる", "させる"):
             continue
         if other.is_verb and word.next.surface == "を":
-            return replace_verb(IssueCode.COLLOCATION, other, collocation.correct_word, collocation.note)
+            return replace_verb(
+                IssueCode.COLLOCATION, other, collocation.correct_word, collocation.note
+            )
         if other.is_i_adjective and word.next.surface == "が":
             replacement = collocation.correct_word[:-1] + other.surface[len(other.lemma) - 1 :]
             return replace_words(IssueCode.COLLOCATION, other, other, replacement, collocation.note)
@@ -110,31 +149,35 @@ def find_wrong_collocation(word: Word) -> Finding | None:
 
 def find_wrong_giving_verb(word: Word) -> Finding | None:
     """友達が私にあげた → 友達が私にくれた, and 私は友達にくれた → 私は友達にあげた."""
-    if not word.is_verb or not word.has_lemma("上げる", "あげる", "呉れる", "くれる"):
+    gives_away = word.has_lemma("上げる", "あげる")
+    if not word.is_verb or not (gives_away or word.has_lemma("呉れる", "くれる")):
         return None
     first = word.previous.previous if word.previous.is_particle_of("て", "で") else word
     recipient, giver = find_argument(first, "に"), find_argument(first, "は", "が")
-    if recipient is None or word.previous.surface == "に" and not is_person(recipient):
+    if recipient is None or not is_person(recipient):
         return None
-    if word.has_lemma("上げる", "あげる"):
-        if recipient.is_in("first_person") and not (giver and giver.is_in("first_person")):
-            note = "When someone gives to you, the verb is くれる."
-            return replace_verb(IssueCode.GIVING_VERB, word, "くれる", note)
-    elif giver and giver.is_in("first_person") and is_person(recipient) and is_main_verb(word):
-        if find_last_auxiliary(word).next.is_sentence_boundary:
-            note = "When you give to someone, the verb is あげる."
-            return replace_verb(IssueCode.GIVING_VERB, word, "あげる", note)
+    is_own_gift = giver is not None and giver.is_in("first_person")
+    if gives_away and recipient.is_in("first_person") and not is_own_gift:
+        note = "When someone gives to you, the verb is くれる."
+        return replace_verb(IssueCode.GIVING_VERB, word, "くれる", note)
+    if not gives_away and is_own_gift and is_sentence_final(find_last_auxiliary(word)):
+        note = "When you give to someone, the verb is あげる."
+        return replace_verb(IssueCode.GIVING_VERB, word, "あげる", note)
     return None
 
 
 def _find_existing_subject(verb: Word) -> Word | None:
-    """Return the noun that verb says exists, unless it can be an owner: 父はあります, "Dad has one"."""
+    """Return the noun that exists, unless it can be an owner: 父はあります, "Dad has one"."""
     for word in list_clause_words(verb):
         if word.is_particle_of("が"):
             return word.previous
         if word.is_particle_of("は", "も") and word.previous.is_noun:
             is_located = verb.previous.surface == "に"
-            return word.previous if is_located or verb.has_lemma("居る") and word.next is verb else None
+            return (
+                word.previous
+                if is_located or (verb.has_lemma("居る") and word.next is verb)
+                else None
+            )
         if word.is_particle_of("は", "も", "って", "とか") or word.has_lemma("事"):
             return None
     return None
@@ -145,6 +188,7 @@ RULES = (
     find_intransitive_with_object,
     find_transitive_without_agent,
     find_state_as_action,
+    find_past_after_mada,
     find_wrong_collocation,
     find_wrong_giving_verb,
 )

@@ -4,7 +4,12 @@ import re
 
 from hanaseba.grammar.finding import Finding, replace_words
 from hanaseba.grammar.issue_codes import IssueCode
-from hanaseba.grammar.syntax import POLITE_TO_PLAIN, is_concrete_noun, is_marked_noun, read_predicate
+from hanaseba.grammar.syntax import (
+    POLITE_TO_PLAIN,
+    is_concrete_noun,
+    is_marked_noun,
+    read_predicate,
+)
 from hanaseba.grammar.words import Word
 from hanaseba.japanese.conjugation import Form
 
@@ -26,7 +31,7 @@ _PATTERNS = [
             "Something going on is the て-form and います.",
         ),
         (
-            "も(いい|良い)です|は(いけません|だめです)",
+            "も(いい|良い)ですか|は(いけません|だめです)",
             (*_PRESENT_FORMS, Form.STEM),
             Form.TE,
             "Use the て-form to say what is allowed or not.",
@@ -79,14 +84,19 @@ _NOMINALISER_PATTERN = re.compile(
     "が(大?好き|すき|嫌い|上手|下手|得意|苦手)|は(楽しい|難しい|大変|面白い|簡単)|を(忘れ|やめ)"
 )
 _ABILITY_PATTERN = re.compile("が?(でき|出来)(ま|る|ない)")
-_QUOTING_PATTERN = re.compile("と(思|おも)[いうっ]|かもしれ|かどうか|んです|そうです|はずです|らしい")
+_WANTING_PATTERN = re.compile("(こと)?[がを]?(欲|ほ)しい")
+_CHANGE_PATTERN = re.compile("に?(?=なり(まし|たい)|なった)")
+_QUOTING_PATTERN = re.compile(
+    "と(思|おも)[いうっ]|かもしれ|かどうか|んです|そうです|はずです|らしい"
+)
 _NEGATIVE_REQUEST_PATTERN = re.compile("(ないて|なくて|ない|ませんで|ません)(?=ください|下さい)")
 
 
 def find_wrong_form_before_pattern(word: Word) -> Finding | None:
     """座るください → 座ってください, and 見るに行く → 見に行く."""
     predicate = read_predicate(word) if word.is_verb else None
-    if not predicate or "接頭辞" in word.previous.tags or word.previous.surface in ("お", "ご"):
+    # お待ちください and お気を付けください take the stem.
+    if not predicate or word.text_before.endswith(("お", "ご", "お気を")):
         return None
     for pattern, wrong_forms, form, note in _PATTERNS:
         if predicate.form in wrong_forms and pattern.match(predicate.last.text_after):
@@ -120,6 +130,25 @@ def find_missing_nominaliser(word: Word) -> Finding | None:
         last = word.next if word.next.surface == "が" else word
         note = "A verb needs ことが before できる."
         return replace_words(IssueCode.VERB_PATTERN, word, last, word.surface + "ことが", note)
+    return None
+
+
+def find_wrong_pattern_after_verb(word: Word) -> Finding | None:
+    """行くが欲しい → 行きたい, and 話せるになる → 話せるようになる."""
+    if not (word.is_verb and word.conjugates_as_verb and word.is_dictionary_form):
+        return None
+    if match := _WANTING_PATTERN.match(word.text_after):
+        note = "欲しい is for things, and 〜たい is for what you want to do."
+        replacement = word.conjugate(Form.DESIDERATIVE)
+        return Finding(
+            IssueCode.VERB_PATTERN, word.start, word.end + match.end(), replacement, note
+        )
+    if match := _CHANGE_PATTERN.match(word.text_after):
+        note = "A verb joins なる with ように."
+        replacement = word.surface + "ように"
+        return Finding(
+            IssueCode.VERB_PATTERN, word.start, word.end + match.end(), replacement, note
+        )
     return None
 
 
@@ -170,6 +199,7 @@ RULES = (
     find_wrong_negative_request,
     find_wrong_form_before_pattern,
     find_missing_nominaliser,
+    find_wrong_pattern_after_verb,
     find_polite_verb_in_clause,
     find_polite_copula_in_clause,
 )
