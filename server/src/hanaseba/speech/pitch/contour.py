@@ -17,7 +17,8 @@ Contour = NDArray[np.float64]
 SAMPLES_PER_MORA = 4
 
 _MIN_HZ, _MAX_HZ = 60, 600
-_VOICED_CONFIDENCE = 0.5
+# Below the detector's 0.5, which drops the quiet, low frames that follow an accent.
+_VOICED_CONFIDENCE = 0.4
 _MARGIN_SECONDS = 0.05
 _PEAK_AMPLITUDE = 0.5
 # Speech stays within this range of its median; a frame beyond it is creak or an octave error.
