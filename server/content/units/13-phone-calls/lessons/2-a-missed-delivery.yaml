@@ -34,12 +34,12 @@ steps:
       - speaker: Driver
         voice: male
         jp: わかりました。3箱あるので、重いですよ。
-        reading: わかりました。さんはこあるので、おもいですよ。
+        reading: わかりました。さんぱこあるので、おもいですよ。
         en: Got it. There are three boxes, so it's heavy.
       - speaker: Mika
         voice: female
         jp: えっ、3箱もですか。
-        reading: えっ、さんはこもですか。
+        reading: えっ、さんぱこもですか。
         en: What, three whole boxes?
   - type: grammar
     slug: pattern

@@ -32,8 +32,8 @@ steps:
         en: I thought, he's very still, and would you believe it, it was a poster.
       - speaker: Kenta
         voice: male
-        jp: もう人でもないじゃん！
-        reading: もうひとでもないじゃん！
+        jp: もう人ですらないじゃん！
+        reading: もうひとですらないじゃん！
         en: It wasn't even a person!
   - type: grammar
     slug: pattern
@@ -100,9 +100,11 @@ steps:
       - jp: それで、どうしたの？
       - jp: うそ、それで？
       - jp: それでどうなったの？
+      - jp: それで？
+      - jp: で、どうなったの？
   - type: speak
     slug: cat-or-bag
-    cue: Say you thought it was a cat, but it was a bag.
+    cue: Say you thought it was a cat, but it was a plastic bag.
     prompt:
       voice: male
       jp: 今、何に話しかけてたの？
@@ -118,6 +120,8 @@ steps:
         reading: ねこだとおもったら、ビニールぶくろだった。
       - jp: 猫だと思ったら、かばんだった。
         reading: ねこだとおもったら、かばんだった。
+      - jp: 猫かと思ったら、ビニール袋だった。
+        reading: ねこかとおもったら、ビニールぶくろだった。
   - type: quiz
     slug: who-was-it
     audio:
@@ -131,7 +135,7 @@ steps:
       - His wife
       - His teacher
     answer_index: 0
-    explanation: Tekkiri always introduces a belief that turned out to be wrong.
+    explanation: Tekkiri introduces a belief that turned out to be wrong.
   - type: vocab
     slug: words
 vocabulary:

@@ -108,6 +108,8 @@ steps:
         reading: いえまであるくはめになった。
       - jp: 結局、歩いて帰るはめになった。
         reading: けっきょく、あるいてかえるはめになった。
+      - jp: 家まで歩いて帰るはめになった。
+        reading: いえまであるいてかえるはめになった。
   - type: quiz
     slug: what-was-stolen
     audio:
@@ -139,6 +141,9 @@ steps:
         reading: うわ、さいなんだったね。
       - jp: それはついてなかったね。
       - jp: それはさんざんだったね。
+      - jp: 災難だったね。
+        reading: さいなんだったね。
+      - jp: ついてなかったね。
   - type: vocab
     slug: words
 vocabulary:

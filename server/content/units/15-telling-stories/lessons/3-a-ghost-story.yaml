@@ -109,6 +109,10 @@ steps:
         reading: やめてよ、とりはだたった。
       - jp: 鳥肌立ってきた。
         reading: とりはだたってきた。
+      - jp: 鳥肌立った。
+        reading: とりはだたった。
+      - jp: 鳥肌が立った。
+        reading: とりはだがたった。
   - type: speak
     slug: lights-out
     cue: Say that the moment you went in, the lights went out.
@@ -127,6 +131,8 @@ steps:
         reading: へやにはいったとたん、でんきがきえたの。
       - jp: 入ったとたんに、電気が消えたんだよ。
         reading: はいったとたんに、でんきがきえたんだよ。
+      - jp: 部屋に入ったとたん、電気が消えた。
+        reading: へやにはいったとたん、でんきがきえた。
   - type: quiz
     slug: the-ghost
     audio:

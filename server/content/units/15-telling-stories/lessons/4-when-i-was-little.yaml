@@ -89,6 +89,10 @@ steps:
         reading: こうえんでよくあそんだもんだよ。
       - jp: よく公園で遊んでた。
         reading: よくこうえんであそんでた。
+      - jp: 公園でよく遊んだもんだ。
+        reading: こうえんでよくあそんだもんだ。
+      - jp: よく公園で遊んだよ。
+        reading: よくこうえんであそんだよ。
   - type: quiz
     slug: as-a-child
     audio:
@@ -121,6 +125,8 @@ steps:
         reading: とうじはどんなこだった？
       - jp: どんな子だった？
         reading: どんなこだった？
+      - jp: どんな子どもだった？
+        reading: どんなこどもだった？
   - type: quiz
     slug: why-told-off
     audio:

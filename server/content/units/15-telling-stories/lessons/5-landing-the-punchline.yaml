@@ -108,6 +108,8 @@ steps:
         reading: それどころか、ほめられたよ。
       - jp: 怒られるどころか、褒められちゃった。
         reading: おこられるどころか、ほめられちゃった。
+      - jp: いや、怒られるどころか、褒められたよ。
+        reading: いや、おこられるどころか、ほめられたよ。
   - type: quiz
     slug: how-long
     audio:
@@ -139,6 +141,8 @@ steps:
       - jp: もったいぶらないでよ。
       - jp: もったいぶらずに教えてよ。
         reading: もったいぶらずにおしえてよ。
+      - jp: もったいぶらないで教えて。
+        reading: もったいぶらないでおしえて。
   - type: vocab
     slug: words
 vocabulary:

@@ -125,6 +125,10 @@ steps:
         reading: けいりにおりました。
       - jp: 経理を担当しておりました。
         reading: けいりをたんとうしておりました。
+      - jp: 前は経理部におりました。
+        reading: まえはけいりぶにおりました。
+      - jp: 経理部でございます。
+        reading: けいりぶでございます。
   - type: quiz
     slug: first-week
     audio:

@@ -35,7 +35,7 @@ steps:
         voice: male
         jp: はい。ところで、月曜にお願いしたはんこは、まだですか。
         reading: はい。ところで、げつようにおねがいしたはんこは、まだですか。
-        en: Will do. By the way, any sign of the seal I asked you for on Monday?
+        en: Will do. By the way, have you stamped the form I gave you on Monday?
   - type: grammar
     slug: pattern
     pattern: 〜次第
@@ -107,6 +107,8 @@ steps:
         reading: できしだい、おおくりします。
       - jp: 終わり次第、お送りします。
         reading: おわりしだい、おおくりします。
+      - jp: 終わり次第、すぐに送ります。
+        reading: おわりしだい、すぐにおくります。
   - type: quiz
     slug: when-start
     audio:
@@ -138,6 +140,8 @@ steps:
         reading: おおむねじゅんちょうにすすんでいます。
       - jp: だいたい順調です。
         reading: だいたいじゅんちょうです。
+      - jp: 今のところ、おおむね順調です。
+        reading: いまのところ、おおむねじゅんちょうです。
   - type: vocab
     slug: words
 vocabulary:

@@ -109,6 +109,8 @@ steps:
         reading: すこしたかいんじゃないでしょうか。
       - jp: ちょっと高いんじゃないでしょうか。
         reading: ちょっとたかいんじゃないでしょうか。
+      - jp: 高すぎるんじゃないでしょうか。
+        reading: たかすぎるんじゃないでしょうか。
   - type: speak
     slug: raise-a-point
     cue: Ask if you may raise one point.
@@ -126,6 +128,8 @@ steps:
         reading: いってんよろしいでしょうか。
       - jp: すみません、一つよろしいですか。
         reading: すみません、ひとつよろしいですか。
+      - jp: すみません、一点よろしいですか。
+        reading: すみません、いってんよろしいですか。
   - type: quiz
     slug: outcome
     audio:

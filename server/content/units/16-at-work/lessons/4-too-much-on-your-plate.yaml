@@ -105,6 +105,10 @@ steps:
         reading: えんきせざるをえないとおもいます。
       - jp: 延期するしかないですね。
         reading: えんきするしかないですね。
+      - jp: 延期せざるを得ないです。
+        reading: えんきせざるをえないです。
+      - jp: 延期せざるを得ませんね。
+        reading: えんきせざるをえませんね。
   - type: quiz
     slug: priority
     audio:
@@ -137,6 +141,10 @@ steps:
         reading: まかせてください。
       - jp: じゃあ、私がやります。
         reading: じゃあ、わたしがやります。
+      - jp: 僕に任せてください。
+        reading: ぼくにまかせてください。
+      - jp: じゃあ、私に任せてください。
+        reading: じゃあ、わたしにまかせてください。
   - type: vocab
     slug: words
 vocabulary:

@@ -102,6 +102,8 @@ steps:
       - jp: ありがとうございます。皆さんのおかげです。
         reading: ありがとうございます。みなさんのおかげです。
       - jp: いえいえ、チームのおかげです。
+      - jp: いえいえ、皆さんのおかげです。
+        reading: いえいえ、みなさんのおかげです。
   - type: speak
     slug: be-modest
     cue: 'Be modest: say you still have a long way to go.'
@@ -116,6 +118,8 @@ steps:
       - jp: とんでもないです。まだまだです。
       - jp: まだまだ勉強中です。
         reading: まだまだべんきょうちゅうです。
+      - jp: まだまだです。
+      - jp: いいえ、まだまだです。
   - type: quiz
     slug: mixed-result
     audio:

@@ -104,6 +104,7 @@ steps:
       - jp: ごめんね、傷つけるつもりはなかったの。
         reading: ごめんね、きずつけるつもりはなかったの。
       - jp: ごめん、そんなつもりはなかったんだ。
+      - jp: ごめん、そんなつもりじゃなかった。
   - type: speak
     slug: my-fault-too
     cue: Say you were in the wrong too.
@@ -123,6 +124,10 @@ steps:
         reading: わたしもわるかったよ。
       - jp: こっちも悪かったよ。
         reading: こっちもわるかったよ。
+      - jp: 私も悪かった。
+        reading: わたしもわるかった。
+      - jp: 僕も悪かったよ。
+        reading: ぼくもわるかったよ。
   - type: quiz
     slug: forgiven
     audio:

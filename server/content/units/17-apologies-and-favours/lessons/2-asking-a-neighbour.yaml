@@ -104,6 +104,8 @@ steps:
         reading: にもつをあずかってもらえるとたすかるんですが。
       - jp: 荷物を預かっていただけると助かります。
         reading: にもつをあずかっていただけるとたすかります。
+      - jp: 荷物を受け取ってもらえると助かるんですが。
+        reading: にもつをうけとってもらえるとたすかるんですが。
   - type: quiz
     slug: the-condition
     audio:
@@ -136,6 +138,8 @@ steps:
         reading: いえ、おたがいさまですから。
       - jp: お互い様ですよ。
         reading: おたがいさまですよ。
+      - jp: 大丈夫です。お互い様ですから。
+        reading: だいじょうぶです。おたがいさまですから。
   - type: vocab
     slug: words
 vocabulary:

@@ -103,6 +103,8 @@ steps:
         reading: いきたいのはやまやまですが、せんやくがあります。
       - jp: 行きたいのはやまやまですが、予定があるんです。
         reading: いきたいのはやまやまですが、よていがあるんです。
+      - jp: 行きたいのはやまやまなんですが、先約があるんです。
+        reading: いきたいのはやまやまなんですが、せんやくがあるんです。
   - type: speak
     slug: ask-me-again
     cue: Ask her to invite you again.
@@ -120,6 +122,8 @@ steps:
         reading: すみません、またさそってください。
       - jp: ぜひまた声をかけてください。
         reading: ぜひまたこえをかけてください。
+      - jp: ぜひまた誘ってください。
+        reading: ぜひまたさそってください。
   - type: quiz
     slug: her-offer
     audio:

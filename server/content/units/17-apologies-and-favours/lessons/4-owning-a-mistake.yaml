@@ -109,6 +109,8 @@ steps:
         reading: もうしわけございません。みおとしました。
       - jp: 大変失礼いたしました。見落としておりました。
         reading: たいへんしつれいいたしました。みおとしておりました。
+      - jp: 申し訳ございません。見落としてしまいました。
+        reading: もうしわけございません。みおとしてしまいました。
   - type: speak
     slug: correct-at-once
     cue: Say you will correct it at once.
@@ -128,6 +130,8 @@ steps:
         reading: しきゅう、ていせいいたします。
       - jp: すぐに修正いたします。
         reading: すぐにしゅうせいいたします。
+      - jp: 直ちに修正いたします。
+        reading: ただちにしゅうせいいたします。
   - type: quiz
     slug: who-pays
     audio:

@@ -103,20 +103,22 @@ steps:
         reading: コーヒーをおのみになりますか。
       - jp: コーヒーはいかがでしょうか。
       - jp: コーヒーはいかがですか。
+      - jp: コーヒーは召し上がりますか。
+        reading: コーヒーはめしあがりますか。
   - type: quiz
     slug: who-is-coming
     audio:
       jp: 担当の者が参りますので、こちらでお待ちいただけますか。
       reading: たんとうのものがまいりますので、こちらでおまちいただけますか。
       en: The person in charge will come to you, so could you wait here?
-    question: Who is going to move?
+    question: Who is on the way?
     choices:
       - Her colleague
       - The visitor
       - She and the visitor
       - Nobody
     answer_index: 0
-    explanation: Mairimasu is humble, so it can only describe someone on her own side.
+    explanation: Mairimasu is humble, so she is talking about her colleague, never the visitor.
   - type: speak
     slug: have-you-read
     cue: Ask respectfully if he has read the papers.
@@ -135,6 +137,10 @@ steps:
         reading: しりょうはごらんになりましたか。
       - jp: もうご覧になりましたか。
         reading: もうごらんになりましたか。
+      - jp: 資料はもうお読みになりましたか。
+        reading: しりょうはもうおよみになりましたか。
+      - jp: 資料をお読みになりましたか。
+        reading: しりょうをおよみになりましたか。
   - type: vocab
     slug: words
 vocabulary:
@@ -155,7 +161,7 @@ vocabulary:
     example:
       jp: 応接室は2階でございます。
       reading: おうせつしつはにかいでございます。
-      en: The reception room is one floor up.
+      en: The reception room is on floor 2.
   - slug: osoreiru
     word: 恐れ入る
     reading: おそれいる

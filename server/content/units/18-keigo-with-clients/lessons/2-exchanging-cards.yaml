@@ -119,6 +119,8 @@ steps:
         reading: はい、はいけんしました。
       - jp: はい、先ほど拝見いたしました。
         reading: はい、さきほどはいけんいたしました。
+      - jp: 拝見いたしました。
+        reading: はいけんいたしました。
   - type: quiz
     slug: have-they-met
     audio:

@@ -104,6 +104,8 @@ steps:
         reading: では、せつめいさせていただきます。
       - jp: ご説明いたします。
         reading: ごせつめいいたします。
+      - jp: 私から説明させていただきます。
+        reading: わたくしからせつめいさせていただきます。
   - type: speak
     slug: quite-right
     cue: Tell him respectfully that he is quite right.
@@ -118,14 +120,15 @@ steps:
       - jp: はい、おっしゃるとおりです。
       - jp: はい、おっしゃるとおりでございます。
       - jp: はい、さようでございます。
+      - jp: おっしゃるとおりです。
   - type: quiz
     slug: when-questions
     audio:
       voice: male
-      jp: ご質問は、最後にまとめて受けさせていただきます。
-      reading: ごしつもんは、さいごにまとめてうけさせていただきます。
-      en: With your permission, I will take all questions at the end.
-    question: When can you ask questions?
+      jp: ご質問には、最後にまとめて回答させていただきます。
+      reading: ごしつもんには、さいごにまとめてかいとうさせていただきます。
+      en: With your permission, I will answer all questions at the end.
+    question: When will he answer questions?
     choices:
       - At the end
       - At any time

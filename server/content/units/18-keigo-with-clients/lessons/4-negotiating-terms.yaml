@@ -104,6 +104,8 @@ steps:
         reading: それはおこたえしかねます。
       - jp: お答えいたしかねます。
         reading: おこたえいたしかねます。
+      - jp: 申し訳ございませんが、その点はお答えいたしかねます。
+        reading: もうしわけございませんが、そのてんはおこたえいたしかねます。
   - type: quiz
     slug: the-terms
     audio:
@@ -137,6 +139,8 @@ steps:
         reading: しゃないでけんとうさせていただきます。
       - jp: 持ち帰って検討いたします。
         reading: もちかえってけんとういたします。
+      - jp: 一度、社内で検討いたします。
+        reading: いちど、しゃないでけんとういたします。
   - type: vocab
     slug: words
 vocabulary:
