@@ -13,12 +13,12 @@ not_understood: >-
   =よくわからない =ちょっとわかりません =ちょっとわからない =わかりませんでした =わからなかった
   -分かる+~意味 -分かる+~質問 =どういう意味 =どういうこと =難しい 簡単+言って やさしい日本語
 goodbye: >-
-  さようなら さよなら バイバイ またね じゃあね また明日 また今度話 おやすみなさい =おやすみ
+  さようなら さよなら バイバイ またね じゃあね また明日 おやすみなさい =おやすみ
   そろそろ+行く そろそろ+帰る そろそろ+寝る そろそろ+失礼 もう行かな 終わりにし =失礼します
 change_topic: >-
   話題+変える 話+変える 別の話 他の話 ほかの話 違う話 の話をし の話がし の話しよう の話しない
   について話 について聞きたい
-digression: ^ところで ^そういえば ^それより 話は変わ 話変わ
+digression: ^ところで ^そういえば ^それより 話は変わ 話変《はなしか》わ
 ask_back: >-
   あなた ゆい ユイ そっち そちら 君は きみは どうですか =どう どう思う
 open_question: 何《なに》 何《なん》 どこ 誰 いつ どう どんな どれ どっち なぜ どうして いくら ですか ますか あなた ゆい
@@ -26,8 +26,8 @@ open_question: 何《なに》 何《なん》 どこ 誰 いつ どう どん�
 # Agreeing and refusing.
 yes_word: ^はい+!^入る ^うん ^ええ+!^ええと ^そうです+!^そうですね+!^そうですか =そうですね =そう ^そうだよ ^そうそう もちろん ^イエス
 no_word: ^いいえ ^ううん ^いえ+!^家 ^いや ^ノー 違う ^まだ ^全然+!大丈夫+!いい+!平気 ^別に
-yes: yes_word+!no_word echo+!no_word+!negative
-no: no_word negative+!yes_word
+"yes": yes_word+!no_word echo+!no_word+!negative
+"no": no_word negative+!yes_word
 accept: >-
   yes_word+!no_word+!結構 okay+!no_word お願い+!no_word+!negative ください+!no_word+!negative
   echo+!no_word+!negative
@@ -40,7 +40,7 @@ decline: no_word 結構 -要る やめる 遠慮 negative+!yes_word
 no_thanks: decline 大丈夫+!yes_word =いいです そのまま
 unavailable: no 用事 予定がある 都合が悪い 忙しい 厳しい 難しい バイト 仕事がある ごめん
 nothing: 特に+negative 別に 何《なに》も なんにも =ない =ありません =ないです 特になし
-unsure: -分かる わかんない -知る -決める -決まる 迷う どうかな どうだろう 微妙 -覚える 忘れた 忘れました 考え中
+unsure: -分かる わかんない -知る -決める -決まる 迷う どうかな どうだろう 微妙 -覚える 忘れた 忘れました 考《かんが》え中《ちゅう》
 either: どっちも どちらも 両方 どっちでも どちらでも 何《なん》でも なんでも 全部 どこでも いつでも お任せ
 
 # Social formulas.

@@ -18,7 +18,7 @@ answers:
       - (それはまだ聞いてないと思うな/それはまだ聞いていないと思います)。 | I don't think you've told me that yet.
   - when: 猫+名前 ペット+名前
     say: 猫の名前はもち(だよ。白くて丸いから/です。白くて丸いので)。 | My cat's called Mochi, because she's white and round.
-  - when: 名前 誰ですか あなたは誰
+  - when: 名前+!$thing 誰+ask_back
     say: (ゆいだよ。ゆいって呼んでね/ゆいです。ゆいと呼んでください)。 | I'm Yui. Just call me Yui.
   - when: 何歳 なんさい おいくつ =いくつ 年齢 ask_back+いくつ
     say: 28歳(だよ/です)。 | I'm 28.

@@ -77,7 +77,7 @@ japan_place: {
   東京: Tokyo, 京都: Kyoto, 大阪: Osaka, 北海道: Hokkaido, 沖縄: Okinawa, 奈良: Nara,
   広島: Hiroshima, 福岡: Fukuoka, 名古屋: Nagoya, 横浜: Yokohama, 神戸: Kobe,
   札幌: Sapporo, 仙台: Sendai, 金沢: Kanazawa, 長崎: Nagasaki, 長野: Nagano,
-  九州: Kyushu, 鎌倉: Kamakura, 箱根: Hakone, 日光: Nikko, 富士山: Mount Fuji,
+  九州: Kyushu, 鎌倉: Kamakura, 箱根: Hakone, 日光: Nikko, 富士山《ふじさん》: Mount Fuji,
   新宿: Shinjuku, 渋谷: Shibuya, 浅草: Asakusa, 秋葉原: Akihabara, 上野: Ueno,
   池袋: Ikebukuro, 品川: Shinagawa, 銀座: Ginza, 原宿: Harajuku, 千葉: Chiba,
   埼玉: Saitama
@@ -111,7 +111,7 @@ sport: {
 hobby: {
   映画: films, 読書/本を読む: reading, 音楽: music, アニメ: anime, 漫画/マンガ: manga,
   ゲーム: games, ドラマ: dramas, テレビ: TV, ユーチューブ/YouTube/動画: online videos,
-  ネットフリックス/Netflix: Netflix, 料理: cooking, お菓子作り: baking, 旅行: travelling,
+  ネットフリックス/Netflix: Netflix, 料理: cooking, お菓子《かし》作《づく》り: baking, 旅行: travelling,
   買い物/ショッピング: shopping, 散歩: walks, 写真/カメラ: photography, 絵/イラスト: drawing,
   カラオケ: karaoke, 歌/歌う: singing, キャンプ: camping, ハイキング: hiking,
   山登り/登山: mountain climbing, 釣り: fishing, ドライブ: driving, ガーデニング: gardening,

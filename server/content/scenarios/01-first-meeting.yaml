@@ -81,12 +81,5 @@ states:
         say:
           - $learner_nameさん、ありがとうございました。 | Thank you, $learner_name.
 anytime:
-  - when: ask_job
-    goal: ask
-    say: 私は看護師です。 | I'm a nurse.
-  - when: ask_hobby
-    goal: ask
-    say: 私は料理と旅行が好きです。 | I like cooking and travelling.
-  - when: ask_origin ask_back+question
-    goal: ask
+  - when: ask_back+question 佐藤+question
     say: 私は大阪出身で、看護師です。 | I'm from Osaka, and I'm a nurse.

@@ -25,7 +25,7 @@ states:
       - when: 見る no_thanks
         next: stay
         say: どうぞ、ごゆっくり。 | Please take your time.
-      - when: yes
+      - when: "yes"
         next: stay
         say: 何《なに》をお探しですか。 | What are you looking for?
   colour:

@@ -33,7 +33,7 @@ states:
         say: では、急ぎましょう。 | Then let's get a move on.
       - when: no_thanks ゆっくり 時間がある
         say: よかったです。 | That's good.
-      - when: yes
+      - when: "yes"
         say: では、急ぎましょう。 | Then let's get a move on.
   route:
     ask: 高速は早いですが、800円かかります。使いますか。 | The expressway is quicker but costs 800 yen. Shall I take it?
@@ -55,7 +55,7 @@ states:
       - ここで止めてください。 | Please stop here.
       - あの信号の前でお願いします。 | Just before those lights, please.
     replies:
-      - when: ここ そこ あそこ この辺 前 角 信号 入り口 入口 右 左 近く 止める 降りる $venue either yes
+      - when: ここ そこ あそこ この辺 前 角《かど》 信号 入り口 入口 右 左 近く 止める 降りる $venue either yes
         goal: stop
         say: はい、止めますね。 | Right, pulling over.
   pay:

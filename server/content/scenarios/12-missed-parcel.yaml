@@ -49,7 +49,7 @@ states:
       - when: either yes
         goal: day
         say: では、明日伺います。 | I'll come tomorrow, then.
-      - when: no
+      - when: "no"
         next: stay
         say: では、何曜日《なんようび》がいいですか。 | Which day would suit you, then?
   time:
@@ -65,7 +65,7 @@ states:
         say:
           - $timeごろにお届けします。ご迷惑をおかけしました。 | I'll bring it at about $time. Sorry for the trouble.
           - その時間にお届けします。ご迷惑をおかけしました。 | I'll bring it then. Sorry for the trouble.
-      - when: either 一日中
+      - when: either 一日中《いちにちじゅう》
         goal: time
         say: では、午前中にお届けします。ご迷惑をおかけしました。 | I'll bring it in the morning, then. Sorry for the trouble.
 anytime:

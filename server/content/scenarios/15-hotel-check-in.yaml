@@ -33,7 +33,7 @@ states:
         say: $durationですね。 | $duration, that's right.
       - when: $day
         say: $dayまでですね。 | Until $day.
-      - when: $number $count 二日 ふつか 三日 みっか 四日 一晩
+      - when: $number $count 二日《ふつか》 三日《みっか》 四日《よっか》 一晩《ひとばん》
         say: はい、確認できました。 | Yes, I have it here.
   room:
     ask: 申し訳ありません、禁煙のお部屋が満室でして。喫煙のお部屋でもよろしいですか。 | I'm sorry, our non-smoking rooms are full. Would a smoking room be all right?

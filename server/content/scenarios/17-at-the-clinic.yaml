@@ -9,7 +9,7 @@ voice: male
 goals: { symptom: Describe the symptoms, onset: Say when it began, medicine: Settle the medicine }
 opening: どうぞ、おかけください。 | Please, have a seat.
 words:
-  symptom: { 熱: a fever, 咳/せき: a cough, 鼻水: a runny nose, 頭痛: a headache, 腹痛: stomach ache, 吐き気: nausea, めまい: dizziness, 寒気: chills, 下痢: diarrhoea, くしゃみ: sneezing }
+  symptom: { 熱: a fever, 咳/せき: a cough, 鼻水: a runny nose, 頭痛: a headache, 腹痛: stomach ache, 吐き気: nausea, めまい: dizziness, 寒気《さむけ》: chills, 下痢: diarrhoea, くしゃみ: sneezing }
 states:
   symptom:
     ask: 今日はどうされましたか。 | What brings you in today?
@@ -35,7 +35,7 @@ states:
       - 昨日の夜からです。 | Since last night.
       - 3日前からです。 | For three days.
     replies:
-      - when: 昨日 きのう 今朝 おととい 一昨日 昨夜 ゆうべ 先週 週末 前から $day+から $duration 二日 三日 みっか ふつか 朝から
+      - when: 昨日 きのう 今朝 おととい 一昨日 昨夜 ゆうべ 先週 週末 前から $day+から $duration 二日《ふつか》 三日《みっか》 朝から
         goal: onset
         say: わかりました。 | I see.
   fever:
@@ -62,7 +62,7 @@ states:
         say: $itですね。それに気をつけて選びます。 | $it. I'll bear that in mind.
       - when: no nothing 大丈夫
         say: では、いつもの薬で大丈夫ですね。 | Then the usual medicine will be fine.
-      - when: yes
+      - when: "yes"
         next: stay
         say: 何《なん》のアレルギーですか。 | What are you allergic to?
   drowsy:

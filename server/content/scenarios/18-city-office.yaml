@@ -27,7 +27,7 @@ states:
       - 先週の土曜日です。 | Last Saturday.
       - 3日前に引っ越しました。 | I moved three days ago.
     replies:
-      - when: 先週 今週 昨日 おととい 先月 今月 $day $duration $month 三日 二日 みっか ふつか 一日 十日
+      - when: 先週 今週 昨日 おととい 先月 今月 $day $duration $month 三日《みっか》 二日《ふつか》 一日 十日《とおか》
         say: わかりました。 | Thank you.
   card:
     ask: 在留カードはお持ちですか。 | Do you have your residence card?

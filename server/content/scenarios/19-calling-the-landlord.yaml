@@ -27,9 +27,9 @@ states:
     may_be_answered_early: true
     hints:
       - 昨日の夜からです。 | Since last night.
-      - 今朝気がつきました。 | I noticed this morning.
+      - 今朝からです。 | Since this morning.
     replies:
-      - when: ~昨日 ~今朝 ~おととい ~昨夜 ~先週 ~さっき ~前から ~$day ~$duration ~朝から 週末 二日 三日
+      - when: ~昨日 ~今朝 ~おととい ~昨夜 ~先週 ~さっき ~前から ~$day ~$duration ~朝から 週末 二日《ふつか》 三日《みっか》
         say: なるほど。業者に聞いてみますね。 | I see. Let me ask the repair firm.
   delay:
     ask: 修理は来週になるそうですが、それでもいいですか。 | They say that it'll be next week. Is that all right?
@@ -54,7 +54,7 @@ states:
       - when: $time
         goal: visit
         say: では、$timeに伺います。 | $time it is, then.
-      - when: 午前 朝 either 一日中 ずっと
+      - when: 午前 朝 either 一日中《いちにちじゅう》 ずっと
         goal: visit
         say: では、朝10時に伺います。 | Ten in the morning, then.
       - when: 午後 昼 夕方 夜

@@ -54,7 +54,7 @@ states:
         goal: date
         next: goodbye
         say: では、$dayまで待ちましょう。 | I'll wait until $day, then.
-      - when: $duration 二日 三日 ふつか みっか 今週
+      - when: $duration 二日《ふつか》 三日《みっか》 今週
         goal: date
         next: goodbye
         say: では、金曜日の朝まで待ちましょう。 | I'll wait until Friday morning, then.

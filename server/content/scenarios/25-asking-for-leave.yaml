@@ -55,7 +55,7 @@ states:
       - when: 代わり 代わる 頼む お願い 引き継ぐ 引き継ぎ 任せる 同僚
         goal: solve
         say: では、引き継ぎをしっかりお願いします。 | Then make sure that you hand over properly.
-      - when: オンライン リモート 午後 午前 半日 出る 参加 出席
+      - when: オンライン リモート 午後 午前 半日《はんにち》 出る 参加 出席
         goal: solve
         say: 会議に出てもらえるなら、助かります。 | If you can join the meeting, that's a help.
       - when: 変更 変える ずらす 別の日 他の日 ほかの日 調整 延期 $day 連絡

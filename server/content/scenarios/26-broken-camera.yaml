@@ -45,7 +45,7 @@ states:
       - when: 新しい 買う 弁償 払う お金 同じ
         next: stay
         say: 新しいのじゃ意味ないの。なんとか直せない？ | A new one wouldn't be the same. Can't it be repaired?
-      - when: sorry 何でも どうすれば どうしたら
+      - when: sorry 何《なん》でも どうすれば どうしたら
         next: stay
         say: 気持ちはわかったよ。修理に出してくれる？ | I know you're sorry. Will you take it for repair?
   deadline:

@@ -15,7 +15,7 @@ states:
       - 高橋様、お待ちしておりました。 | We've been expecting you, Ms Takahashi.
       - いつもお世話になっております。 | Thank you for your continued business.
     replies:
-      - when: 待つ 世話 いらっしゃいませ ようこそ お越し 案内 どうぞ greeting okay thanks
+      - when: 待つ お待ち 世話 いらっしゃいませ ようこそ お越し 案内 どうぞ greeting okay thanks
         goal: welcome
         say: お世話になっております。 | Thank you for having me.
   explain:

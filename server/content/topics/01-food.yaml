@@ -54,6 +54,6 @@ states:
         say: そういうのは苦手(なんだね/なんですね)。 | So that's not for you.
       - when: either nothing no 食べる like
         say: 好き嫌いがないのは、(いいことだね/いいことですね)。 | It's good not to be fussy.
-      - when: yes
+      - when: "yes"
         next: stay
         say: (何《なに》が苦手なの？/何《なに》が苦手ですか。) | What don't you like?

@@ -34,6 +34,8 @@ states:
     replies:
       - when: good yes
         say: いい週末(だったね/でしたね)。 | Sounds like a good weekend.
+      - when: hard
+        say: (おつかれさま/お疲れさまでした)。 | That does sound tiring.
       - when: bad no
         say: それは残念(だったね/でしたね)。 | That's a shame.
   next:
@@ -53,6 +55,6 @@ states:
         say: $itとの時間、楽しみ(だね/ですね)。 | Enjoy your time with your $it.
       - when: rest unsure nothing no
         say: 予定のない週末も、いい(よね/ですよね)。 | A weekend with no plans is nice too.
-      - when: yes
+      - when: "yes"
         next: stay
         say: (何《なに》するの？/何《なに》をするんですか。) | What are you doing?

@@ -35,7 +35,7 @@ states:
     replies:
       - when: $instrument
         say: $it(か。かっこいいね！/ですか。かっこいいですね。) | $it? That's cool!
-      - when: no
+      - when: "no"
         say: 聞くだけでも、十分楽しい(よね/ですよね)。 | Just listening is fun enough.
       - when: yes 少し
         say: (すごい！いつか聞かせてね/すごいですね。いつか聞かせてください)。 | Impressive! Play for me some time.

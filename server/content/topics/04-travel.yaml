@@ -15,7 +15,7 @@ states:
       - when: place $outing $thing
         remember: best_trip
         say: $it(か。いいなあ/ですか。いいですね)。 | $it? Lucky you.
-      - when: no
+      - when: "no"
         next: wish
         say: じゃあ、これからの楽しみ(だね/ですね)。 | Then it's all still to come.
   why:

@@ -17,7 +17,7 @@ states:
         say: 今はいないん(だね/ですね)。 | So you don't have one at the moment.
       - when: $animal
         say: $it(か。いいなあ！/ですか。いいですね。) | $it? Lovely!
-      - when: yes
+      - when: "yes"
         say: (いいなあ！/いいですね。) | Lovely!
   character:
     ask: どんな子(？/ですか。) | What's your pet like?
@@ -33,7 +33,7 @@ states:
       - when: 元気 遊ぶ うるさい いたずら 散歩 食べる
         next: zoo
         say: 毎日にぎやかで楽しそう(だね/ですね)。 | Never a dull day, then.
-      - when: good 大きい 小さい $colour $age 賢い 甘えん坊 名前 $name
+      - when: good 大きい 小さい $colour $age 賢い 甘《あま》えん坊《ぼう》 名前 $name
         next: zoo
         say: 会って(みたいな/みたいです)。 | I'd love to meet them.
   prefer:

@@ -48,7 +48,7 @@ states:
     replies:
       - when: $title
         say: $it、いい(よね/ですよね)。 | $it is wonderful.
-      - when: no
+      - when: "no"
         say: 日本語の勉強にもなるから、ぜひ見て(みて/みてください)。 | Do try one. It's good for your Japanese, too.
       - when: yes $thing
         say: 見たことがあるん(だ。うれしいな/ですね。うれしいです)。 | So you have. That makes me happy.

@@ -49,5 +49,5 @@ states:
         say: みんなで食べると、おいしい(よね/ですよね)。 | Food tastes better together.
       - when: 話す おしゃべり しゃべる
         say: 話が止まらなく(なるよね/なりますよね)。 | Once you start talking, you can't stop.
-      - when: no
+      - when: "no"
         say: なかなか集まれない(よね/ですよね)。 | It's hard to get everyone together.

@@ -20,7 +20,7 @@ states:
         say: するほうは、あまり(なんだね/なんですね)。 | So you don't play much.
       - when: ジム 散歩 歩く activity $thing
         say: 体を動かすのは、いいこと(だね/ですね)。 | It's good to keep moving.
-      - when: yes
+      - when: "yes"
         next: stay
         say: (何《なに》をするの？/何《なに》をするんですか。) | Which one?
   since:
@@ -49,7 +49,7 @@ states:
     replies:
       - when: $sport
         say: $itは、見ていると熱く(なるよね/なりますよね)。 | $it really gets you going.
-      - when: no
+      - when: "no"
         say: 見るのは、あまり興味がないん(だね/ですね)。 | So watching isn't your thing.
       - when: yes オリンピック ワールドカップ sometimes
         say: 応援するのは楽しい(よね/ですよね)。 | It's fun to cheer people on.

@@ -41,5 +41,5 @@ states:
         say: $it、うまくできたら教えて(ね/くださいね)。 | Let me know how the $it turns out.
       - when: no 食べるだけ
         say: 食べるほうが楽しい(よね/ですよね)。 | Eating is more fun, isn't it?
-      - when: yes
+      - when: "yes"
         say: ぜひ挑戦して(みて/みてください)。 | Do give it a go.

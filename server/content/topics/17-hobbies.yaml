@@ -44,5 +44,5 @@ states:
     replies:
       - when: activity $thing
         say: $it、おもしろそう(！/ですね。) | $it sounds interesting!
-      - when: no
+      - when: "no"
         say: 今の生活で十分楽しいん(だね/ですね)。 | So you're happy as you are.

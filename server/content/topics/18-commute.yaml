@@ -44,5 +44,5 @@ states:
     replies:
       - when: yes often like 免許
         say: 運転できると、どこでも行けて便利(だね/ですね)。 | It's handy to be able to go anywhere.
-      - when: no
+      - when: "no"
         say: 日本の都会なら、車がなくても大丈夫(だよ/ですよ)。 | You don't need a car in a Japanese city.

@@ -11,7 +11,7 @@ states:
       - 1回(あるよ/あります)。 | Once.
       - まだ(ない/ありません)。 | Not yet.
     replies:
-      - when: 住む 今日本
+      - when: 住む
         say: 日本に住んで(るんだ！/いるんですね。) | Oh, you live in Japan!
       - when: no 行きたい 来年
         next: wish

@@ -16,7 +16,7 @@ states:
         say: $it(か。いい買い物をしたね/ですか。いい買い物をしましたね)。 | $it? A good buy.
       - when: no nothing 食べ物
         say: 節約して(るんだね/いるんですね)。 | So you're saving your money.
-      - when: yes
+      - when: "yes"
         next: stay
         say: (何《なに》を買ったの？/何《なに》を買ったんですか。) | What did you buy?
   where:

@@ -16,7 +16,7 @@ states:
         say: 友達と$it、楽しい(よね/ですよね)。 | $it with friends is great fun.
       - when: 食べる 飲む ご飯 食事 話す しゃべる おしゃべり 遊ぶ yes
         say: そういう時間が、一番楽しい(よね/ですよね)。 | Those are the best times.
-      - when: no
+      - when: "no"
         next: end
         say: じゃあ、私とたくさん(話そう/話しましょう)。 | Then let's talk lots, you and I.
   met:

@@ -39,7 +39,7 @@ states:
       - お餅を(食べたよ/食べました)。 | I've had mochi.
       - まだ(ない/ありません)。 | Not yet.
     replies:
-      - when: no
+      - when: "no"
         next: end
         say: 最初は、たい焼きがおすすめ(だよ/ですよ)。 | Taiyaki is a good one to start with.
       - when: $sweet $thing

@@ -25,9 +25,9 @@ states:
     replies:
       - when: activity $thing
         say: $it(か。青春だね/ですか。青春ですね)。 | $it? Those were the days.
-      - when: no
+      - when: "no"
         say: 日本では、それを「帰宅部」と(言うんだよ/言うんですよ)。 | In Japan we call that the going-home club.
-      - when: yes
+      - when: "yes"
         say: いい思い出(だね/ですね)。 | That's a good memory to have.
   child:
     ask: どんな子ども(だった？/でしたか。) | What were you like as a child?

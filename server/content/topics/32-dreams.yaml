@@ -18,7 +18,7 @@ states:
         say: すてきな夢(だね。応援してるよ/ですね。応援しています)。 | What a lovely dream. I'm rooting for you.
       - when: no unsure
         say: ゆっくり見つければいい(よ/と思います)。 | There's plenty of time to find one.
-      - when: yes
+      - when: "yes"
         next: stay
         say: どんな夢(？/ですか。) | What is it?
   childhood:

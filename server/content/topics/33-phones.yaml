@@ -29,7 +29,7 @@ states:
         say: $duration(か。気づくと使ってるよね/ですか。気づくと使っていますよね)。 | $duration? It adds up before you notice.
       - when: rarely no 少し
         say: 上手に付き合って(るね/いますね)。 | You have it under control.
-      - when: often yes ずっと 一日中 使いすぎ
+      - when: often yes ずっと 一日中《いちにちじゅう》 使いすぎ
         say: たまには目を休めて(ね/くださいね)。 | Give your eyes a rest now and then.
   without:
     ask: スマホなしで1週間、生活(できる？/できますか。) | Could you live for a week without your phone?

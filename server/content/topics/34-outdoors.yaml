@@ -37,7 +37,7 @@ states:
       - (うん、あるよ/はい、あります)。 | Yes, I have.
       - (ううん、ない/いいえ、ありません)。 | No, I haven't.
     replies:
-      - when: no
+      - when: "no"
         say: 星がきれいだから、一度はおすすめ(だよ/ですよ)。 | It's worth trying once, for the stars.
       - when: yes like often $occasions 子供
         say: 外で食べるごはんは、特別(だよね/ですよね)。 | Food tastes special outdoors.

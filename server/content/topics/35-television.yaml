@@ -37,7 +37,7 @@ states:
       - (うん、あるよ/はい、あります)。 | Yes, I have.
       - まだ(ない/ありません)。 | Not yet.
     replies:
-      - when: no
+      - when: "no"
         say: ふだんの会話が聞けるから、おすすめ(だよ/ですよ)。 | They're worth it for the everyday conversation.
       - when: yes $thing 見る
         say: 自然な日本語の勉強に(なるよね/なりますよね)。 | They're good for learning natural Japanese.

@@ -8,12 +8,12 @@ from typing import Annotated
 
 import typer
 
+from hanaseba.catalogue.content.faults import ContentError
 from hanaseba.dialogue.conversation import Conversation
 from hanaseba.dialogue.corrections import check_turn
 from hanaseba.dialogue.factory import PartnerSettings, create_partner
 from hanaseba.dialogue.library import (
     DEFAULT_CONTENT_DIRECTORY,
-    DialogueContentError,
     DialogueLibrary,
     load_dialogue_library,
 )
@@ -57,7 +57,7 @@ def run_chat(
         )
         _validate_slugs(library, settings)
         _exchange_lines(create_partner(library, load_settings(PartnerSettings)), settings)
-    except (DialogueContentError, PartnerError, UnicodeDecodeError) as error:
+    except (ContentError, PartnerError, UnicodeDecodeError) as error:
         raise SystemExit(str(error)) from error
 
 

@@ -16,7 +16,7 @@ _MIN_UNBOUNDED_LENGTH = 5
 _MIN_TOLERANT_LENGTH = 4
 _OPTIONAL_PARTICLES = frozenset("がをはも")
 _PARTICLE_SOUNDS = "がをはもにでとのへやわお"
-_WORD_END = re.compile(f"[{_PARTICLE_SOUNDS}]|だ[よねっ]|かな|から|じゃ|すき|くださ|$")
+_WORD_END = re.compile(f"[{_PARTICLE_SOUNDS}]|だ[よねっ]|な|かな|から|まえ|さま|び|じゃ|すき|くださ|$")
 _EQUIVALENT_KANA = {"を": "[をお]", "づ": "[づず]", "ず": "[づず]", "ぢ": "[ぢじ]", "は": "[はわ]"}
 _LONG_VOWEL = re.compile(
     "ー|(?<=[おこそとのほもよろごぞどぼぽょくすつゆゅふ])う|(?<=[えけせてねめれげ])い"
@@ -27,7 +27,7 @@ _GODAN_ROWS = {
     "つ": "たちてとっ", "ぬ": "なにねのん", "ぶ": "ばびべぼん", "む": "まみめもん",
     "る": "らりれろっ",
 }  # fmt: skip
-_STEM_SUFFIX = "(?=ま[すしせ]|た|て|な[いかくが]|よう|られ|に[いき]|ちゃ)"
+_STEM_SUFFIX = "(?=ま[すしせ]|た|て|な[いかきくけが]|よう|られ|に[いき]|ちゃ)"
 
 
 @dataclass(frozen=True)
@@ -67,6 +67,13 @@ def compile_keyword(markup: str) -> Keyword:
 
 
 def find_keyword(keyword: Keyword, message: Message) -> list[Span]:
+    # Nearly all keywords are absent, and this test is several times faster than the search.
+    if not (
+        keyword.sound_pattern.search(message.sounds)
+        or keyword.text in message.text
+        or (keyword.forms and keyword.forms[0] in message.forms)
+    ):
+        return []
     spans = [*_find_forms(keyword, message), *_find_sounds(keyword, message)]
     return spans or list(_find_in_compounds(keyword, message))
 
@@ -106,7 +113,7 @@ def _inflect_sound(sound: str, token: Token) -> str:
     if token.normalised_form == "行く":
         te_stem = "っ"
     return (
-        f"{stem}(?:{ending}|{a_row}(?=な[いかく])|{i_row}{_STEM_SUFFIX}"
+        f"{stem}(?:{ending}|{a_row}(?=な[いかきくけ])|{i_row}{_STEM_SUFFIX}"
         f"|{e_row}(?=る|ま[すせ]|な[いかく]|ば)|{o_row}う|{te_stem}[たてだで])"
     )
 
@@ -141,22 +148,24 @@ def _is_same_word(keyword: Keyword, message: Message, span: Span) -> bool:
             return is_on_boundaries and length > 2 and keyword.text == to_hiragana(keyword.text)
         is_same_spelling = all(char in keyword.text for char in surface if contains_kanji(char))
         return is_same_spelling and first.start == span.start
-    if length <= 2 and all(m.token.part_of_speech in {"助詞", "助動詞"} for m in morphemes):
+    is_function_word = all(m.token.part_of_speech in {"助詞", "助動詞"} for m in morphemes)
+    if is_function_word and length <= 2 and not keyword.is_inflected:
         return span.start == 0
     if surface != to_hiragana(surface):
         return is_on_boundaries
     # Tokenization of unspaced hiragana is unreliable, so a particle also counts as a boundary.
     has_start = first.start == span.start or (
-        length > 2 and message.sounds[span.start - 1] in _PARTICLE_SOUNDS
+        length + keyword.is_inflected > 2 and message.sounds[span.start - 1] in _PARTICLE_SOUNDS
     )
-    has_end = keyword.is_inflected or last.end == span.end
+    has_end = keyword.is_inflected or last.end == span.end or length >= _MIN_TOLERANT_LENGTH
     return has_start and (has_end or _WORD_END.match(message.sounds, span.end) is not None)
 
 
 def _find_in_compounds(keyword: Keyword, message: Message) -> Iterator[Span]:
-    """Find 映画 in 日本映画, which is one token."""
+    """Find 映画 in 日本映画 and 店 in お店, each of which is one token."""
     min_length = 2 if contains_kanji(keyword.text) else _MIN_TOLERANT_LENGTH
-    if len(keyword.text) >= min_length and keyword.text in message.text:
-        for morpheme in message.morphemes:
-            if keyword.text in morpheme.token.surface:
-                yield Span(morpheme.start, morpheme.end)
+    for morpheme in message.morphemes:
+        surface = morpheme.token.surface
+        is_in_compound = len(keyword.text) >= min_length and keyword.text in surface
+        if is_in_compound or (contains_kanji(surface) and surface == f"お{keyword.text}"):
+            yield Span(morpheme.start, morpheme.end)

@@ -3,20 +3,18 @@
 from dataclasses import dataclass
 from datetime import date
 from pathlib import Path
-from typing import Any, TypeVar
+from typing import TypeVar
 
-import yaml
-from pydantic import TypeAdapter, ValidationError
+from pydantic import TypeAdapter
 
+from hanaseba.catalogue.content.faults import ContentError, ContentFault
+from hanaseba.catalogue.content.yaml_files import read_yaml_file
 from hanaseba.dialogue.scripts import Persona, Phrases, Reactions, Scenario, Topic, WordClasses
 
-Content = TypeVar("Content")
+ContentT = TypeVar("ContentT")
+ScriptT = TypeVar("ScriptT", Scenario, Topic)
 
 DEFAULT_CONTENT_DIRECTORY = Path(__file__).parents[3] / "content"
-
-
-class DialogueContentError(ValueError):
-    """A dialogue file is missing or does not follow the format."""
 
 
 @dataclass(frozen=True)
@@ -24,6 +22,8 @@ class DialogueLibrary:
     scenarios: dict[str, Scenario]
     """By slug, in the order of the file names."""
     topics: dict[str, Topic]
+    files_by_slug: dict[str, str]
+    """The file of each scenario and topic, relative to the content directory."""
     words: WordClasses
     intents: dict[str, str]
     phrases: Phrases
@@ -42,32 +42,36 @@ class DialogueLibrary:
 
 
 def load_dialogue_library(content_directory: Path) -> DialogueLibrary:
-    shared_directory = content_directory / "dialogue"
+    """Raise ContentError with the faults of the first file that does not follow the format."""
+
+    def read_shared_file(name: str, content_type: type[ContentT]) -> ContentT:
+        path = content_directory / "dialogue" / name
+        return read_yaml_file(content_directory, path, TypeAdapter(content_type))
+
+    files_by_slug: dict[str, str] = {}
     return DialogueLibrary(
-        scenarios=_load_scripts(content_directory / "scenarios", Scenario),
-        topics=_load_scripts(content_directory / "topics", Topic),
-        words=_load_file(shared_directory / "words.yaml", WordClasses),
-        intents=_load_file(shared_directory / "intents.yaml", dict[str, str]),
-        phrases=_load_file(shared_directory / "phrases.yaml", Phrases),
-        reactions=_load_file(shared_directory / "reactions.yaml", Reactions),
-        persona=_load_file(shared_directory / "persona.yaml", Persona),
+        scenarios=_read_scripts(content_directory, "scenarios", Scenario, files_by_slug),
+        topics=_read_scripts(content_directory, "topics", Topic, files_by_slug),
+        files_by_slug=files_by_slug,
+        words=read_shared_file("words.yaml", WordClasses),
+        intents=read_shared_file("intents.yaml", dict[str, str]),
+        phrases=read_shared_file("phrases.yaml", Phrases),
+        reactions=read_shared_file("reactions.yaml", Reactions),
+        persona=read_shared_file("persona.yaml", Persona),
     )
 
 
-def _load_scripts(directory: Path, model: type[Scenario] | type[Topic]) -> dict[str, Any]:
-    scripts: dict[str, Scenario | Topic] = {}
-    for path in sorted(directory.glob("*.yaml")):
-        script: Scenario | Topic = _load_file(path, model)
-        if script.slug in scripts:
-            raise DialogueContentError(f"{path}: duplicate slug {script.slug!r}")
+def _read_scripts(
+    content_directory: Path, subdirectory: str, model: type[ScriptT], files_by_slug: dict[str, str]
+) -> dict[str, ScriptT]:
+    """Return the scripts of subdirectory by slug, and add their files to files_by_slug."""
+    scripts = {}
+    for path in sorted((content_directory / subdirectory).glob("*.yaml")):
+        script = read_yaml_file(content_directory, path, TypeAdapter(model))
+        file = f"{subdirectory}/{path.name}"
+        if script.slug in files_by_slug:
+            message = f"{script.slug!r} is also the slug of {files_by_slug[script.slug]}"
+            raise ContentError([ContentFault(file=file, field="slug", message=message)])
+        files_by_slug[script.slug] = file
         scripts[script.slug] = script
     return scripts
-
-
-def _load_file(path: Path, content_type: type[Content]) -> Content:
-    try:
-        # The base loader reads every scalar as a string, so the intents yes and no stay words.
-        document = yaml.load(path.read_bytes(), Loader=yaml.CBaseLoader)
-        return TypeAdapter(content_type).validate_python(document)
-    except (OSError, yaml.YAMLError, ValidationError) as error:
-        raise DialogueContentError(f"{path}: {error}") from error

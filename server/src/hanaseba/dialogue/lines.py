@@ -33,6 +33,8 @@ def parse_japanese(markup: str, en: str) -> Line:
 def validate_template(template: str) -> str:
     if template.count(_LANGUAGE_SEPARATOR) != 1:
         raise ValueError(f"expected 'Japanese | English', got {template!r}")
+    if not Template(template).is_valid():
+        raise ValueError(f"$ must start a placeholder name in {template!r}")
     return template
 
 

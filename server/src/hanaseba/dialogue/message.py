@@ -160,6 +160,7 @@ def _is_question(sounds: str, tokens: list[Token]) -> bool:
     # A transcript has no question mark. 何も and どこか are not questions.
     return any(
         token.normalised_form in _INTERROGATIVES
+        and len(get_sound(token)) > 1
         and not any(later.surface in {"も", "か", "でも"} for later in tokens[index + 1 :])
         for index, token in enumerate(tokens)
     )

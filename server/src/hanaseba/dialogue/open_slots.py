@@ -19,7 +19,7 @@ _NAME_PREAMBLE = re.compile(
     "|.*(?:から(?:来|き)ました|予約し(?:た|ている|ております|てる)|よやくした|おります)"
 )
 _NAME = re.compile(
-    r"(?:^|[、。,.!]|(?<=[^ぁ-ん])の)"
+    r"(?:^|[、。,.!]|(?<=[^ぁ-ん])の|の(?=[ァ-ヴ]))"
     r"(?P<name>[A-Za-z]{2,20}|[ァ-ヴー・]{2,20}|[一-鿿々]{1,4}|[ぁ-んー]{2,7}?)"
     r"(?:(?P<cue>(?:と|って)(?:言|い|申|もう|呼|よん))|です|でお|でござ|で予約|だよ|[、。.!]|$)"
 )
@@ -27,7 +27,8 @@ _NAME = re.compile(
 
 def find_name(message: Message) -> Line | None:
     text = _NAME_PREAMBLE.sub("、", message.text.replace(" ", ""))
-    for match in _NAME.finditer(text):
+    # An explicit introduction, such as と申します, wins over a noun with です.
+    for match in sorted(_NAME.finditer(text), key=lambda match: not match["cue"]):
         name = match["name"]
         if match["cue"] or _resembles_name(name):
             written_name = to_katakana(name)

@@ -7,6 +7,8 @@ from hanaseba.dialogue.repair import ask_for_another_reply, suggest_reply
 from hanaseba.dialogue.scripts import END_STATE, Scenario, State, get_next_state
 from hanaseba.dialogue.turn import RuleMatch, Turn, find_rule
 
+_QUESTION_INTENT_PREFIX = "ask_"
+
 
 @dataclass(frozen=True)
 class RolePlay:
@@ -24,7 +26,7 @@ class RolePlay:
 
     def answer_message(self, matcher: Matcher) -> None:
         # コーヒーはいくらですか asks a side question; it does not order coffee.
-        aside = find_rule(self.script.anytime, matcher.select_clauses(is_question=True))
+        aside = self._find_side_question(matcher.select_clauses(is_question=True))
         if aside:
             self._apply_aside(aside)
             matcher = matcher.select_clauses(is_question=False)
@@ -47,6 +49,13 @@ class RolePlay:
 
     def wind_up(self) -> None:
         self.turn.say_line(self.turn.library.phrases.scenario_wind_up)
+
+    def _find_side_question(self, questions: Matcher) -> RuleMatch | None:
+        """Return the anytime rule for questions, unless the current state expects them."""
+        rules = [rule for rule in self.state.replies if _QUESTION_INTENT_PREFIX in rule.when]
+        if find_rule(rules, questions):
+            return None
+        return find_rule(self.script.anytime, questions)
 
     def _apply_aside(self, match: RuleMatch) -> None:
         self.turn.record_match(match)

@@ -14,6 +14,7 @@ from hanaseba.japanese.tokenizer import tokenize_text
 BUILT_IN_SLOT_NAMES = QUANTITY_SLOT_NAMES | {"name", "thing"}
 # Its words are too vague to be repeated as $thing.
 _VAGUE_CLASS = "vague"
+_OFFERS_CHOICES = re.compile("どっち|どちらが|？.+？$|か[、。].+か。$")
 _COUNT_CONNECTOR = re.compile("[をおはもが、]?")
 
 
@@ -86,6 +87,8 @@ def _find_things(
 ) -> list[Mention]:
     vague_spans = {word.span for word in listed_words if word.slot_name == _VAGUE_CLASS}
     known_values = {word.span: word.value for word in listed_words}
+    if _OFFERS_CHOICES.search(question):
+        question = ""
     question_sounds = "".join(token.reading for token in tokenize_text(question))
     return [
         Mention("thing", span, known_values.get(span) or describe_noun(noun))
@@ -93,5 +96,15 @@ def _find_things(
         if span not in vague_spans
         and noun not in question
         and message.sounds[span.start : span.end] not in question_sounds
-        and not any(q.span.start < span.end and span.start < q.span.end for q in quantities)
+        and not any(_overlaps(quantity.span, span) for quantity in quantities)
+        and not any(_splits_word(span, word.span) for word in listed_words)
     ]
+
+
+def _overlaps(span: Span, other_span: Span) -> bool:
+    return span.start < other_span.end and other_span.start < span.end
+
+
+def _splits_word(span: Span, word_span: Span) -> bool:
+    """Whether span has only part of word_span, as when どようび is tokenized as ど and ようび."""
+    return _overlaps(span, word_span) and (word_span.start < span.start or span.end < word_span.end)

@@ -33,7 +33,7 @@ def check_course(content_directory: Path) -> CourseReport:
             for path, message in check(content)
         ),
         *check_duplicates(files.contents_by_file),
-        *_check_dialogue(content_directory, [unit.slug for unit in files.units]),
+        *check_dialogue_content(content_directory, [unit.slug for unit in files.units]),
     ]
     lessons = [lesson for unit in files.units for lesson in unit.lessons]
     intents = [intent for unit in files.units for intent in unit.phrases]
@@ -45,10 +45,3 @@ def check_course(content_directory: Path) -> CourseReport:
         scenario_count=len(list((content_directory / "scenarios").glob("*.yaml"))),
         errors=sorted(faults, key=lambda fault: fault.file),
     )
-
-
-def _check_dialogue(content_directory: Path, unit_slugs: list[str]) -> list[ContentFault]:
-    return [
-        ContentFault(file="scenarios", field="", message=message)
-        for message in check_dialogue_content(content_directory, unit_slugs)
-    ]

@@ -1,0 +1,103 @@
+import json
+from datetime import date, timedelta
+
+import pytest
+
+from hanaseba.dialogue.conversation import Conversation
+from hanaseba.dialogue.partner import (
+    FREE_CHAT_SLUG,
+    HistoryTurn,
+    PartnerRequest,
+    SessionSettings,
+    TurnRole,
+)
+from hanaseba.japanese.level import Level
+from hanaseba.japanese.register import Register
+
+LEARNER_TURN_COUNT = 19
+
+
+def create_settings(topic_slug, register=Register.POLITE):
+    return SessionSettings(FREE_CHAT_SLUG, register, Level.ELEMENTARY, topic_slug)
+
+
+def test_topic_of_day_does_not_repeat_within_a_month(library):
+    dates = [date(2027, 1, 1) + timedelta(days=offset) for offset in range(31)]
+    assert len({library.get_topic_of_day(day).slug for day in dates}) == 31
+
+
+@pytest.mark.parametrize(
+    ("register", "expected"),
+    [(Register.CASUAL, "好きな食べ物は何？"), (Register.POLITE, "好きな食べ物は何ですか。")],
+)
+def test_question_follows_the_register(play_chat, register, expected):
+    assert play_chat("food", register=register)[0].jp.endswith(expected)
+
+
+def test_liked_food_is_used_in_the_next_question(play_chat):
+    reply = play_chat("food", "ぴざがすきです")[-1]
+    assert reply.jp == "ピザ、おいしいですよね。ピザは、よく食べますか。"
+
+
+def test_disliked_food_is_not_praised(play_chat):
+    assert play_chat("food", "納豆は好きじゃないです")[-1].jp.startswith(
+        "納豆は好きじゃないんですね。"
+    )
+
+
+def test_asking_back_gets_the_personas_answer(play_chat):
+    assert "味噌ラーメンが大好き" in play_chat("food", "寿司です。ゆいさんは？")[-1].jp
+
+
+def test_question_about_the_persona_is_answered_in_any_topic(play_chat):
+    assert play_chat("food", "ゆいさんは何歳ですか")[-1].jp.startswith("28歳です。")
+
+
+def test_persona_admits_to_not_being_a_person(play_chat):
+    assert "本物の人間ではありません" in play_chat("food", "あなたは人間ですか")[-1].jp
+
+
+def test_unanswerable_question_is_admitted(play_chat):
+    reply = play_chat("food", "フランスの大統領は誰ですか")[-1]
+    assert reply.en.startswith("Hmm, I don't know the answer to that.")
+
+
+@pytest.mark.parametrize("text", ["音楽の話をしましょう", "ところで、ジャズが好きです"])
+def test_change_of_topic_is_followed(play_chat, text):
+    assert play_chat("food", text)[-1].state["script_slug"] == "music"
+
+
+def test_earlier_answer_is_recalled(play_chat):
+    reply = play_chat("food", "カレーです", "毎日", "私の好きな食べ物、覚えていますか")[-1]
+    assert reply.jp.startswith("カレーが好きって言ってましたよね。")
+
+
+def test_due_word_chooses_the_next_topic(scripted_partner):
+    settings = create_settings("food")
+    opening = scripted_partner.generate_reply(PartnerRequest(settings))
+    history = (HistoryTurn(TurnRole.USER, "別の話をしましょう"),)
+    request = PartnerRequest(settings, history, ("誕生日",), opening.state)
+    assert "誕生日" in scripted_partner.generate_reply(request).jp
+
+
+def test_goodbye_ends_the_chat(play_chat):
+    assert play_chat("food", "さようなら")[-1].is_over
+
+
+@pytest.mark.parametrize("text", ["はい", "ぬぽぽ", "わかりません", "hello there", "楽しいです"])
+def test_no_turn_is_repeated_in_a_whole_session(play_chat, text):
+    replies = play_chat("food", *[text] * LEARNER_TURN_COUNT)
+    assert len({reply.jp for reply in replies if reply.jp}) == 20
+
+
+def test_turn_39_winds_up_without_a_question(scripted_partner):
+    conversation = Conversation(scripted_partner, create_settings("travel"))
+    for _ in range(LEARNER_TURN_COUNT):
+        reply = conversation.send_message(conversation.last_reply.hints[0].jp)
+    assert reply.jp.endswith("また話しましょう。")
+    assert not reply.is_over
+
+
+def test_state_survives_json(play_chat):
+    state = play_chat("food", "寿司です")[-1].state
+    assert json.loads(json.dumps(state)) == state

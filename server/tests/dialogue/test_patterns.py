@@ -1,0 +1,85 @@
+import pytest
+
+
+@pytest.fixture
+def create_matcher(library, scripted_partner):
+    return lambda text, question="": scripted_partner.create_matcher(
+        text, library.topics["food"], question
+    )
+
+
+@pytest.mark.parametrize("text", ["飲みます", "飲んだ", "のみたいです", "よくのんでる", "飲める"])
+def test_verb_matches_in_any_inflection_and_script(create_matcher, text):
+    assert create_matcher(text).matches("飲む")
+
+
+@pytest.mark.parametrize(
+    "text", ["コーヒー", "こーひーです", "ｺｰﾋｰ", "こうひいがすき", "コヒーください"]
+)
+def test_word_matches_despite_script_and_long_vowel_slips(create_matcher, text):
+    assert create_matcher(text).match_pattern("$drink")["it"].jp == "コーヒー"
+
+
+@pytest.mark.parametrize(
+    "text", ["寿司は好きじゃない", "すしはたべません", "寿司、苦手です", "寿司はちょっと…"]
+)
+def test_negated_word_matches_only_the_negated_term(create_matcher, text):
+    matcher = create_matcher(text)
+    assert (matcher.matches("$food"), matcher.matches("-$food")) == (False, True)
+
+
+def test_negation_stays_within_its_clause(create_matcher):
+    captures = create_matcher("寿司は好きだけど、納豆は好きじゃない").match_pattern("$food")
+    assert captures["it"].jp == "寿司"
+
+
+@pytest.mark.parametrize("text", ["コーヒーすみません", "コーヒーを飲みませんか"])
+def test_apology_and_invitation_are_not_negations(create_matcher, text):
+    assert not create_matcher(text).matches("negative")
+
+
+def test_option_before_yori_is_passed_over(create_matcher):
+    assert create_matcher("犬より猫が好き").match_pattern("$animal")["it"].jp == "猫"
+
+
+@pytest.mark.parametrize(
+    ("text", "pattern"), [("日本酒", "$japan"), ("パンダ", "$food"), ("飴", "雨")]
+)
+def test_part_of_a_longer_word_or_a_homophone_does_not_match(create_matcher, text, pattern):
+    assert not create_matcher(text).matches(pattern)
+
+
+@pytest.mark.parametrize(
+    ("text", "pattern", "expected"),
+    [
+        ("七時半です", "$time", "7時半"),
+        ("しちじはんです", "$time", "7時半"),
+        ("１１時ごろ", "$time", "11時"),
+        ("ふたりです", "$people", "2人"),
+        ("さんじゅっぷんぐらい", "$duration", "30分"),
+        ("2時間", "$duration", "2時間"),
+    ],
+)
+def test_quantity_is_read_in_digits_kanji_and_kana(create_matcher, text, pattern, expected):
+    assert create_matcher(text).match_pattern(pattern)["it"].jp == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [("私はサムです", "サム"), ("はじめまして、田中と申します", "田中"), ("まりあです", "マリア")],
+)
+def test_name_is_taken_from_an_introduction(create_matcher, text, expected):
+    assert create_matcher(text).match_pattern("$name")["it"].jp == expected
+
+
+@pytest.mark.parametrize("text", ["学生です", "元気です", "わかりました"])
+def test_ordinary_word_is_not_a_name(create_matcher, text):
+    assert not create_matcher(text).matches("$name")
+
+
+def test_repeating_the_verb_of_the_question_means_yes(create_matcher):
+    assert create_matcher("読むよ", "漫画は読む？").matches("yes")
+
+
+def test_question_is_detected_without_a_question_mark(create_matcher):
+    assert create_matcher("トイレはどこ").matches("question")

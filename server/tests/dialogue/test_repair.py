@@ -1,0 +1,57 @@
+import pytest
+
+
+@pytest.mark.parametrize(
+    "text", ["もう一度お願いします", "もういちど", "すみません、もう一回言ってください"]
+)
+def test_request_to_repeat_repeats_the_last_turn(play_scenario, text):
+    opening, reply = play_scenario("cafe-order", text)
+    assert (reply.jp, reply.is_slow) == (opening.jp, False)
+
+
+@pytest.mark.parametrize(
+    "text", ["ゆっくり", "もっとゆっくり話してください", "ゆっくりおねがいします"]
+)
+def test_request_to_slow_down_repeats_the_last_turn_slowly(play_scenario, text):
+    opening, reply = play_scenario("cafe-order", text)
+    assert (reply.jp, reply.is_slow) == (opening.jp, True)
+
+
+def test_yukkuri_in_an_answer_is_not_a_request(play_chat):
+    assert not play_chat("weekend", "家でゆっくりしました")[-1].is_slow
+
+
+@pytest.mark.parametrize("text", ["わかりません", "すみません、よく分かりません。"])
+def test_not_understanding_gets_the_easier_question(play_scenario, text):
+    assert play_scenario("cafe-order", text)[-1].jp.endswith("コーヒーですか、紅茶ですか。")
+
+
+@pytest.mark.parametrize(
+    "text", ["「趣味」ってどういう意味？", "しゅみってなんですか", "趣味の意味は何ですか"]
+)
+def test_question_about_a_word_gets_its_gloss(play_chat, text):
+    assert "英語で「hobby」" in play_chat("hobbies", text)[-1].jp
+
+
+def test_unknown_word_gets_no_invented_gloss(play_chat):
+    assert "うまく説明できません" in play_chat("hobbies", "ヌポポってどういう意味？")[-1].jp
+
+
+def test_english_gets_a_nudge_with_a_hint(play_scenario):
+    reply = play_scenario("cafe-order", "Can I have a coffee?")[-1]
+    assert reply.jp == "日本語で言ってみましょう。例えば、「紅茶をください」。"
+
+
+def test_unrelated_replies_get_a_request_to_rephrase_then_the_easier_question(play_scenario):
+    replies = play_scenario("cafe-order", "昨日は雨でした", "ぬぽぽ")[1:]
+    assert [reply.jp for reply in replies] == [
+        "すみません、よくわかりませんでした。別の言い方でお願いします。",
+        "では、簡単に聞きますね。コーヒーですか、紅茶ですか。",
+    ]
+
+
+@pytest.mark.parametrize(
+    "text", ["", "。", "😀", "$it (a/b) 《x》", "\ud800", "あ" * 300, "9" * 300]
+)
+def test_any_text_gets_a_reply(play_chat, text):
+    assert play_chat("food", text)[-1].jp

@@ -1,0 +1,50 @@
+from hanaseba.dialogue.partner import HistoryTurn, PartnerRequest, SessionSettings, TurnRole
+from hanaseba.japanese.level import Level
+from hanaseba.japanese.register import Register
+
+CAFE_ORDER = ("コーヒーください", "店内で", "お願いします", "プリンにします", "カードで")
+
+
+def test_each_unit_has_a_scenario(library):
+    assert len({scenario.unit_slug for scenario in library.scenarios.values()}) == 18
+
+
+def test_order_is_confirmed_with_its_count(play_scenario):
+    reply = play_scenario("cafe-order", "こーひーをふたつください")[-1]
+    assert reply.jp == "コーヒー2つですね。店内ですか、お持ち帰りですか。"
+
+
+def test_reply_has_a_reading_and_a_translation(play_scenario):
+    opening = play_scenario("cafe-order")[0]
+    assert (opening.reading, opening.en) == (
+        "いらっしゃいませ。おのみものはなににしますか。",
+        "Welcome. What would you like to drink?",
+    )
+
+
+def test_accepting_the_cake_leads_to_the_complication(play_scenario):
+    assert "売り切れ" in play_scenario("cafe-order", *CAFE_ORDER[:3])[-1].jp
+
+
+def test_last_reply_completes_all_goals_and_ends_the_talk(play_scenario):
+    reply = play_scenario("cafe-order", *CAFE_ORDER)[-1]
+    assert (reply.completed_goals, reply.is_over) == (("drink", "cake", "pay"), True)
+
+
+def test_asking_the_price_does_not_order_the_drink(play_scenario):
+    reply = play_scenario("cafe-order", "コーヒーはいくらですか")[-1]
+    assert (reply.jp[:9], reply.completed_goals) == ("飲み物は400円、", ())
+
+
+def test_question_that_was_answered_early_is_not_asked(play_scenario):
+    reply = play_scenario("phone-reservation", "金曜日の7時に4人でお願いします")[-1]
+    assert reply.jp.startswith("金曜日ですね。4人ですね。申し訳ございません、7時は満席でして。")
+
+
+def test_state_of_a_removed_script_state_restarts_the_scenario(scripted_partner):
+    request = PartnerRequest(
+        SessionSettings("cafe-order", Register.POLITE, Level.BEGINNER),
+        (HistoryTurn(TurnRole.USER, "はい"),),
+        state={"script_slug": "cafe-order", "state_name": "removed"},
+    )
+    assert scripted_partner.generate_reply(request).jp.startswith("いらっしゃいませ。")
