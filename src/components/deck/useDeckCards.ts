@@ -1,0 +1,36 @@
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+
+import { combineQueries } from "@/data/queryState";
+import { createDeckQuery, dueCardsQuery } from "@/data/reviews";
+import { usePendingDeckChanges } from "@/hooks/usePendingDeckChanges";
+import { useIsOnline } from "@/stores/connection";
+
+/** Pages through the server's matches. Offline, it searches the cached due list instead. */
+export function useDeckCards(search: string) {
+  const isOnline = useIsOnline();
+  const deckQuery = useInfiniteQuery(createDeckQuery(search));
+  const dueQuery = useQuery(dueCardsQuery);
+  const pages = deckQuery.data?.pages;
+  const dueList = dueQuery.data;
+
+  const serverCards = useMemo(() => {
+    if (!isOnline) return dueList?.cards.filter(({ line }) => line.text.includes(search));
+    // A grade from another device can move a card from one page to the next.
+    const cardsById = new Map(pages?.flatMap(({ items }) => items.map((card) => [card.id, card])));
+    return pages && [...cardsById.values()];
+  }, [isOnline, dueList, pages, search]);
+  const { cards } = usePendingDeckChanges(serverCards);
+
+  function loadNextPage() {
+    if (deckQuery.hasNextPage && !deckQuery.isFetching) void deckQuery.fetchNextPage();
+  }
+
+  return {
+    ...combineQueries([isOnline ? deckQuery : dueQuery], serverCards && cards),
+    isPartial: !isOnline && dueList !== undefined && dueList.cards.length < dueList.cardCount,
+    isNextPageLoading: deckQuery.isFetchingNextPage && isOnline,
+    hasNextPageFailed: deckQuery.isFetchNextPageError && isOnline,
+    loadNextPage,
+  };
+}

@@ -1,0 +1,123 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { AudioButton } from "@/components/ui/AudioButton";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { JapaneseField } from "@/components/ui/JapaneseField";
+import { JapaneseText } from "@/components/ui/JapaneseText";
+import { Notice } from "@/components/ui/Notice";
+import { signalAnswer } from "@/services/haptics";
+import { GAP } from "@/theme/tokens";
+import { shuffleItems } from "@/utils/shuffle";
+
+import { createBlank, type Blank } from "./blanks";
+import { DrillFrame } from "./DrillFrame";
+import { formatMeanings, scoreItems, type DrillProps } from "./drillItems";
+import { isAnswerCorrect } from "./typedAnswers";
+import { useDrillAutoplay } from "./useDrillAutoplay";
+import { useDrillTimer } from "./useDrillTimer";
+
+const MAXIMUM_BLANKS = 10;
+
+const VERDICTS = {
+  correct: { tone: "success", icon: "check-circle", opening: "That’s it:" },
+  incorrect: { tone: "error", icon: "close-circle", opening: "Not quite. It’s" },
+  skipped: { tone: "warning", icon: "lightbulb-outline", opening: "It’s" },
+} as const;
+
+type Verdict = keyof typeof VERDICTS;
+
+function describeAnswer({ item, text, reading }: Blank): string {
+  const answer = text === reading ? text : `${text}（${reading}）`;
+  return item.word.includes(text) ? answer : `${answer}, from ${item.word}`;
+}
+
+export function FillInDrill({ source, onFinish }: DrillProps) {
+  const [blanks] = useState(() =>
+    shuffleItems(source.items.flatMap((item) => createBlank(item) ?? [])).slice(0, MAXIMUM_BLANKS),
+  );
+  const [index, setIndex] = useState(0);
+  const [typedText, setTypedText] = useState("");
+  const [verdict, setVerdict] = useState<Verdict | null>(null);
+  const [missedIds, setMissedIds] = useState<string[]>([]);
+  const noteAnswer = useDrillTimer(source);
+  const blank = blanks[index]!;
+  const isEmpty = typedText.trim() === "";
+  useDrillAutoplay(verdict && blank.example.audioKey);
+
+  function recordVerdict(nextVerdict: Verdict) {
+    noteAnswer();
+    signalAnswer(nextVerdict === "correct");
+    setVerdict(nextVerdict);
+    if (nextVerdict !== "correct") setMissedIds([...missedIds, blank.item.id]);
+  }
+
+  function checkAnswer() {
+    if (!isEmpty) recordVerdict(isAnswerCorrect(typedText, blank) ? "correct" : "incorrect");
+  }
+
+  function advanceBlank() {
+    const items = blanks.map(({ item }) => item);
+    if (index + 1 === blanks.length) return onFinish(scoreItems(items, missedIds));
+    setIndex(index + 1);
+    setTypedText("");
+    setVerdict(null);
+  }
+
+  const footer = verdict ? (
+    <>
+      <Notice
+        tone={VERDICTS[verdict].tone}
+        icon={VERDICTS[verdict].icon}
+        message={`${VERDICTS[verdict].opening} ${describeAnswer(blank)}`}
+      />
+      <Button label="Continue" onPress={advanceBlank} />
+    </>
+  ) : (
+    <View style={styles.buttons}>
+      <Button
+        label="Show me"
+        variant="tonal"
+        style={styles.fill}
+        onPress={() => recordVerdict("skipped")}
+      />
+      <Button label="Check" isDisabled={isEmpty} style={styles.fill} onPress={checkAnswer} />
+    </View>
+  );
+
+  return (
+    <DrillFrame mode="fillIn" index={index} count={blanks.length} footer={footer}>
+      <Card>
+        <View style={styles.sentence}>
+          <View style={styles.fill}>
+            {verdict ? (
+              <JapaneseText text={blank.example} size={24} />
+            ) : (
+              <JapaneseText text={blank.sentence} size={24} isRomajiShown={false} />
+            )}
+          </View>
+          {verdict && <AudioButton audioKey={blank.example.audioKey} label="Play the sentence" />}
+        </View>
+        <AppText tone="secondary">{blank.example.meaning}</AppText>
+      </Card>
+      <JapaneseField
+        key={index}
+        label={`The word for “${formatMeanings(blank.item)}”`}
+        value={typedText}
+        onChangeText={setTypedText}
+        onSubmitEditing={checkAnswer}
+        readOnly={verdict !== null}
+        returnKeyType="done"
+        autoFocus
+      />
+    </DrillFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sentence: { flexDirection: "row", alignItems: "center", gap: 8 },
+  buttons: { flexDirection: "row", gap: GAP },
+});

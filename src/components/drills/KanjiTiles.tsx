@@ -1,0 +1,60 @@
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import type { KanjiResponse } from "@/data/generated";
+import { useAppTheme } from "@/theme/theme";
+import { GAP, RADIUS } from "@/theme/tokens";
+
+type Props = { word: string; kanji: readonly KanjiResponse[] };
+
+/** The dictionary lists the common meanings and readings first. */
+const SHOWN_COUNT = 2;
+
+function formatReadings({ onReadings, kunReadings }: KanjiResponse): string {
+  // KANJIDIC2 marks okurigana with a dot and affixes with a hyphen.
+  const plainKunReadings = new Set(kunReadings.map((reading) => reading.replace(/[.-]/g, "")));
+  return [...onReadings.slice(0, SHOWN_COUNT), ...[...plainKunReadings].slice(0, 1)].join("・");
+}
+
+export function KanjiTiles({ word, kanji }: Props) {
+  const { colors } = useAppTheme();
+  const wordKanji = [...new Set(word)].flatMap(
+    (character) => kanji.find((entry) => entry.character === character) ?? [],
+  );
+  if (wordKanji.length === 0) return null;
+  return (
+    <View style={styles.tiles}>
+      {wordKanji.map((entry) => (
+        <View
+          key={entry.character}
+          accessible
+          style={[styles.tile, { backgroundColor: colors.background }]}
+        >
+          <AppText variant="display" maxFontSizeMultiplier={1.25}>
+            {entry.character}
+          </AppText>
+          <View style={styles.text}>
+            <AppText variant="label">{entry.meanings.slice(0, SHOWN_COUNT).join("; ")}</AppText>
+            <AppText variant="footnote" tone="secondary">
+              {formatReadings(entry)}
+            </AppText>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
+  tile: {
+    flexGrow: 1,
+    flexBasis: 140,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    padding: GAP,
+    borderRadius: RADIUS,
+  },
+  text: { flex: 1 },
+});

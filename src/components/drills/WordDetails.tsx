@@ -1,0 +1,77 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
+
+import { AppText } from "@/components/ui/AppText";
+import { AudioButton } from "@/components/ui/AudioButton";
+import { JapaneseText } from "@/components/ui/JapaneseText";
+import { PitchLine } from "@/components/ui/PitchLine";
+import { usePreferencesStore } from "@/stores/preferences";
+import { GAP } from "@/theme/tokens";
+import { countCodePoints } from "@/utils/text";
+
+import { formatMeanings, type DrillItem } from "./drillItems";
+
+type Props = { item: DrillItem; action?: ReactNode };
+
+/** The inner width of a card on a 320-point screen. */
+const CONTENT_WIDTH = 244;
+const MAXIMUM_PITCH_SPACING = 38;
+const WORD_SIZES = { minimum: 28, maximum: 56 };
+
+/** The largest size at which `text` fits one line. */
+export function getWordSize(text: string): number {
+  const size = Math.floor(CONTENT_WIDTH / countCodePoints(text));
+  return Math.max(WORD_SIZES.minimum, Math.min(WORD_SIZES.maximum, size));
+}
+
+/** A word with its pitch, meaning, audio and example. */
+export function WordDetails({ item, action }: Props) {
+  const { line, pitch, example } = item;
+  const isKanaOnly = usePreferencesStore(({ script }) => script === "kana");
+  return (
+    <>
+      <View style={styles.word}>
+        {/* The pitch line spells out the reading, so furigana would repeat it. */}
+        <JapaneseText
+          text={line}
+          script={isKanaOnly ? "kana" : "kanji"}
+          size={getWordSize(isKanaOnly ? line.reading : line.text)}
+          isCentred
+        />
+        <PitchLine
+          morae={pitch}
+          spacing={Math.min(MAXIMUM_PITCH_SPACING, CONTENT_WIDTH / pitch.length)}
+        />
+        <AppText variant="title" isCentred>
+          {formatMeanings(item)}
+        </AppText>
+        <View style={styles.actions}>
+          <AudioButton audioKey={line.audioKey} label="Listen" isLabelShown />
+          {action}
+        </View>
+      </View>
+      {example && (
+        <>
+          <Divider bold />
+          <View style={styles.example}>
+            <View style={styles.exampleText}>
+              <JapaneseText text={example} size={19} />
+              <AppText variant="caption" tone="secondary">
+                {example.meaning}
+              </AppText>
+            </View>
+            <AudioButton audioKey={example.audioKey} label="Play the example" variant="plain" />
+          </View>
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  word: { flexGrow: 1, justifyContent: "center", gap: GAP, paddingBottom: 4 },
+  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: 10 },
+  example: { flexDirection: "row", alignItems: "center" },
+  exampleText: { flex: 1, gap: 2 },
+});

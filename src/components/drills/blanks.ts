@@ -1,0 +1,96 @@
+import type { AnnotatedText, Line, TextSegment, TextWord } from "@/data/generated";
+
+import type { DrillItem } from "./drillItems";
+
+export const BLANK_MARK = "＿＿＿";
+
+export type Blank = {
+  item: DrillItem;
+  example: Line;
+  /** The example, with BLANK_MARK in place of the word. */
+  sentence: AnnotatedText;
+  /** The word as the sentence has it, which can be a conjugated form. */
+  text: string;
+  reading: string;
+};
+
+/** UTF-16 offsets in the example's text. */
+type Range = { start: number; end: number };
+
+function joinSegments(segments: readonly TextSegment[]): string {
+  return segments.map(({ text }) => text).join("");
+}
+
+function listWords(sentence: AnnotatedText): TextWord[] {
+  return sentence.phrases.flatMap(({ words }) => words);
+}
+
+/**
+ * Finds the word whose dictionary form ends `headword`, together with the rest of `headword`
+ * before it: 注文しました for 注文する. Speech can drop a particle: お腹空いた for お腹が空く.
+ */
+function findByLemma(words: readonly TextWord[], headword: string): Range | null {
+  let precedingText = "";
+  for (const { lemma, segments } of words) {
+    const surface = joinSegments(segments);
+    if (lemma !== null && headword.endsWith(lemma)) {
+      const head = headword.slice(0, -lemma.length);
+      const heads = [head, head.replace(/(?<=.)[がをにはも]$/, "")];
+      const foundHead = heads.find((candidate) => precedingText.endsWith(candidate));
+      const offset = precedingText.length;
+      if (foundHead !== undefined) {
+        return { start: offset - foundHead.length, end: offset + surface.length };
+      }
+    }
+    precedingText += surface;
+  }
+  return null;
+}
+
+function findByText(words: readonly TextWord[], headword: string): Range | null {
+  const start = joinSegments(words.flatMap(({ segments }) => segments)).indexOf(headword);
+  return start === -1 ? null : { start, end: start + headword.length };
+}
+
+/** Splits a segment around `range`. Kanji share their furigana, so they are never divided. */
+function splitSegment(segment: TextSegment, { start, end }: Range) {
+  const { text, furigana } = segment;
+  if (end <= 0 || start >= text.length) return null;
+  if (furigana !== null) return { before: "", inside: segment, after: "" };
+  const startIndex = Math.max(0, start);
+  const inside = { text: text.slice(startIndex, end), furigana };
+  return { before: text.slice(0, startIndex), inside, after: text.slice(end) };
+}
+
+function removeRange(example: Line, range: Range) {
+  const removedSegments: TextSegment[] = [];
+  let offset = 0;
+
+  function replaceSegment(segment: TextSegment): TextSegment {
+    const parts = splitSegment(segment, { start: range.start - offset, end: range.end - offset });
+    offset += segment.text.length;
+    if (!parts) return segment;
+    const mark = removedSegments.length === 0 ? BLANK_MARK : "";
+    removedSegments.push(parts.inside);
+    return { text: parts.before + mark + parts.after, furigana: null };
+  }
+
+  const phrases = example.phrases.map(({ words }) => ({
+    words: words.map((word) => ({ ...word, segments: word.segments.map(replaceSegment) })),
+  }));
+  const text = joinSegments(phrases.flatMap(({ words }) => words.flatMap((word) => word.segments)));
+  return { sentence: { text, reading: "", romaji: "", phrases }, removedSegments };
+}
+
+/** Null if the item has no example, or if the example does not have the word in one piece. */
+export function createBlank(item: DrillItem): Blank | null {
+  const { example } = item;
+  if (!example) return null;
+  const words = listWords(example);
+  const headword = item.word.replace(/[〜~]/g, "");
+  const range = findByLemma(words, headword) ?? findByText(words, headword);
+  if (!range) return null;
+  const { sentence, removedSegments } = removeRange(example, range);
+  const reading = removedSegments.map(({ text, furigana }) => furigana ?? text).join("");
+  return { item, example, sentence, text: joinSegments(removedSegments), reading };
+}
