@@ -9,6 +9,7 @@ from hanaseba.database import Base, PydanticJson
 from hanaseba.dictionary.entries import Entry
 
 MAX_TERM_LENGTH = 100
+IMPORT_ID = 1
 
 # An entry id and its score for one term.
 Posting = tuple[int, int]

@@ -5,6 +5,8 @@ from hanaseba.japanese.conjugation import Form
 from hanaseba.media.schemas import Line
 from hanaseba.schemas import ApiModel
 
+MAX_SEARCH_LENGTH = 100
+
 
 class KanjiResponse(ApiModel):
     character: str
@@ -27,6 +29,7 @@ class WordForm(ApiModel):
 
 class DictionaryMatch(WordForm):
     id: int = Field(description="The JMdict sequence number.")
+    romaji: str
     summary: str = Field(description="The first glosses, starting with the sense that matched.")
     is_common: bool
     inflections: list[str] = Field(description="What turns the word into the query, in order.")

@@ -1,25 +1,64 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends, Query
 
-from hanaseba.accounts.dependencies import CurrentUserId
+from hanaseba.accounts.dependencies import CurrentUserId, get_user_id
 from hanaseba.dependencies import DatabaseSession
+from hanaseba.dictionary.schemas import MAX_SEARCH_LENGTH
 from hanaseba.fields import MAX_BATCH_SIZE
-from hanaseba.phrases import service
-from hanaseba.phrases.schemas import SavedPhrasePage, SavedPhraseRequest, SavedPhraseResponse
+from hanaseba.japanese.register import Register
+from hanaseba.phrases import catalogue, service
+from hanaseba.phrases.schemas import (
+    CataloguePhrase,
+    CataloguePhrasePage,
+    ReadingRequest,
+    ReadingResponse,
+    SavedPhrasePage,
+    SavedPhraseRequest,
+    SavedPhraseResponse,
+)
 
-router = APIRouter(tags=["phrases"])
+PageLimit = Annotated[int, Query(ge=1, le=MAX_BATCH_SIZE)]
+PageOffset = Annotated[int, Query(ge=0, le=1_000_000)]
+
+router = APIRouter(tags=["phrases"], dependencies=[Depends(get_user_id)])
+
+
+@router.get("/catalogue/phrases")
+def search_phrases(
+    session: DatabaseSession,
+    search: Annotated[str, Query(max_length=MAX_SEARCH_LENGTH)] = "",
+    speech_register: Annotated[Register | None, Query(alias="register")] = None,
+    theme: Annotated[str | None, Query(max_length=100)] = None,
+    limit: PageLimit = 30,
+    offset: PageOffset = 0,
+) -> CataloguePhrasePage:
+    """search is Japanese, romaji or English. Without it, every phrase is listed."""
+    return catalogue.search_phrases(
+        session, search=search, register=speech_register, theme=theme, limit=limit, offset=offset
+    )
+
+
+@router.get("/catalogue/phrases/{phrase_id}/variants")
+def list_phrase_variants(phrase_id: UUID, session: DatabaseSession) -> list[CataloguePhrase]:
+    """The phrase in each of its registers, from casual to formal, itself included."""
+    return catalogue.list_variants(session, phrase_id=phrase_id)
 
 
 @router.get("/saved-phrases")
 def list_saved_phrases(
-    user_id: CurrentUserId,
-    session: DatabaseSession,
-    limit: Annotated[int, Query(ge=1, le=MAX_BATCH_SIZE)] = 100,
-    offset: Annotated[int, Query(ge=0, le=1_000_000)] = 0,
+    user_id: CurrentUserId, session: DatabaseSession, limit: PageLimit = 100, offset: PageOffset = 0
 ) -> SavedPhrasePage:
     return service.list_saved_phrases(session, user_id=user_id, limit=limit, offset=offset)
+
+
+@router.post("/phrase-readings")
+def preview_reading(
+    body: ReadingRequest, user_id: CurrentUserId, session: DatabaseSession
+) -> ReadingResponse:
+    """The reading that saving this personal phrase would store, or the error that it would get."""
+    return ReadingResponse(reading=service.preview_reading(session, user_id=user_id, request=body))
 
 
 @router.put("/saved-phrases/{saved_phrase_id}")
@@ -30,10 +69,9 @@ def save_phrase(
     session: DatabaseSession,
 ) -> SavedPhraseResponse:
     """Creates or replaces the phrase with this client-made id."""
-    saved_phrase = service.save_phrase(
+    return service.save_phrase(
         session, user_id=user_id, saved_phrase_id=saved_phrase_id, request=body
     )
-    return SavedPhraseResponse.model_validate(saved_phrase)
 
 
 @router.delete("/saved-phrases/{saved_phrase_id}", status_code=204)

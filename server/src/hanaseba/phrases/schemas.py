@@ -5,8 +5,35 @@ from pydantic import Field
 
 from hanaseba.clock import get_current_time
 from hanaseba.fields import ClientTimestamp, OptionalPhraseText, PhraseText
+from hanaseba.japanese.register import Register
 from hanaseba.media.schemas import Line
 from hanaseba.schemas import ApiModel
+
+
+class CataloguePhrase(ApiModel):
+    id: UUID
+    jp: str
+    reading: str
+    meaning: str
+    speech_register: Register = Field(alias="register")
+    theme: str = Field(description="The unit's slug.")
+    audio_key: str
+    line: Line
+    requires_subscription: bool = Field(description="To play it; reading and saving are free.")
+
+
+class CataloguePhrasePage(ApiModel):
+    items: list[CataloguePhrase] = Field(description="Best match first, then in course order.")
+    total_count: int
+
+
+class ReadingRequest(ApiModel):
+    jp: PhraseText
+    reading: OptionalPhraseText = Field(default=None, description="Checked against jp if given.")
+
+
+class ReadingResponse(ApiModel):
+    reading: str
 
 
 class SavedPhraseRequest(ApiModel):
@@ -27,6 +54,7 @@ class SavedPhraseResponse(ApiModel):
     note: str | None
     line: Line
     created_at: datetime
+    requires_subscription: bool = Field(description="To play a catalogue phrase of a paid unit.")
 
 
 class SavedPhrasePage(ApiModel):

@@ -1,37 +1,43 @@
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import Select, delete, func, select
 from sqlalchemy.orm import Session
 
 from hanaseba.accounts.users import lock_user
-from hanaseba.catalogue.models import Phrase
+from hanaseba.catalogue.models import Phrase, Unit
 from hanaseba.errors import NotFoundError
 from hanaseba.media.private_lines import create_private_line
 from hanaseba.media.schemas import Line
+from hanaseba.phrases.catalogue import NOT_FOUND_MESSAGE
 from hanaseba.phrases.models import SavedPhrase
-from hanaseba.phrases.schemas import SavedPhrasePage, SavedPhraseRequest, SavedPhraseResponse
+from hanaseba.phrases.schemas import (
+    ReadingRequest,
+    SavedPhrasePage,
+    SavedPhraseRequest,
+    SavedPhraseResponse,
+)
 
 
 def list_saved_phrases(
     session: Session, *, user_id: UUID, limit: int, offset: int
 ) -> SavedPhrasePage:
     is_owned = SavedPhrase.user_id == user_id
-    rows = session.scalars(
-        select(SavedPhrase)
+    rows = session.execute(
+        _select_responses()
         .where(is_owned)
         .order_by(SavedPhrase.created_at.desc(), SavedPhrase.id.desc())
         .limit(limit)
         .offset(offset)
     )
     return SavedPhrasePage(
-        items=[SavedPhraseResponse.model_validate(row) for row in rows],
+        items=[SavedPhraseResponse.model_validate(row._asdict()) for row in rows],
         total_count=session.scalars(select(func.count()).where(is_owned)).one(),
     )
 
 
 def save_phrase(
     session: Session, *, user_id: UUID, saved_phrase_id: UUID, request: SavedPhraseRequest
-) -> SavedPhrase:
+) -> SavedPhraseResponse:
     lock_user(session, user_id=user_id)
     line = _get_line(session, user_id, request)
     saved_phrase = session.get(SavedPhrase, (user_id, saved_phrase_id)) or SavedPhrase(
@@ -44,11 +50,31 @@ def save_phrase(
     saved_phrase.note = request.note
     saved_phrase.line = line
     session.add(saved_phrase)
-    return saved_phrase
+    session.flush()
+    query = _select_responses().where(
+        SavedPhrase.user_id == user_id, SavedPhrase.id == saved_phrase_id
+    )
+    return SavedPhraseResponse.model_validate(session.execute(query).one()._asdict())
 
 
 def delete_saved_phrase(session: Session, *, user_id: UUID, saved_phrase_id: UUID) -> None:
     session.execute(delete(SavedPhrase).filter_by(user_id=user_id, id=saved_phrase_id))
+
+
+def preview_reading(session: Session, *, user_id: UUID, request: ReadingRequest) -> str:
+    """Validate as save_phrase does, but keep no audio clip for a draft."""
+    with session.begin_nested() as savepoint:
+        line = create_private_line(
+            session, user_id=user_id, text=request.jp, reading=request.reading, meaning=None
+        )
+        savepoint.rollback()
+    return line.reading
+
+
+def _select_responses() -> Select[*tuple[object, ...]]:
+    is_paid = Unit.free_preview.is_(False).label("requires_subscription")
+    columns = select(*SavedPhrase.__table__.columns, is_paid)
+    return columns.outerjoin_from(SavedPhrase, Phrase).outerjoin(Unit)
 
 
 def _get_line(session: Session, user_id: UUID, request: SavedPhraseRequest) -> Line:
@@ -63,5 +89,5 @@ def _get_line(session: Session, user_id: UUID, request: SavedPhraseRequest) -> L
         )
     phrase = session.get(Phrase, request.phrase_id)
     if phrase is None:
-        raise NotFoundError("We couldn't find that phrase.")
+        raise NotFoundError(NOT_FOUND_MESSAGE)
     return phrase.line

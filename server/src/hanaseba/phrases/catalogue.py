@@ -1,0 +1,89 @@
+"""Search of the published phrases. They are few, so each process matches them in memory."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from hanaseba.catalogue.models import Phrase, Publication, Unit
+from hanaseba.errors import NotFoundError
+from hanaseba.japanese.register import Register
+from hanaseba.phrases.matching import PhraseMatcher, PhraseTerms, build_phrase_terms
+from hanaseba.phrases.schemas import CataloguePhrase, CataloguePhrasePage
+
+NOT_FOUND_MESSAGE = "We couldn't find that phrase."
+
+
+@dataclass(frozen=True, slots=True)
+class IndexedPhrase:
+    phrase: CataloguePhrase
+    terms: PhraseTerms
+
+
+# Holds the phrases of one publication, by its digest.
+_index_cache: dict[str | None, list[IndexedPhrase]] = {}
+
+
+def search_phrases(
+    session: Session,
+    *,
+    search: str,
+    register: Register | None,
+    theme: str | None,
+    limit: int,
+    offset: int,
+) -> CataloguePhrasePage:
+    matcher = PhraseMatcher(search)
+    matches = [
+        (quality, item.phrase)
+        for item in _load_index(session)
+        if register in (None, item.phrase.speech_register)
+        and theme in (None, item.phrase.theme)
+        and (quality := matcher.rate_match(item.terms))
+    ]
+    matches.sort(key=lambda match: -match[0])
+    return CataloguePhrasePage(
+        items=[phrase for _, phrase in matches[offset : offset + limit]], total_count=len(matches)
+    )
+
+
+def list_variants(session: Session, *, phrase_id: UUID) -> list[CataloguePhrase]:
+    """Return the phrase in each of its registers, from casual to formal."""
+    phrase = session.get(Phrase, phrase_id)
+    if phrase is None:
+        raise NotFoundError(NOT_FOUND_MESSAGE)
+    return _load_phrases(session, intent=phrase.intent)
+
+
+def _load_index(session: Session) -> list[IndexedPhrase]:
+    digest = session.scalar(select(Publication.source_digest))
+    if (index := _index_cache.get(digest)) is None:
+        phrases = _load_phrases(session)
+        index = [IndexedPhrase(phrase, build_phrase_terms(phrase.line)) for phrase in phrases]
+        _index_cache.clear()
+        _index_cache[digest] = index
+    return index
+
+
+def _load_phrases(session: Session, **filters: str) -> list[CataloguePhrase]:
+    rows = session.execute(
+        select(Phrase, Unit.free_preview)
+        .filter_by(is_retired=False, **filters)
+        .join(Unit)
+        .order_by(Unit.order, Phrase.order)
+    )
+    return [
+        CataloguePhrase(
+            id=phrase.id,
+            jp=phrase.jp,
+            reading=phrase.reading,
+            meaning=phrase.meaning,
+            speech_register=phrase.register,
+            theme=phrase.theme,
+            audio_key=phrase.line.audio_key,
+            line=phrase.line,
+            requires_subscription=not is_free,
+        )
+        for phrase, is_free in rows
+    ]
