@@ -1,11 +1,62 @@
 import { randomUUID } from "expo-crypto";
 
-import type { SavedPhraseRequest } from "@/data/generated";
-import { savePhraseOperation } from "@/data/operations/phrases";
+import type { CataloguePhrase, SavedPhraseRequest } from "@/data/generated";
+import { phraseChangeOperation, type SavedPhrase } from "@/data/operations/phrases";
+import { savedPhrasesQuery } from "@/data/phrases";
+import { queryClient } from "@/data/queryClient";
 
 import { queueWrite } from "./outbox/outbox";
+import { showToast } from "./toast";
 
-export async function addSavedPhrase(phrase: SavedPhraseRequest): Promise<void> {
+type PhraseFields = Pick<SavedPhraseRequest, "jp" | "reading" | "meaning" | "note">;
+
+/** Creates or replaces the saved phrase with this id. */
+export async function storeSavedPhrase(phrase: SavedPhrase): Promise<void> {
+  await queueWrite(phraseChangeOperation, { id: phrase.id, phrase });
+}
+
+export function buildPersonalPhrase({ jp, reading, meaning, note }: PhraseFields): SavedPhrase {
+  return {
+    id: randomUUID(),
+    phraseId: null,
+    jp,
+    reading: reading ?? "",
+    meaning: meaning ?? "",
+    note: note ?? null,
+    line: null,
+    createdAt: new Date().toISOString(),
+    requiresSubscription: false,
+  };
+}
+
+/** It takes the catalogue's id, so saving it on two phones gives one saved phrase. */
+export function convertCataloguePhrase(phrase: CataloguePhrase): SavedPhrase {
+  const { id, jp, reading, meaning, line, requiresSubscription } = phrase;
   const createdAt = new Date().toISOString();
-  await queueWrite(savePhraseOperation, { id: randomUUID(), phrase: { ...phrase, createdAt } });
+  return {
+    id,
+    phraseId: id,
+    jp,
+    reading,
+    meaning,
+    note: null,
+    line,
+    createdAt,
+    requiresSubscription,
+  };
+}
+
+/** Saves a sentence from a lesson or a conversation, unless it is already saved. */
+export async function addSavedPhrase(fields: PhraseFields): Promise<void> {
+  const savedPhrases = queryClient.getQueryData(savedPhrasesQuery.queryKey) ?? [];
+  if (savedPhrases.some(({ jp }) => jp === fields.jp)) return;
+  await storeSavedPhrase(buildPersonalPhrase(fields));
+}
+
+export async function removeSavedPhrase(phrase: SavedPhrase): Promise<void> {
+  showToast(phrase.phraseId === null ? "Phrase deleted" : "Removed from saved phrases", {
+    label: "Undo",
+    onPress: () => void storeSavedPhrase(phrase),
+  });
+  await queueWrite(phraseChangeOperation, { id: phrase.id, phrase: null });
 }

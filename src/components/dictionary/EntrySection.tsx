@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+
+type Props = { title: string; children: ReactNode };
+
+export function EntrySection({ title, children }: Props) {
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="overline" tone="secondary">
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 8, paddingTop: 8 },
+});

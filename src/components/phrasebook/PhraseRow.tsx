@@ -1,0 +1,60 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Tag } from "@/components/ui/Tag";
+import { Touchable } from "@/components/ui/Touchable";
+import type { SavedPhrase } from "@/data/operations/phrases";
+import { GAP } from "@/theme/tokens";
+
+import { PhraseText } from "./PhraseText";
+import { PlayButton } from "./PlayButton";
+
+type Props = {
+  phrase: Pick<SavedPhrase, "jp" | "meaning" | "line">;
+  tag?: string;
+  isLocked: boolean;
+  trailing: ReactNode;
+  onPress: () => void;
+};
+
+export function PhraseRow({ phrase, tag, isLocked, trailing, onPress }: Props) {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.row}>
+      <PlayButton
+        phrase={phrase}
+        isLocked={isLocked}
+        onUnlock={() => navigation.navigate("Paywall", {})}
+      />
+      <Touchable
+        aria-label={[phrase.jp, phrase.meaning, tag].filter(Boolean).join(", ")}
+        onPress={onPress}
+        style={styles.text}
+      >
+        <PhraseText phrase={phrase} />
+        <View style={styles.details}>
+          <AppText variant="caption" tone="secondary" numberOfLines={3} style={styles.meaning}>
+            {phrase.meaning}
+          </AppText>
+          {tag !== undefined && <Tag label={tag} />}
+        </View>
+      </Touchable>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", paddingLeft: GAP, paddingRight: 4 },
+  text: { flex: 1, gap: 4, paddingLeft: GAP, paddingVertical: GAP },
+  details: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 8,
+    rowGap: 4,
+  },
+  meaning: { flexShrink: 1 },
+});
