@@ -14,6 +14,8 @@ from dev.preparation import check_redis, prepare_database
 from dev.settings import DevSettings
 from dev.voices import create_dev_synthesiser
 from hanaseba.app import create_app
+from hanaseba.dialogue.factory import PartnerSettings, create_partner
+from hanaseba.dialogue.library import load_dialogue_library
 from hanaseba.logs import configure_logging
 from hanaseba.services import Services
 from hanaseba.settings import SERVER_DIRECTORY, load_settings
@@ -39,11 +41,14 @@ def run_worker(settings: DevSettings) -> Iterator[None]:
 def run_server(settings: DevSettings) -> None:
     check_redis(settings)
     prepare_database(settings)
+    dialogue_library = load_dialogue_library(settings.content_directory)
     services = Services(
         settings=settings,
         mailer=ConsoleMailer(settings.data_directory / "mail"),
         synthesiser=create_dev_synthesiser(settings.female_voice_path, settings.male_voice_path),
         task_queue=CeleryTaskQueue(create_celery(settings)),
+        dialogue_library=dialogue_library,
+        partner=create_partner(dialogue_library, load_settings(PartnerSettings)),
     )
     configure_logging()
     print(

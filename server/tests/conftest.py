@@ -17,9 +17,11 @@ from hanaseba.app import create_app
 from hanaseba.attempts.jobs import AnalysisJob
 from hanaseba.catalogue.publishing import publish_course
 from hanaseba.database import create_session_factory
+from hanaseba.dialogue.library import load_dialogue_library
+from hanaseba.dialogue.scripted_partner import ScriptedPartner
 from hanaseba.events.publisher import EventPublisher
 from hanaseba.services import Services
-from hanaseba.settings import ApiSettings
+from hanaseba.settings import CONTENT_DIRECTORY, ApiSettings
 from hanaseba.speech.analyser import SpeechAnalyser
 from tests.factories import COURSE_DIRECTORY, create_learner
 from tests.fakes import FakeMailer, FakeTaskQueue
@@ -61,11 +63,22 @@ def analyser():
     return SpeechAnalyser(PACKAGED_MODEL_PATH)
 
 
-@pytest.fixture
-def services(settings, synthesiser):
-    services = Services(
-        settings=settings, mailer=FakeMailer(), synthesiser=synthesiser, task_queue=FakeTaskQueue()
+@pytest.fixture(scope="session")
+def create_services(synthesiser):
+    dialogue_library = load_dialogue_library(CONTENT_DIRECTORY)
+    return lambda settings: Services(
+        settings=settings,
+        mailer=FakeMailer(),
+        synthesiser=synthesiser,
+        task_queue=FakeTaskQueue(),
+        dialogue_library=dialogue_library,
+        partner=ScriptedPartner(dialogue_library),
     )
+
+
+@pytest.fixture
+def services(settings, create_services):
+    services = create_services(settings)
     yield services
     with services.session_factory.begin() as session:
         session.execute(delete(User))
@@ -83,17 +96,10 @@ def session(services):
 
 
 @pytest.fixture(scope="session")
-def shared_app(database_url, synthesiser, tmp_path_factory):
+def shared_app(database_url, create_services, tmp_path_factory):
     """Building the routes is slow, so tests share one app and replace its services."""
     settings = DevSettings(database_url=database_url, data_directory=tmp_path_factory.mktemp("app"))
-    return create_app(
-        Services(
-            settings=settings,
-            mailer=FakeMailer(),
-            synthesiser=synthesiser,
-            task_queue=FakeTaskQueue(),
-        )
-    )
+    return create_app(create_services(settings))
 
 
 @pytest.fixture

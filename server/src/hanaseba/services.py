@@ -8,6 +8,8 @@ from redis import Redis
 
 from hanaseba.accounts.mail import Mailer
 from hanaseba.database import MAX_CONNECTION_COUNT, SessionFactory, create_session_factory
+from hanaseba.dialogue.library import DialogueLibrary
+from hanaseba.dialogue.partner import ConversationPartner
 from hanaseba.media.storage import MediaStorage
 from hanaseba.rate_limits import RateLimiter
 from hanaseba.redis_client import create_redis_client
@@ -24,6 +26,8 @@ class Services:
     mailer: Mailer
     synthesiser: Synthesiser
     task_queue: TaskQueue
+    dialogue_library: DialogueLibrary
+    partner: ConversationPartner
 
     @cached_property
     def session_factory(self) -> SessionFactory:
