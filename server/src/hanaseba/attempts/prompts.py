@@ -9,11 +9,16 @@ from hanaseba.billing.access import Access
 from hanaseba.catalogue.models import Lesson
 from hanaseba.catalogue.schemas import SpeakStep
 from hanaseba.catalogue.service import get_lesson
+from hanaseba.conversations.queries import (
+    get_conversation,
+    list_correction_scopes,
+    list_current_hints,
+)
 from hanaseba.errors import NotFoundError
 from hanaseba.media.models import AudioClip
 from hanaseba.media.private_lines import create_private_line
 from hanaseba.media.schemas import Line
-from hanaseba.media.scopes import SUBSCRIPTION_SCOPE, AccessScope, get_lesson_scope, get_unit_scope
+from hanaseba.media.scopes import SUBSCRIPTION_SCOPE, AccessScope, get_lesson_scope
 from hanaseba.speech.analysis import SpeechTarget
 
 
@@ -22,11 +27,7 @@ def resolve_prompt(session: Session, *, access: Access, request: AttemptRequest)
     if lesson and request.step_id:
         return _build_step_prompt(lesson, request)
     if request.target_text is None:
-        return Prompt(
-            scope=get_unit_scope(request.unit_id) if request.unit_id else SUBSCRIPTION_SCOPE,
-            expected_replies=request.expected_replies,
-            speech_register=request.speech_register,
-        )
+        return _build_free_speech_prompt(session, access, request)
     if lesson and (line := _find_vocabulary_line(lesson, request.target_text)):
         return _build_practice_prompt(session, line, get_lesson_scope(lesson.id), request)
     line = create_private_line(
@@ -36,7 +37,21 @@ def resolve_prompt(session: Session, *, access: Access, request: AttemptRequest)
         reading=request.target_reading,
         meaning=request.target_meaning,
     )
-    return _build_practice_prompt(session, line, SUBSCRIPTION_SCOPE, request)
+    # Practising a correction is free if the conversation that it comes from is.
+    scopes = list_correction_scopes(session, user_id=access.user_id, text=request.target_text)
+    scope = next(filter(access.is_free, scopes), SUBSCRIPTION_SCOPE)
+    return _build_practice_prompt(session, line, scope, request)
+
+
+def _build_free_speech_prompt(session: Session, access: Access, request: AttemptRequest) -> Prompt:
+    if request.session_id is None:
+        return Prompt(scope=SUBSCRIPTION_SCOPE, speech_register=request.speech_register)
+    conversation = get_conversation(session, user_id=access.user_id, session_id=request.session_id)
+    return Prompt(
+        scope=conversation.scope,
+        expected_replies=[hint.text for hint in list_current_hints(session, conversation)],
+        speech_register=conversation.register,
+    )
 
 
 def _build_step_prompt(lesson: Lesson, request: AttemptRequest) -> Prompt:

@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints, model_validator
 
 from hanaseba.clock import get_current_time
-from hanaseba.fields import ClientTimestamp, OptionalPhraseText, PhraseText, build_input_error
+from hanaseba.fields import ClientTimestamp, OptionalPhraseText, build_input_error
 from hanaseba.issues import Issue
 from hanaseba.japanese.annotated_text import AnnotatedText
 from hanaseba.japanese.register import Register
@@ -65,9 +65,9 @@ class AttemptRequest(ApiModel):
     speech_register: Register | None = Field(
         default=None, alias="register", description="For a typed answer outside a lesson step."
     )
-    session_id: UUID | None = None
-    unit_id: UUID | None = Field(default=None, description="For free speech: the scenario's unit.")
-    expected_replies: list[PhraseText] = Field(default_factory=list, max_length=50)
+    session_id: UUID | None = Field(
+        default=None, description="For a spoken turn. The session decides access and the hints."
+    )
     created_at: ClientTimestamp = Field(
         default_factory=get_current_time, description="When the learner spoke or typed."
     )
