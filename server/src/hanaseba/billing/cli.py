@@ -27,14 +27,15 @@ def grant_entitlement(
         int | None, typer.Option(min=1, max=36_500, help="By default the length of the plan.")
     ] = None,
 ) -> None:
-    """Replace the account's entitlement with one that starts now and does not renew."""
+    """Give access from now, in place of any earlier grant. A store subscription is not shortened."""
     expires_at = get_current_time() + timedelta(days=days or PLAN_DAYS[plan])
     with create_session_factory(load_settings(DatabaseSettings).database_url).begin() as session:
         user_id = get_user_id(session, email)
         service.grant_entitlement(
             session, user_id=user_id, plan=plan, expires_at=expires_at, will_renew=False
         )
-    typer.echo(f"{email} has access until {expires_at:%Y-%m-%d %H:%M} UTC")
+        entitlement = service.get_entitlement(session, user_id=user_id)
+    typer.echo(f"{email} has access until {entitlement.expires_at:%Y-%m-%d %H:%M} UTC")
 
 
 @app.command("revoke")

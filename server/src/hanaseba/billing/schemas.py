@@ -1,10 +1,14 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, StringConstraints
 
 from hanaseba.schemas import ApiModel
+
+# A notification holds three certificate chains, about 20,000 characters in all.
+SignedPayload = Annotated[str, StringConstraints(max_length=100_000)]
 
 
 class Plan(StrEnum):
@@ -19,3 +23,16 @@ class EntitlementResponse(ApiModel):
     expires_at: datetime | None
     will_renew: bool
     updated_at: datetime
+
+
+class PurchaseRequest(ApiModel):
+    signed_transaction: SignedPayload
+    signed_renewal_info: SignedPayload | None = None
+    allow_transfer: bool = Field(
+        default=False,
+        description="Whether to take over a subscription that belongs to no existing account.",
+    )
+
+
+class StoreNotificationRequest(ApiModel):
+    signed_payload: SignedPayload

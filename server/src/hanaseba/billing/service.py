@@ -7,6 +7,7 @@ from hanaseba.accounts.users import lock_user
 from hanaseba.billing.access import SUBSCRIPTION_MESSAGE, can_try_lesson, get_entitled_until
 from hanaseba.billing.models import Entitlement, LessonTrial
 from hanaseba.billing.schemas import EntitlementResponse, Plan
+from hanaseba.billing.subscriptions import refresh_entitlement
 from hanaseba.catalogue.service import get_lesson
 from hanaseba.clock import get_current_time
 from hanaseba.database import insert_missing_rows
@@ -38,9 +39,11 @@ def grant_entitlement(
             plan=plan,
             expires_at=expires_at,
             will_renew=will_renew,
+            granted_until=expires_at,
             updated_at=get_current_time(),
         )
     )
+    refresh_entitlement(session, user_id=user_id)
 
 
 def revoke_entitlement(session: Session, *, user_id: UUID) -> None:
@@ -49,6 +52,7 @@ def revoke_entitlement(session: Session, *, user_id: UUID) -> None:
     if entitlement is not None and entitlement.active:
         entitlement.active = False
         entitlement.will_renew = False
+        entitlement.granted_until = None
         entitlement.updated_at = get_current_time()
 
 
