@@ -19,6 +19,9 @@ from tests.grammar.outcomes import get_outcome
         ("きのうわたのしいでした", "きのうわたのしかったです", "adjective_past"),
         ("きょうわさむいくない", "きょうわさむくない", "adjective_negative"),
         ("かれわくるない", "かれわこない", "verb_negative_form"),
+        ("こどもがふたついます", "こどもがふたりいます", "counter"),
+        ("かぞくわよんにんです", "かぞくわよにんです", "counter"),
+        ("ゴミをでてください", "ゴミをだしてください", "transitivity"),
         ("ねこがあります", "ねこがいます", "existence_verb"),
     ],
 )
@@ -112,3 +115,11 @@ FRAGMENTS = [
 def test_span_is_the_text_between_the_offsets(text, register):
     for issue in check_text(text, register).issues:
         assert text[issue.start_offset : issue.end_offset] == issue.span != ""
+
+
+def test_note_for_text_in_kana_is_in_kana():
+    assert check_text("でんしゃおのります", None).issues[0].note == "のる takes に, not を."
+
+
+def test_error_typed_in_katakana_is_found():
+    assert get_outcome("ﾃﾞﾝｼｬｦﾉﾘﾏｽ", None)[1] == ["verb_particle"]

@@ -15,6 +15,7 @@ from tests.grammar.outcomes import get_outcome
         ("学校に行くです", "学校に行きます", "verb_polite_form"),
         ("学校に行きますでした", "学校に行きました", "verb_polite_form"),
         ("彼は来るない", "彼は来ない", "verb_negative_form"),
+        ("行かなければなりない", "行かなければならない", "verb_negative_form"),
         ("何も買いない", "何も買わない", "verb_negative_form"),
         ("行くじゃありません", "行きません", "verb_negative_form"),
         ("少し泳げれる", "少し泳げる", "verb_potential_form"),
@@ -28,6 +29,10 @@ def test_verb_built_by_the_wrong_rule_is_corrected(text, expected_correction, ex
 @pytest.mark.parametrize(
     ("text", "expected_correction", "expected_code"),
     [
+        ("一緒に帰りよう。", "一緒に帰ろう。", "verb_pattern"),
+        ("鍵を忘れるしまいました", "鍵を忘れてしまいました", "verb_pattern"),
+        ("晴れる思います", "晴れると思います", "verb_pattern"),
+        ("趣味は泳ぐです", "趣味は泳ぐことです", "verb_pattern"),
         ("ここに座るください", "ここに座ってください", "verb_pattern"),
         ("行かなくてください", "行かないでください", "verb_pattern"),
         ("映画を見るに行きます", "映画を見に行きます", "verb_pattern"),
@@ -54,6 +59,9 @@ def test_wrong_form_before_a_pattern_is_corrected(text, expected_correction, exp
         ("雨かったです", "雨でした", "na_adjective_form"),
         ("高いだと思う", "高いと思う", "copula"),
         ("学生ます", "学生です", "copula"),
+        ("雨けど行く", "雨だけど行く", "copula"),
+        ("学生ですない", "学生じゃないです", "copula"),
+        ("寿司が好きます", "寿司が好きです", "copula"),
         ("学生だです", "学生です", "copula"),
         ("暇から行きます", "暇だから行きます", "copula"),
         ("広いで明るい", "広くて明るい", "adjective_te_form"),

@@ -49,6 +49,8 @@ def test_casual_speech_is_accepted(text):
         "昨日買った本を読みます。",
         "田中さんですか。",
         "止められません。",
+        "妹さんはいますか。",
+        "原因を探ってる。",
     ],
 )
 def test_look_alike_of_an_error_is_accepted(text):
@@ -65,6 +67,7 @@ def test_look_alike_of_an_error_is_accepted(text):
         "きのうわたのしかったです",
         "えきでともだちにあいました",
         "おちゃおください",
+        "おなかがすきます",
         "らいしゅういつあいてる？",
         "にほんごおべんきょうしています",
     ],

@@ -8,16 +8,15 @@ import unicodedata
 from dataclasses import dataclass, replace
 from itertools import takewhile
 
-from hanaseba.japanese.kana import contains_kanji
+from hanaseba.grammar.word_lists import get_word_table
+from hanaseba.japanese.kana import contains_kanji, is_kana
 from hanaseba.japanese.tokenizer import tokenize_text
 
 # One character with its combining or half-width voicing marks, and the blanks after it.
 _CHARACTER_PATTERN = re.compile("(\\S[\u3099\u309aﾞﾟ]?)[\\s\u200b-\u200d\ufeff]*")
 _PUNCTUATION = str.maketrans({".": "。", ",": "、"})
-# The one kanji whose reading changes with conjugation, so its typed kana cannot be reused.
-_KURU_KANJI = "来"
-# Sudachi gives these words their formal readings.
-_SPOKEN_READINGS = {"私": "わたし", "明日": "あした", "言う": "いう"}
+# The reading of these depends on what follows, so their typed kana cannot be reused.
+_VARIABLE_CHARACTERS = "来出入消一二三四五六七八九123456789"
 
 
 @dataclass(frozen=True, slots=True)
@@ -64,9 +63,15 @@ def rewrite_characters(
     typed = _spell_in_kana(replacement) if use_kana else list(replacement)
     rewritten = [Character(*pair, *offsets) for pair in zip(replacement, typed, strict=True)]
     prefix_length, suffix_length = count_shared_ends(join_standard(characters), replacement)
+    if use_kana and replacement in get_word_table("spoken_readings"):
+        prefix_length = suffix_length = 0
     for index in [*range(prefix_length), *range(-suffix_length, 0)]:
-        if characters[index].standard != _KURU_KANJI or not use_kana:
-            rewritten[index] = characters[index]
+        character = characters[index]
+        is_reread = (
+            use_kana and character.standard in _VARIABLE_CHARACTERS and is_kana(character.typed)
+        )
+        if not is_reread:
+            rewritten[index] = character
     if rewritten:
         typed_text = characters[-1].typed
         last_typed = rewritten[-1].typed.rstrip() + typed_text[len(typed_text.rstrip()) :]
@@ -100,12 +105,15 @@ def _count_shared_prefix(first: str, second: str) -> int:
 
 def _spell_in_kana(text: str) -> list[str]:
     """Return the kana of each character of text, as Character.typed holds it."""
+    spoken_readings = get_word_table("spoken_readings")
+    if text in spoken_readings:
+        return [spoken_readings[text]] + [""] * (len(text) - 1)
     spellings: list[str] = []
     for token in tokenize_text(text):
         if not contains_kanji(token.surface):
             spellings += token.surface
             continue
-        kana = split_characters(_SPOKEN_READINGS.get(token.surface, token.reading))
+        kana = split_characters(spoken_readings.get(token.surface, token.reading))
         typed = [character.typed for character in respell_characters(kana, token.surface)]
         spellings += typed if len(typed) == len(token.surface) else token.surface
     return spellings

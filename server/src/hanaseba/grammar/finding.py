@@ -66,5 +66,7 @@ def replace_verb(issue_code: IssueCode, verb: Word, lemma: str, note: str) -> Fi
         forms = [Form.STEM]
     if not forms:
         return None
+    if verb.is_potential:
+        lemma = conjugate_lemma(lemma, Form.POTENTIAL)
     end = verb.start + len(verb.conjugate(forms[0]))
     return Finding(issue_code, verb.start, end, conjugate_lemma(lemma, forms[0]), note)

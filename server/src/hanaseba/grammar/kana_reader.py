@@ -8,7 +8,7 @@ wrong conjugations, so that さむいくない becomes 寒いくない and not �
 import re
 from collections import defaultdict
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import cache
 
 from hanaseba.grammar.aligned_text import (
@@ -21,7 +21,7 @@ from hanaseba.grammar.lexicon import BOUNDARY_INDEX, Lemma, load_lexicon
 from hanaseba.grammar.misconjugations import load_misconjugations
 from hanaseba.grammar.word_lists import get_word_table
 from hanaseba.japanese.conjugation import Form, build_paradigm
-from hanaseba.japanese.kana import contains_kanji, to_hiragana
+from hanaseba.japanese.kana import contains_kanji, to_hiragana, to_katakana
 
 # Costs are negative log probabilities, set on the benchmark's tuning split.
 _MISCONJUGATION_COST = 4.5
@@ -61,7 +61,10 @@ class _Path:
 
 
 def restore_spelling(characters: list[Character]) -> list[Character]:
-    """Return characters with the most probable standard spelling."""
+    """Return characters with the most probable standard spelling, from either kana script."""
+    text = join_standard(characters)
+    if to_katakana(text) == text:
+        characters = [replace(each, standard=to_hiragana(each.standard)) for each in characters]
     path = _find_best_path(join_standard(characters))
     restored: list[Character] = []
     while path.previous:
@@ -124,6 +127,9 @@ def _load_arcs() -> dict[str, list[_Arc]]:
     for key, spelling in get_word_table("extra_readings").items():
         index = _get_entry_index(spelling)
         arcs[key].append(_Arc(spelling, index, index))
+    # These stay in kana, where a rule can see them.
+    for key in get_word_table("number_readings"):
+        arcs[key].append(_Arc(key, _get_entry_index("一人"), _get_entry_index("一人")))
     for key, arc in _list_misconjugation_arcs():
         arcs[key].append(arc)
     return dict(arcs)

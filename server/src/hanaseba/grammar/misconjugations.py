@@ -63,10 +63,11 @@ def _list_common_lemmas() -> list[Lemma]:
 
 
 def _list_na_adjectives() -> list[Lemma]:
+    """Include nouns that often end a sentence, which conjugate in the same way."""
     return [
         Lemma(entry.surface, entry.typed_forms[0], WordClass.NA_ADJECTIVE, entry.count)
         for entry in load_lexicon().entries
-        if entry.surface in get_na_adjectives()
+        if entry.surface in get_na_adjectives() or entry.surface in get_word_list("occupations")
     ]
 
 
@@ -74,6 +75,7 @@ def _list_valid_forms(lemma: Lemma) -> Iterator[str]:
     forms = build_paradigm(lemma.text, lemma.word_class)
     yield from forms.values()
     yield forms[Form.PAST] + "ら"
+    yield from (lemma.text + particle for particle in "ねよ")
     yield from (forms[Form.NEGATIVE][:-2] + ending for ending in _NEGATIVE_ENDINGS)
     if lemma.word_class is WordClass.I_ADJECTIVE:
         yield from (forms[Form.STEM] + ending for ending in _ADVERB_VERB_ENDINGS)
@@ -118,13 +120,15 @@ def _list_wrong_i_adjective_forms(lemma: str, forms: dict[Form, str]) -> Iterato
 
 def _list_wrong_na_adjective_forms(lemma: str, forms: dict[Form, str]) -> Iterator[_Row]:
     issue_code = IssueCode.NA_ADJECTIVE_FORM
-    yield lemma + "ます", forms[Form.POLITE], issue_code
-    yield lemma + "ません", forms[Form.POLITE_NEGATIVE], issue_code
-    yield lemma + "ませんでした", forms[Form.POLITE_NEGATIVE_PAST], issue_code
+    yield lemma + "ます", forms[Form.POLITE], IssueCode.COPULA
+    yield lemma + "ません", forms[Form.POLITE_NEGATIVE], IssueCode.COPULA
+    yield lemma + "ませんでした", forms[Form.POLITE_NEGATIVE_PAST], IssueCode.COPULA
     if lemma not in get_word_list("na_adjectives_before_nai"):
         yield lemma + "ないです", forms[Form.POLITE_NEGATIVE], issue_code
         yield lemma + "ありません", lemma + "じゃありません", issue_code
     yield lemma + "いです", forms[Form.POLITE], issue_code
+    for particle in "ねよ":
+        yield f"{lemma}い{particle}", forms[Form.PLAIN] + particle, issue_code
     # きれい and 嫌い look like い-adjectives, so learners also drop their い.
     for base in {lemma, lemma.removesuffix("い")}:
         for ending, (form, _) in _ADJECTIVE_ENDINGS.items():
@@ -151,11 +155,13 @@ def _list_wrong_verb_forms(lemma: Lemma, forms: dict[Form, str]) -> Iterator[_Ro
         yield te_form, forms[Form.TE], IssueCode.VERB_TE_FORM
         yield past, forms[Form.PAST], IssueCode.VERB_PAST_FORM
     yield forms[Form.NEGATIVE] + "かった", forms[Form.NEGATIVE_PAST], IssueCode.VERB_NEGATIVE_FORM
-    if contains_kanji(lemma.text):
+    if contains_kanji(negative_stem):
         yield negative_stem + "くない", forms[Form.NEGATIVE], IssueCode.VERB_NEGATIVE_FORM
         for base in (lemma.text, stem):
             yield base + "ようと思", forms[Form.VOLITIONAL] + "と思", IssueCode.VERB_PATTERN
             yield base + "れば", forms[Form.CONDITIONAL], IssueCode.VERB_PATTERN
+        volitional = stem + ("よう" if lemma.word_class is WordClass.GODAN else "ろう")
+        yield volitional, forms[Form.VOLITIONAL], IssueCode.VERB_PATTERN
         yield lemma.text + "ば", forms[Form.CONDITIONAL], IssueCode.VERB_PATTERN
     if lemma.word_class is WordClass.GODAN or lemma.text in _DEKIRU_LEMMAS:
         potential = forms[Form.POTENTIAL if lemma.word_class is WordClass.GODAN else Form.PLAIN]
@@ -185,6 +191,8 @@ def _list_wrong_bases(lemma: Lemma, forms: dict[Form, str]) -> tuple[list[str], 
     te_forms.append(stem + "て")
     if not contains_kanji(text):
         return polite_bases, negative_bases, te_forms
+    if text.endswith("す"):
+        te_forms.append(stem + "って")
     te_forms += [root + ending for ending in ("って", "んで", "んて")]
     if text.endswith(("く", "ぐ")):
         te_forms.append(root + "いて")

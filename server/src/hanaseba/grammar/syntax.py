@@ -89,10 +89,18 @@ def find_phrase_start(noun: Word) -> Word:
 def find_governing_verb(particle: Word, *, across_arguments: bool = False) -> Word | None:
     """Return the verb that follows particle, past adverbs and, if asked, other arguments.
 
-    For a する verb, such as 勉強する, the noun is returned.
+    For a する verb, such as 勉強する or テニスをする, the noun is returned.
     """
     for word in particle.iterate_following():
-        if word.is_verb or ("サ変可能" in word.tags and word.next.has_lemma("する", "できる")):
+        is_suru_noun = (
+            "サ変可能" in word.tags and word.next.is_verb and word.next.has_lemma("する", "できる")
+        )
+        is_activity = (
+            word.next.surface == "を"
+            and word.next.next.is_verb
+            and word.next.next.has_lemma("する")
+        )
+        if word.is_verb or is_suru_noun or (is_activity and word.is_in("action_verbs")):
             return word
         is_adverbial = word.is_in("adverbs") or word.text_before.endswith("一緒")
         is_quantity = "数詞" in word.tags or "数詞" in word.previous.tags
@@ -104,9 +112,14 @@ def find_governing_verb(particle: Word, *, across_arguments: bool = False) -> Wo
     return None
 
 
+def find_conjugated_word(verb: Word) -> Word:
+    """Return verb, or its する if it is a noun that find_governing_verb returned."""
+    return verb if verb.is_verb else next(word for word in verb.iterate_following() if word.is_verb)
+
+
 def find_last_auxiliary(verb: Word) -> Word:
     """Return the last word of the verb phrase that verb begins, such as た in 見ていました."""
-    last = verb if verb.is_verb else verb.next
+    last = find_conjugated_word(verb)
     while True:
         if last.next.is_auxiliary:
             last = last.next
@@ -118,7 +131,7 @@ def find_last_auxiliary(verb: Word) -> Word:
 
 def is_main_verb(verb: Word) -> bool:
     """Return whether verb is active and ends its clause, and so owns the earlier particles."""
-    following = verb.next if verb.is_verb else verb.next.next
+    following = find_conjugated_word(verb).next
     if following.has_lemma("せる", "させる", "れる", "られる"):
         return False
     last = find_last_auxiliary(verb)

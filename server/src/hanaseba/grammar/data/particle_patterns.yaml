@@ -62,7 +62,7 @@
 - issue_code: verb_particle
   wrong: に
   correct: を
-  verbs: 降りる 下りる 運転
+  verbs: 降りる 下りる 降る 運転
   noun_lists: [vehicles]
   note: "{verb} takes を, not に."
 - issue_code: verb_particle
@@ -93,7 +93,7 @@
 - issue_code: verb_particle
   wrong: に と
   correct: で
-  verbs: 食べる 書く 切る 話す
+  verbs: 食べる 書く 切る 払う
   noun_lists: [tools]
   allows_other_arguments: true
   note: The tool that you use takes で.
@@ -147,3 +147,51 @@
   verbs: 読む 見る 勉強
   noun_lists: [media, languages]
   note: What you read, watch or study takes を.
+- issue_code: verb_particle
+  wrong: に
+  correct: を
+  verbs: 探す 洗う 読む 買う 開ける 閉める 無くす
+  noun_lists: [things]
+  note: "{verb} takes を, not に."
+- issue_code: verb_particle
+  wrong: に
+  correct: を
+  verbs: 聞く 聴く
+  noun_lists: [sounds]
+  note: What you listen to takes を.
+- issue_code: verb_particle
+  wrong: に
+  correct: を
+  verbs: 引く ひく
+  noun_lists: [illnesses]
+  note: Catching a cold is 風邪を引く.
+- issue_code: verb_particle
+  wrong: を
+  correct: が
+  verbs: 見える 聞こえる
+  note: "{verb} takes が, not を."
+- issue_code: verb_particle
+  wrong: を
+  correct: が
+  verbs: 空く すく 渇く
+  noun_lists: [appetites]
+  note: "{verb} takes が, not を."
+- issue_code: place_particle
+  wrong: で
+  correct: を
+  verbs: 出る
+  noun_lists: [homes]
+  note: The place that you leave takes を.
+- issue_code: place_particle
+  wrong: に
+  correct: を
+  verbs: 歩く 曲がる 走る
+  noun_lists: [streets]
+  allows_other_arguments: true
+  note: The way that you go along takes を.
+- issue_code: verb_particle
+  wrong: で
+  correct: に
+  verbs: 答える
+  noun_lists: [questions]
+  note: What you answer takes に.

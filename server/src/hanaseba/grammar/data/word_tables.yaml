@@ -62,8 +62,12 @@ transitive_verbs:
   増える: 増やす
   減る: 減らす
   無くなる: なくす
-  見える: 見る
-  聞こえる: 聞く
+
+# These also take を for a place, so they are corrected only after a thing.
+transitive_verbs_for_things:
+  入る: 入れる
+  出る: 出す
+  変わる: 変える
   空く: 開ける
 
 intransitive_verbs:
@@ -91,8 +95,53 @@ counters:
   ペン 鉛筆 傘 ボールペン バナナ 木: 本つ個
   紙 切手 写真 シャツ 皿 切符 チケット 葉書 CD: 枚つ
   車 自転車 パソコン テレビ カメラ バイク: 台つ
-  林檎 蜜柑 卵: 個つ
+  林檎 蜜柑 卵: つ個
   コーヒー お茶 紅茶 ビール 水 ジュース ワイン: 杯本つ個
+
+# Numbers typed in kana without their sound change.
+number_readings:
+  よんにん: よにん
+  いちにん: ひとり
+  いちほん いちぼん: いっぽん
+  さんほん: さんぼん
+  ろくほん: ろっぽん
+  いちひき いちびき: いっぴき
+  さんひき: さんびき
+  ろくひき: ろっぴき
+  いちはい: いっぱい
+  いちさつ: いっさつ
+  いちふん: いっぷん
+  じゅうふん: じゅっぷん
+  さんひゃく: さんびゃく
+  ろくひゃく: ろっぴゃく
+  はちひゃく: はっぴゃく
+  さんせんえん: さんぜんえん
+  はちせん: はっせん
+  よんじに: よじに
+  よんじです: よじです
+
+# How a correction is spelt for someone who types kana, where Sudachi's reading is not the spoken one.
+spoken_readings:
+  私: わたし
+  明日: あした
+  言う: いう
+  一人 1人: ひとり
+  二人 2人: ふたり
+  四人 4人: よにん
+  一匹 1匹: いっぴき
+  三匹 3匹: さんびき
+  六匹 6匹: ろっぴき
+  一本 1本: いっぽん
+  三本 3本: さんぼん
+  六本 6本: ろっぽん
+  一杯 1杯: いっぱい
+  三杯 3杯: さんばい
+  一冊 1冊: いっさつ
+  一つ 1つ: ひとつ
+  二つ 2つ: ふたつ
+  三つ 3つ: みっつ
+  四つ 4つ: よっつ
+  五つ 5つ: いつつ
 
 honorific_verbs:
   食べる 飲む: 召し上がる

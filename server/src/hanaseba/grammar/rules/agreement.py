@@ -22,24 +22,34 @@ _NEGATIVE_FORMS = {
     Form.PAST: Form.NEGATIVE_PAST,
 }
 _CLAUSE_PARTICLES = ("と", "って", "より", "けど", "から", "まで")
+# Shorter periods also mean "before an event": 三十分前に着きます.
+_AGO_PATTERN = re.compile("(^|[。、は])[0-9一二三四五六七八九十]+年$")
 _COPULA_FORMS = {"です": Form.POLITE, "でした": Form.POLITE_PAST}
-_COUNTER = "([1-9一二三四五六七八九])(つ|人|匹|本|枚|冊|台|個|杯)"
+_DIGIT = "[1-9一二三四五六七八九]"
+_COUNTER = f"({_DIGIT})(つ|人|匹|本|枚|冊|台|個|杯)"
 _COUNT_AFTER_NOUN_PATTERN = re.compile(f"[がをは]{_COUNTER}(?![でと目ずのもに分前暮当用]|だけで)")
 _COUNT_BEFORE_NOUN_PATTERN = re.compile(f"{_COUNTER}の$")
 
 
 def find_tense_conflict(word: Word) -> Finding | None:
     """昨日行きます → 昨日行きました, and 明日行きました → 明日行きます."""
-    is_past = word.is_in("past_times")
+    is_ago = (
+        word.surface == "前" and word.next.surface == "に" and _AGO_PATTERN.search(word.text_before)
+    )
+    is_past = bool(is_ago) or word.is_in("past_times")
     if not (is_past or word.is_in("future_times")):
         return None
-    following = word.next
+    following = word.next.next if is_ago else word.next
     if following.surface == "の" and following.next.has_lemma("夜", "朝", "晩", "午後", "週末"):
         following = following.next.next
     if (following.is_particle and following.surface != "は") or following.is_auxiliary:
         return None
     predicate = _find_only_predicate(word)
-    if not predicate or predicate.head.is_in("timeless_verbs") or "接尾辞" in following.tags:
+    if (
+        not predicate
+        or predicate.head.is_in("timeless_verbs")
+        or following.has_lemma("中", "分", "頃", "以降", "以来")
+    ):
         return None
     head = predicate.head
     # 昨日行っています reports a record, and 明日は休みでした recalls a plan.
@@ -58,7 +68,12 @@ def find_tense_conflict(word: Word) -> Finding | None:
 def find_missing_negative(word: Word) -> Finding | None:
     """あまり食べます → あまり食べません, and 百円しかあります → 百円しかありません."""
     is_pronoun = word.has_lemma("何", "誰") and word.next.surface == "も" and word.next.next.is_verb
-    is_adverb = word.is_in("negative_adverbs") and word.next.surface not in ("に", "の", "が", "は")
+    is_pronoun = is_pronoun or (
+        word.has_lemma("何処", "どこ") and word.text_after.startswith(("にも行", "へも行"))
+    )
+    is_adverb = word.has_lemma("滅多") or (
+        word.is_in("negative_adverbs") and word.next.surface not in ("に", "の", "が", "は")
+    )
     if not (is_pronoun or is_adverb or word.is_particle_of("しか")):
         return None
     if word.previous.surface == "の" or (word.previous.is_verb and not word.is_particle):
@@ -74,8 +89,8 @@ def find_missing_negative(word: Word) -> Finding | None:
         return None
     if (head.is_noun and not head.is_na_adjective) or predicate.last.next.surface == "か":
         return None
-    adverb = word.surface + ("も" if is_pronoun else "")
-    note = f"{adverb} goes with a negative ending."
+    note = "A question word with も" if is_pronoun else word.surface
+    note += " goes with a negative ending."
     replacement = head.conjugate(_NEGATIVE_FORMS[predicate.form])
     return replace_words(IssueCode.NEGATIVE_ADVERB, head, predicate.last, replacement, note)
 
@@ -103,6 +118,32 @@ def find_wrong_counter(word: Word) -> Finding | None:
     return Finding(
         IssueCode.COUNTER, match.start(1), match.end(2), match.group(1) + counters[0], note
     )
+
+
+def find_missing_counter(word: Word) -> Finding | None:
+    """りんごを三ください → りんごを三つください."""
+    if (
+        word.previous.surface != "を"
+        or not re.fullmatch(_DIGIT, word.surface)
+        or not word.next.has_lemma("下さる", "買う")
+    ):
+        return None
+    counter = get_word_table("counters").get(word.previous.previous.normalised_form, "つ")[0]
+    note = "A number needs a counter, such as つ."
+    return replace_words(IssueCode.COUNTER, word, word, word.surface + counter, note)
+
+
+def find_wrong_number_reading(word: Word) -> Finding | None:
+    """さんほん → さんぼん."""
+    # In 田中さんほんとう, さん is a title.
+    if word.previous.is_noun:
+        return None
+    for wrong_reading, reading in get_word_table("number_readings").items():
+        if word.text.startswith(wrong_reading, word.start):
+            note = f"This number changes its sound: say {reading}."
+            end = word.start + len(wrong_reading)
+            return Finding(IssueCode.COUNTER, word.start, end, reading, note)
+    return None
 
 
 def _counts_subject(noun: Word) -> bool:
@@ -142,4 +183,10 @@ def _read_copula_predicate(head: Word) -> Predicate | None:
     return Predicate(head, last, form) if form else None
 
 
-RULES = (find_tense_conflict, find_missing_negative, find_wrong_counter)
+RULES = (
+    find_tense_conflict,
+    find_missing_negative,
+    find_wrong_counter,
+    find_missing_counter,
+    find_wrong_number_reading,
+)

@@ -4,10 +4,11 @@ import re
 
 from hanaseba.grammar.finding import Finding, replace_words
 from hanaseba.grammar.issue_codes import IssueCode
-from hanaseba.grammar.misconjugations import Misconjugation, load_misconjugations
+from hanaseba.grammar.lexicon import Lemma
+from hanaseba.grammar.misconjugations import load_misconjugations
 from hanaseba.grammar.word_lists import get_word_list
 from hanaseba.grammar.words import Word
-from hanaseba.japanese.conjugation import Form, WordClass
+from hanaseba.japanese.conjugation import Form, WordClass, build_paradigm
 from hanaseba.japanese.kana import contains_kanji
 
 _MAX_FORM_LENGTH = 12
@@ -15,6 +16,9 @@ _MAX_FORM_LENGTH = 12
 _NOT_PAST_PATTERN = re.compile("[いくぃーっげてちまびめ]|か[っろ]|が[らりるっ]|そう|けれ|さ")
 # These show that って is the topic or quoting particle, and that ば begins ばかり.
 _NOT_VERB_ENDING_PATTERN = re.compile("あ[りる]|言|かり|っか")
+_VOLITIONAL_FOLLOWER_PATTERN = re.compile("[。!?よかね]|$")
+# After these, すきます is 空きます.
+_STOMACH_PHRASES = ("腹", "腹が", "おなか", "おなかが")
 _NOTES = {
     IssueCode.VERB_TE_FORM: "The て-form of {lemma} is {form}.",
     IssueCode.VERB_PAST_FORM: "The plain past of {lemma} is {form}.",
@@ -25,7 +29,8 @@ _NOTES = {
     IssueCode.ADJECTIVE_PAST: "In the past, {lemma} becomes {form}.",
     IssueCode.ADJECTIVE_NEGATIVE: "In the negative, {lemma} becomes {form}.",
     IssueCode.ADJECTIVE_TE_FORM: "To lead into what follows, {lemma} becomes {form}.",
-    IssueCode.NA_ADJECTIVE_FORM: "{lemma} is a な-adjective, so it takes the endings of a noun.",
+    IssueCode.NA_ADJECTIVE_FORM: "{lemma} takes the endings of です, like any noun.",
+    IssueCode.COPULA: "ます is for verbs, so nouns and adjectives end in です.",
     IssueCode.ADVERB_FORM: "Before a verb, an い-adjective ends in く and a な-adjective in に.",
 }
 _ENDING_FORMS = {
@@ -71,7 +76,11 @@ def find_misconjugation(word: Word) -> Finding | None:
     """飲みて → 飲んで, 来るない → 来ない and 有名くない → 有名じゃない."""
     for end in range(min(word.start + _MAX_FORM_LENGTH, len(word.text)), word.start + 1, -1):
         misconjugation = load_misconjugations().get(word.text[word.start : end])
-        if misconjugation and _is_whole_form(word, end, misconjugation):
+        if (
+            misconjugation
+            and _is_whole_form(word, end, misconjugation.lemma)
+            and not _has_valid_reading(word, end)
+        ):
             form = misconjugation.correct_form
             note = _format_note(misconjugation.issue_code, misconjugation.lemma.text, form)
             return Finding(misconjugation.issue_code, word.start, end, form, note)
@@ -100,7 +109,7 @@ def find_noun_with_adjective_ending(word: Word) -> Finding | None:
 def find_noun_with_verb_ending(word: Word) -> Finding | None:
     """運転ました → 運転しました, 学生ます → 学生です and 寒います → 寒いです."""
     match = _POLITE_ENDING_PATTERN.match(word.text_after)
-    if not match or word.text_after.startswith("ますます"):
+    if not match or word.text_after.startswith("ますます") or word.reading == "すき":
         return None
     ending, end = match.group(), word.end + match.end()
     if "サ変可能" in word.tags and not word.is_in("people"):
@@ -114,7 +123,7 @@ def find_noun_with_verb_ending(word: Word) -> Finding | None:
         and word.surface[-1] not in "いきぎしちびみりえけげせてべめれ"
     )
     if ending in _POLITE_COPULA_FORMS and (is_adjective or is_noun):
-        note = "ます is for verbs, so nouns and adjectives end in です."
+        note = _NOTES[IssueCode.COPULA]
         replacement = word.conjugate(_POLITE_COPULA_FORMS[ending])
         return Finding(IssueCode.COPULA, word.start, end, replacement, note)
     return None
@@ -145,6 +154,8 @@ def find_wrong_stem(word: Word) -> Finding | None:
     is_stem = word.word_class is WordClass.GODAN and word.surface == word.conjugate(Form.STEM)
     if not is_stem or following.surface not in _ENDING_FORMS or word.is_in("stems_used_as_nouns"):
         return None
+    if following.surface == "た" and _NOT_PAST_PATTERN.match(following.text_after):
+        return None
     form, issue_code = _ENDING_FORMS[following.surface]
     replacement = word.conjugate(form)
     if following.surface == "なけれ":
@@ -155,41 +166,63 @@ def find_wrong_stem(word: Word) -> Finding | None:
     return replace_words(issue_code, word, following, replacement, note)
 
 
+def find_wrong_obligation(word: Word) -> Finding | None:
+    """なければなりない → なければならない. Sudachi reads this なり as the literary copula."""
+    if word.previous.surface != "ば" or not word.text.startswith("なりない", word.start):
+        return None
+    note = _format_note(IssueCode.VERB_NEGATIVE_FORM, "なる", "ならない")
+    return Finding(
+        IssueCode.VERB_NEGATIVE_FORM, word.start, word.start + len("なりない"), "ならない", note
+    )
+
+
 def _format_note(issue_code: IssueCode, lemma: str, form: str) -> str:
     return _NOTES[issue_code].format(lemma=lemma, form=form)
 
 
-def _is_whole_form(first: Word, end: int, misconjugation: Misconjugation) -> bool:
-    """Return whether the text from first to offset end is not part of other words."""
-    form, lemma = first.text[first.start : end], misconjugation.lemma.text
-    if first.end >= end or (form[-1] in "ただ" and _NOT_PAST_PATTERN.match(first.text, end)):
-        return False
-    if form.endswith(("って", "ば")) and _NOT_VERB_ENDING_PATTERN.match(first.text, end):
-        return False
+def _has_valid_reading(first: Word, end: int) -> bool:
+    """Return whether the text from first to offset end is also correct Japanese."""
+    form, following = first.text[first.start : end], first.text[end:]
+    if form.startswith(("好き", "すき")):
+        return first.text_before.endswith(_STOMACH_PHRASES)
+    # The form can be right for a word that is too rare for the lexicon: 探って of 探る.
+    if first.word_class and form in build_paradigm(first.lemma, first.word_class).values():
+        return True
     # Speech follows a noun with って or ない: 話って, 休みない.
     is_noun = first.is_noun or first.next.surface == "ない"
-    if (
-        is_noun
-        and first.surface in get_word_list("verbal_nouns")
-        and form[len(first.surface)] in "っな"
-    ):
+    if is_noun and first.surface in get_word_list("verbal_nouns") and first.text_after[0] in "っな":
+        return True
+    # 言いようがない has the noun よう.
+    if form.endswith("よう"):
+        return _VOLITIONAL_FOLLOWER_PATTERN.match(following) is None
+    if form.endswith(("って", "ば")):
+        return _NOT_VERB_ENDING_PATTERN.match(following) is not None
+    return form[-1] in "ただ" and _NOT_PAST_PATTERN.match(following) is not None
+
+
+def _is_whole_form(first: Word, end: int, lemma: Lemma) -> bool:
+    """Return whether the text from first to offset end is not part of other words."""
+    form = first.text[first.start : end]
+    if first.end >= end:
         return False
     if contains_kanji(form):
-        return "接頭辞" not in first.previous.tags or form.startswith(lemma)
+        return "接頭辞" not in first.previous.tags or form.startswith(lemma.text)
     last = first
     while last.end < end:
         last = last.next
-    is_adjective = misconjugation.lemma.word_class is WordClass.I_ADJECTIVE
+    is_adjective = lemma.word_class is WordClass.I_ADJECTIVE
     starts_inside_word = (first.is_particle or first.is_auxiliary) and not is_adjective
     if starts_inside_word or not (last.end == end or last.is_verb):
         return False
-    return form.startswith(lemma) or not (first.previous.is_verb or first.previous.is_i_adjective)
+    follows_stem = first.previous.is_verb or first.previous.is_i_adjective
+    return form.startswith(lemma.text) or not follows_stem
 
 
 RULES = (
     find_misconjugation,
     find_doubled_ending,
     find_wrong_stem,
+    find_wrong_obligation,
     find_noun_with_adjective_ending,
     find_noun_with_verb_ending,
 )

@@ -111,23 +111,37 @@ def find_doubled_copula(word: Word) -> Finding | None:
 
 def find_wrong_copula_before_conjunction(word: Word) -> Finding | None:
     """暇から → 暇だから, and 雨だので → 雨なので."""
-    is_na_adjective = word.needs_na
-    if not (is_na_adjective or word.is_noun):
+    if not (word.needs_na or word.is_noun):
         return None
+    is_predicate = word.needs_na or (
+        word.is_in("predicate_nouns") and word.previous.previous.is_in("relative_times")
+    )
+    is_known = is_predicate or word.is_in("predicate_nouns", "people")
     if match := re.match("だ(ので|のに|んです)", word.text_after):
         end, replacement = word.end + match.end(), f"{word.surface}な{match.group(1)}"
-    elif is_na_adjective and (match := re.match("ので(?![はも])|んです", word.text_after)):
-        end, replacement = word.end + match.end(), f"{word.surface}な{match.group()}"
-    elif is_na_adjective and (
-        match := re.match("から(?!始|はじ)|けど|と思い?[まう]", word.text_after)
+    elif (is_known and word.text_after.startswith("んです")) or (
+        word.needs_na and re.match("ので(?![はも])", word.text_after)
+    ):
+        end, replacement = word.next.end, f"{word.surface}な{word.next.surface}"
+    elif (is_known and word.text_after.startswith("けど")) or (
+        is_predicate and re.match("から(?!始|はじ)|と思い?[まう]", word.text_after)
     ):
         end, replacement = word.next.end, f"{word.surface}だ{word.next.surface}"
     else:
         return None
-    note = (
-        "A noun or a な-adjective takes だ before から, けど and と, and な before ので and んです."
-    )
+    note = "A noun or a な-adjective takes だ before から and けど, and な before ので and んです."
     return Finding(IssueCode.COPULA, word.start, end, replacement, note)
+
+
+def find_negated_polite_copula(word: Word) -> Finding | None:
+    """学生ですない → 学生じゃないです."""
+    match = re.match("です(ない(です)?|ません)", word.text_after)
+    if not match or word.word_class or word.is_auxiliary:
+        return None
+    note = "The negative of です is じゃないです."
+    return Finding(
+        IssueCode.COPULA, word.start, word.end + match.end(), word.surface + "じゃないです", note
+    )
 
 
 def _is_misparsed(word: Word) -> bool:
@@ -142,5 +156,6 @@ RULES = (
     find_plain_copula_after_predicate,
     find_polite_copula_after_verb,
     find_doubled_copula,
+    find_negated_polite_copula,
     find_wrong_copula_before_conjunction,
 )

@@ -1,5 +1,8 @@
 """Honorific and humble verbs, and the words for one's own family."""
 
+import re
+from dataclasses import replace
+
 from hanaseba.grammar.finding import Finding, replace_verb, replace_words
 from hanaseba.grammar.issue_codes import IssueCode
 from hanaseba.grammar.syntax import (
@@ -103,7 +106,36 @@ def find_plain_formal_request(word: Word) -> Finding | None:
         return None
     note = f"In formal talk, the request is {honorific}ください."
     last = word.next.next
-    return replace_words(IssueCode.HONORIFIC_VERB, word, last, honorific + last.surface, note)
+    first = word.previous if "接頭辞" in word.previous.tags else word
+    return replace_words(IssueCode.HONORIFIC_VERB, first, last, honorific + last.surface, note)
+
+
+def find_humble_request(word: Word) -> Finding | None:
+    """お座りしてください → お座りください, and 拝見してください → ご覧ください."""
+    match = re.match("して(?=ください|下さい)", word.text_after)
+    is_humble_stem = word.is_verb and word.previous.surface == "お"
+    if not match or not (is_humble_stem or word.has_lemma("拝見")):
+        return None
+    note = "This is a modest form for your own actions, so it cannot make a request."
+    replacement = word.surface if is_humble_stem else "ご覧"
+    return Finding(IssueCode.HONORIFIC_VERB, word.start, word.end + match.end(), replacement, note)
+
+
+def find_goran_for_oneself(word: Word) -> Finding | None:
+    """私がご覧になりました → 私が拝見しました."""
+    verb = word.next.next
+    if (
+        not word.has_lemma("御覧", "ご覧")
+        or word.next.surface != "に"
+        or not verb.has_lemma("成る")
+    ):
+        return None
+    subject = find_argument(word, "は", "が")
+    note = "ご覧になる honours other people, so use 拝見する for yourself."
+    finding = replace_verb(IssueCode.HUMBLE_VERB, verb, "拝見する", note)
+    if not finding or not subject or not subject.is_in("first_person"):
+        return None
+    return replace(finding, start=word.start)
 
 
 def _replace_family_term(word: Word) -> Finding | None:
@@ -149,6 +181,8 @@ def _asks_about_listener(verb: Word) -> bool:
 
 POLITE_RULES = (
     find_reversed_respect,
+    find_humble_request,
+    find_goran_for_oneself,
     find_honorific_for_own_family,
     find_plain_term_for_other_family,
 )

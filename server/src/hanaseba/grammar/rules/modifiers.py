@@ -79,11 +79,12 @@ def find_wrong_na_adverb(word: Word) -> Finding | None:
         return Finding(
             IssueCode.ADVERB_FORM, word.start, word.end, word.surface + "に", _ADVERB_NOTE
         )
-    if verb.surface in ("な", "く"):
+    if verb.surface in ("な", "く") and verb.next.is_verb:
         verb = verb.next
     elif not word.is_in("manner_adjectives"):
         return None
-    predicate = read_predicate(verb) if verb.is_verb else None
+    suru = verb.next if "サ変可能" in verb.tags and verb.next.has_lemma("する") else verb
+    predicate = read_predicate(suru) if suru.is_verb else None
     if not predicate or predicate.form is Form.STEM or predicate.last.next.is_noun:
         return None
     if verb.has_lemma("過ぎる", "有る", "出す", "出る") or not word.is_na_adjective:
@@ -125,12 +126,13 @@ def find_missing_na(word: Word) -> Finding | None:
     noun = word.next.next if link else word.next
     if link == "の" and word.is_in("na_adjectives_with_no"):
         return None
-    if not link and _can_form_compound(word, noun):
+    if word.text_after.startswith("な") or (not link and _can_form_compound(word, noun)):
         return None
     is_noun_like = word.is_in("na_adjectives_used_as_nouns") or link == "だ"
-    if not link and ("形状詞" not in word.tags or word.surface.endswith("的")):
+    if not link and "形状詞" not in word.tags:
         is_noun_like = True
-    if not (is_concrete_noun(noun) if is_noun_like else _is_described_noun(noun)):
+    is_described = is_concrete_noun(noun) if is_noun_like else _is_described_noun(noun)
+    if not (is_described or (link == "だ" and noun.has_lemma("時"))):
         return None
     note = f"{word.surface} takes な before a noun."
     replacement = f"{word.surface}な{noun.surface}"
@@ -145,7 +147,8 @@ def find_na_after_noun(word: Word) -> Finding | None:
     noun = word.next.next
     if not (is_plain_noun or is_concrete_noun(word)) or not _is_described_noun(noun):
         return None
-    if word.is_in("nouns_used_as_adjectives"):
+    # 〜なもんで and 〜なもので give a reason.
+    if word.is_in("nouns_used_as_adjectives") or noun.surface in ("もん", "もの"):
         return None
     note = "One noun describes another with の."
     replacement = f"{word.surface}の{noun.surface}"
@@ -175,20 +178,20 @@ def find_determiner_without_noun(word: Word) -> Finding | None:
 
 
 def find_missing_no(word: Word) -> Finding | None:
-    """私名前は → 私の名前は, and 机上に → 机の上に."""
-    noun = word.next
-    is_owner = word.is_in("first_person") and (
-        noun.is_in("family") or noun.has_lemma("名前", "趣味")
-    )
-    is_reference = (
-        word.is_in("things", "places") and noun.is_in("positions") and "名詞" in noun.tags
-    )
-    has_particle = noun.next.is_particle_of("は") if is_owner else noun.next.is_particle_of("に")
-    if (
-        not (is_owner or is_reference)
-        or not has_particle
-        or noun.has_lemma("前", "中", "近く", "側", "横")
-    ):
+    """私名前は → 私の名前は, 机上に → 机の上に and 子供とき → 子供のとき."""
+    noun, particle = word.next, word.next.next.surface
+    if word.is_in("first_person"):
+        # Without a topic before it, 私犬です can be a casual 私は犬です.
+        is_predicate = (
+            word.previous.surface == "は" and is_concrete_noun(noun) and particle == "です"
+        )
+        is_missing = is_predicate or (noun.is_in("family", "personal_details") and particle == "は")
+    elif noun.surface == "とき":
+        is_missing = word.is_in("people", "predicate_nouns")
+    else:
+        is_position = noun.has_lemma("上", "下", "隣", "後ろ") and "名詞" in noun.tags
+        is_missing = word.is_in("things", "places") and is_position and particle == "に"
+    if not is_missing:
         return None
     replacement = f"{word.surface}の{noun.surface}"
     return replace_words(
@@ -213,6 +216,7 @@ def _can_form_compound(adjective: Word, noun: Word) -> bool:
     """Speech drops な from loanwords and from some set pairs: シンプル家電, 得意料理."""
     return (
         adjective.is_in("adverbs", "na_adjectives_used_as_prefixes")
+        or adjective.surface.endswith("的")
         or adjective.surface + noun.surface in get_word_list("compounds")
         or (
             any(to_hiragana(word.surface) != word.surface for word in (adjective, noun))
@@ -230,7 +234,8 @@ def _is_described_noun(word: Word) -> bool:
     )
     if head.tags & {"代名詞", "数詞", "形状詞可能", "サ変形状詞可能"} or is_adverbial:
         return False
-    return is_marked_noun(word) and not head.is_in("formal_nouns")
+    is_possessor = head.is_noun and head.next.is_particle_of("の")
+    return (is_marked_noun(word) or is_possessor) and not head.is_in("formal_nouns")
 
 
 RULES = (

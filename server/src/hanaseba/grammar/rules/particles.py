@@ -6,6 +6,7 @@ from hanaseba.grammar.finding import Finding, replace_particle, replace_words
 from hanaseba.grammar.issue_codes import IssueCode
 from hanaseba.grammar.syntax import (
     find_argument,
+    find_conjugated_word,
     find_governing_verb,
     find_last_auxiliary,
     is_clause_final,
@@ -22,6 +23,7 @@ from hanaseba.japanese.conjugation import Form
 
 _CLOCK_PATTERN = re.compile("([0-9一二三四五六七八九十何]時半?|曜日)$")
 _DURATION_PATTERN = re.compile("[0-9一二三四五六七八九十](時間|週間|年間|日間|分間)$")
+_RANGE_PATTERN = re.compile("から.{2,5}まで$")
 _DOUBLED_PARTICLES = {
     "をも": "も",
     "がも": "も",
@@ -38,6 +40,9 @@ def find_wrong_verb_particle(word: Word) -> Finding | None:
     """友達を会う → 友達に会う, by the patterns of data/particle_patterns.yaml."""
     noun = word.previous
     if not (word.is_particle or word.surface == "で") or not noun.is_noun:
+        return None
+    # 雨の中を describes the circumstances, whatever the verb.
+    if noun.surface + word.surface == "中を":
         return None
     for pattern in list_particle_patterns(word.surface):
         if pattern.noun_lists and not _is_noun_in(noun, pattern.noun_lists):
@@ -80,14 +85,11 @@ def find_de_for_existence(word: Word) -> Finding | None:
 
 def find_ni_for_event(word: Word) -> Finding | None:
     """公園に祭りがあります → 公園で祭りがあります."""
-    event = word.next.next if "接頭辞" in word.next.tags else word.next
-    if (
-        not word.is_particle_of("に")
-        or not is_place(word.previous)
-        or not event.is_in("held_events")
-    ):
+    if not word.is_particle_of("に") or not is_place(word.previous):
         return None
-    if event.next.surface != "が" or not event.next.next.has_lemma("有る"):
+    verb = next((other for other in word.iterate_following() if other.is_verb), None)
+    event = find_argument(verb, "が", "は") if verb and verb.has_lemma("有る") else None
+    if not event or not event.is_in("held_events"):
         return None
     note = "The place where an event happens takes で."
     return replace_particle(IssueCode.PLACE_PARTICLE, word, "で", note)
@@ -129,8 +131,13 @@ def find_wrong_clock_particle(word: Word) -> Finding | None:
     if word.surface != "に" and _CLOCK_PATTERN.search(word.text_before):
         note = "A clock time or a day of the week takes に."
         return replace_particle(IssueCode.TIME_PARTICLE, word, "に", note)
+    if word.surface != "に" or not verb.is_in("action_verbs"):
+        return None
+    if _RANGE_PATTERN.search(word.text_before):
+        note = "まで alone means until, and までに sets a deadline."
+        return replace_particle(IssueCode.TIME_PARTICLE, word, "", note)
     is_rate = "数詞" in word.next.tags or word.next.is_in("question_words")
-    if word.surface == "に" and _DURATION_PATTERN.search(word.text_before) and not is_rate:
+    if _DURATION_PATTERN.search(word.text_before) and not is_rate:
         note = "A length of time needs no particle."
         return replace_particle(IssueCode.TIME_PARTICLE, word, "", note)
     return None
@@ -172,9 +179,27 @@ def find_second_object(word: Word) -> Finding | None:
     if "サ変可能" in noun.tags and particle.next.has_lemma("する") and not is_person(word.previous):
         note = "A verb takes one を, so put する straight after its noun."
         return replace_particle(IssueCode.EXTRA_PARTICLE, particle, "", note)
+    if word.previous.is_in("tools"):
+        return replace_particle(
+            IssueCode.VERB_PARTICLE, word, "で", "The tool that you use takes で."
+        )
     if is_person(word.previous):
         note = "The person on the receiving end takes に."
         return replace_particle(IssueCode.VERB_PARTICLE, word, "に", note)
+    return None
+
+
+def find_wrong_particle_before_phrase(word: Word) -> Finding | None:
+    """歴史を興味がある → 歴史に興味がある, and 家族を一緒に行く → 家族と一緒に行く."""
+    if word.is_particle_of("を") and word.text_after.startswith("興味が"):
+        note = "What you are interested in takes に."
+        return replace_particle(IssueCode.VERB_PARTICLE, word, "に", note)
+    is_companion = word.is_particle_of("を", "に") and is_person(word.previous)
+    if is_companion and word.text_after.startswith("一緒に"):
+        verb = find_governing_verb(word)
+        if verb and verb.has_lemma("行く", "来る", "帰る", "住む", "遊ぶ") and is_main_verb(verb):
+            note = "The person that you do it with takes と."
+            return replace_particle(IssueCode.VERB_PARTICLE, word, "と", note)
     return None
 
 
@@ -220,12 +245,12 @@ def _is_noun_in(noun: Word, list_names: tuple[str, ...]) -> bool:
 
 def _has_other_governor(particle: Word, verb: Word) -> bool:
     """Return whether particle can belong to something other than verb, as in 駅に買いに行く."""
-    following = verb.next if verb.is_verb else verb.next.next
+    following = find_conjugated_word(verb).next
     if following.has_lemma("せる", "させる", "れる", "られる"):
         return True
     if particle.surface == "が" and (verb.is_potential or following.has_lemma("たい")):
         return True
-    if is_main_verb(verb):
+    if is_main_verb(verb) or find_last_auxiliary(verb).text_after.startswith("ことが"):
         return False
     if following.is_verb:
         return not following.is_in("verb_suffixes")
@@ -252,6 +277,7 @@ RULES = (
     find_wrong_clock_particle,
     find_topic_on_question_word,
     find_second_object,
+    find_wrong_particle_before_phrase,
     find_object_of_adjective,
     find_object_of_preference,
 )

@@ -116,6 +116,8 @@ def find_plain_copula(word: Word) -> Finding | None:
         return _create_polite_finding(first, word.next, prefix + "なんです")
     last = word.next if word.next.surface == "た" else word
     polite = _POLITE_COPULAS.get(word.text[word.start : last.end])
+    if polite and host.is_in("question_words") and last.next.surface in ("", "。"):
+        polite += "か"
     return _create_polite_finding(first, last, prefix + polite) if polite else None
 
 

@@ -6,6 +6,7 @@ from hanaseba.grammar.syntax import (
     find_argument,
     find_governing_verb,
     find_last_auxiliary,
+    is_concrete_noun,
     is_main_verb,
     is_person,
     is_sentence_final,
@@ -51,12 +52,46 @@ def find_wrong_existence_verb(word: Word) -> Finding | None:
     return None
 
 
+def find_nai_for_people(word: Word) -> Finding | None:
+    """誰もない → 誰もいない."""
+    if not word.has_lemma("無い") or not word.text_before.endswith(("誰も", "だれも")):
+        return None
+    note = "For people, the opposite of いる is いない."
+    return replace_words(IssueCode.EXISTENCE_VERB, word, word, "い" + word.surface, note)
+
+
+def find_wrong_adjective_for_noun(word: Word) -> Finding | None:
+    """寒い水 → 冷たい水, and 多い人 → たくさんの人."""
+    if not word.is_i_adjective or not word.is_dictionary_form or not is_concrete_noun(word.next):
+        return None
+    # 宿題が多い学校 describes 学校 with a whole clause.
+    if (
+        word.has_lemma("多い")
+        and word.previous.is_sentence_boundary
+        and word.next.next.surface in ("が", "を")
+    ):
+        note = "多い cannot start a noun phrase, so say たくさんの."
+        return replace_words(IssueCode.COLLOCATION, word, word, "たくさんの", note)
+    for collocation in load_collocations().get(word.next.normalised_form, []):
+        if word.has_lemma(*collocation.wrong_words):
+            return replace_words(
+                IssueCode.COLLOCATION, word, word, collocation.correct_word, collocation.note
+            )
+    return None
+
+
 def find_intransitive_with_object(word: Word) -> Finding | None:
     """ドアを閉まる → ドアを閉める."""
     verb = find_governing_verb(word) if word.is_particle_of("を") else None
     if not verb or not verb.is_verb or not is_main_verb(verb):
         return None
     transitive = get_word_table("transitive_verbs").get(verb.normalised_form)
+    if word.previous.is_in("things", "foods", "plans") and not word.previous.has_lemma(
+        "ドア", "ベッド", "電話"
+    ):
+        transitive = transitive or get_word_table("transitive_verbs_for_things").get(
+            verb.normalised_form
+        )
     if not transitive or word.previous.is_in("places", "paths", "positions"):
         return None
     note = f"{verb.lemma} happens by itself, so use {transitive} when someone does it."
@@ -185,6 +220,8 @@ def _find_existing_subject(verb: Word) -> Word | None:
 
 RULES = (
     find_wrong_existence_verb,
+    find_nai_for_people,
+    find_wrong_adjective_for_noun,
     find_intransitive_with_object,
     find_transitive_without_agent,
     find_state_as_action,

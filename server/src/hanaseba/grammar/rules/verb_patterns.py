@@ -25,6 +25,12 @@ _PATTERNS = [
             "A request is the て-form and ください.",
         ),
         (
+            "しま(いま|った|う)|みて[。!く]|みて$|みま[すし]|おきま",
+            (Form.PLAIN,),
+            Form.TE,
+            "This ending follows the て-form.",
+        ),
+        (
             "いま(す|した|せん)",
             (Form.PLAIN, Form.STEM),
             Form.TE,
@@ -43,7 +49,7 @@ _PATTERNS = [
             "To say why you go, put に after the part of the verb before ます.",
         ),
         (
-            "ながら|すぎ|過ぎ|(やすい|にくい)です",
+            "ながら|すぎ|過ぎ|やす[いかく]|にく[いかく]",
             _PRESENT_FORMS,
             Form.STEM,
             "This ending joins the part of a verb that comes before ます.",
@@ -98,6 +104,9 @@ def find_wrong_form_before_pattern(word: Word) -> Finding | None:
     # お待ちください and お気を付けください take the stem.
     if not predicate or word.text_before.endswith(("お", "ご", "お気を")):
         return None
+    # In kana, お越しください reads as 起こしください.
+    if predicate.form is Form.STEM and word.reading.startswith("お"):
+        return None
     for pattern, wrong_forms, form, note in _PATTERNS:
         if predicate.form in wrong_forms and pattern.match(predicate.last.text_after):
             replacement = word.conjugate(form)
@@ -143,6 +152,9 @@ def find_wrong_pattern_after_verb(word: Word) -> Finding | None:
         return Finding(
             IssueCode.VERB_PATTERN, word.start, word.end + match.end(), replacement, note
         )
+    if word.text_after.startswith("思いま"):
+        note = "と goes between a thought and 思う."
+        return replace_words(IssueCode.VERB_PATTERN, word, word, word.surface + "と", note)
     if match := _CHANGE_PATTERN.match(word.text_after):
         note = "A verb joins なる with ように."
         replacement = word.surface + "ように"
@@ -156,6 +168,8 @@ def find_polite_verb_in_clause(word: Word) -> Finding | None:
     """買いました本 → 買った本, and 行きますと思う → 行くと思う."""
     predicate = read_predicate(word) if word.next.has_lemma("ます") else None
     if not predicate or predicate.form not in POLITE_TO_PLAIN or word.is_quoted:
+        return None
+    if predicate.form is Form.POLITE_VOLITIONAL:
         return None
     following = predicate.last.next
     if _QUOTING_PATTERN.match(predicate.last.text_after):
