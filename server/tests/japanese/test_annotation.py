@@ -63,6 +63,9 @@ def test_furigana_covers_only_what_needs_a_reading(text, reading, expected):
         ("抹茶を飲んだ。", "matcha o nonda."),
         ("田中さんはそう思います", "tanaka san wa sō omoimasu"),
         ("コーヒー", "kōhī"),
+        ("おはようございます", "ohayō gozaimasu"),
+        ("ありがとうございました", "arigatō gozaimashita"),
+        ("お願いします", "onegai shimasu"),
     ],
 )
 def test_romaji_is_modified_hepburn(text, expected):

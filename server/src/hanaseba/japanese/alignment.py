@@ -5,6 +5,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from difflib import SequenceMatcher
+from functools import lru_cache
 from itertools import groupby, pairwise
 
 from hanaseba.japanese.kana import contains_kanji, extract_kana, normalise_text, to_hiragana
@@ -44,6 +45,7 @@ def needs_reading(text: str) -> bool:
     return any(_character_needs_reading(character) for character in text)
 
 
+@lru_cache(maxsize=4096)
 def _character_needs_reading(character: str) -> bool:
     if contains_kanji(character) or character in _SPOKEN_SYMBOLS:
         return True
@@ -116,7 +118,7 @@ def _compute_prior(text: str, part: str, known_readings: Sequence[str]) -> float
 
 def align_furigana(text: str, reading: str) -> list[tuple[Run, str]]:
     """Pair each run of a word with its reading; one run spans the word if reading does not fit."""
-    runs = split_runs(text)
+    runs = split_runs(text) if needs_reading(text) else []
     if len(runs) > 1:
         try:
             return list(zip(runs, align_reading(runs, reading), strict=True))

@@ -19,6 +19,8 @@ _HONORIFIC_SUFFIXES = frozenset({"さん", "さま", "くん", "ちゃん"})
 # Placeholders for the morae whose spelling depends on the next letter.
 _MORAIC_NASAL, _GEMINATE = "ン", "ッ"
 _CONTEXT_RULES = (
+    # The tokenizer takes set phrases such as おはようございます for one word.
+    (re.compile("(?<=ō)(?=gozai)|(?<=onegai)(?=shi|ita)"), " "),
     (re.compile(f"{_MORAIC_NASAL}(?=[aiueoāīūēōy])"), "n'"),
     (re.compile(_MORAIC_NASAL), "n"),
     (re.compile(f"{_GEMINATE}(?=ch)"), "t"),

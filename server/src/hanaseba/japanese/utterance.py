@@ -37,6 +37,9 @@ __all__ = [
     "build_utterance",
 ]
 
+# Holds a whole course, whose lines publishing visits more than once, at about 5 kB a line.
+_CACHE_SIZE = 8192
+_MAX_CACHED_LENGTH = 60
 _PAUSE_MARK_PATTERN = re.compile("[、。,.!?:;]")
 _PARTICLE_PRONUNCIATIONS = {"は": "ワ", "へ": "エ"}
 _NON_INITIAL_PRONUNCIATIONS = frozenset({LONG_VOWEL, "ッ", "ン"})
@@ -70,7 +73,6 @@ class Utterance:
         )
 
 
-@lru_cache(maxsize=1024)
 def build_utterance(
     text: str,
     reading: str | None = None,
@@ -83,6 +85,13 @@ def build_utterance(
     accent is in the notation of docs/editing-content.md; accent_position makes the text one accent
     phrase. Raises ReadingError or AccentError if an override does not fit text.
     """
+    analyse = _analyse_short_text if len(text) <= _MAX_CACHED_LENGTH else _analyse_text
+    return analyse(text, reading, accent, accent_position)
+
+
+def _analyse_text(
+    text: str, reading: str | None, accent: str | None, accent_position: int | None
+) -> Utterance:
     predicted_morae = predict_morae(text)
     predicted_words = split_words(text, predicted_morae)
     words = apply_reading(predicted_words, reading) if reading else predicted_words
@@ -103,6 +112,9 @@ def build_utterance(
     phrases = build_phrases(pattern, _list_pause_marks(words))
     morae = _build_morae(words, phrases, pronunciations, predictions)
     return Utterance(text, tuple(words), tuple(phrases), tuple(morae))
+
+
+_analyse_short_text = lru_cache(maxsize=_CACHE_SIZE)(_analyse_text)
 
 
 def _respell_misread_words(words: Sequence[Word], predicted_words: Sequence[Word]) -> str:

@@ -71,8 +71,12 @@ def apply_reading(words: Sequence[Word], reading: str) -> list[Word]:
     try:
         if needs_reading(reading):
             raise ReadingError("it has kanji, digits or letters")
+        kana = get_literal_reading(reading)
+        is_predicted = all(word.reading or word.is_punctuation for word in words)
+        if is_predicted and kana == "".join(word.reading for word in words):
+            return list(words)
         predictions = [(word.surface, word.reading) for word in words]
-        return _assign_readings(words, _align_words(predictions, get_literal_reading(reading)))
+        return _assign_readings(words, _align_words(predictions, kana))
     except ReadingError as error:
         text = "".join(word.surface for word in words)
         raise ReadingError(f"reading 「{reading}」 does not fit 「{text}」: {error}") from None
