@@ -9,8 +9,10 @@ from contextlib import contextmanager, suppress
 import uvicorn
 
 from dev import logins
+from dev.dictionary_import import run_dictionary_import
 from dev.mailer import ConsoleMailer
 from dev.preparation import check_redis, prepare_database
+from dev.purchases import FakePurchaseVerifier
 from dev.settings import DevSettings
 from dev.voices import create_dev_synthesiser
 from hanaseba.app import create_app
@@ -47,6 +49,7 @@ def run_server(settings: DevSettings) -> None:
         mailer=ConsoleMailer(settings.data_directory / "mail"),
         synthesiser=create_dev_synthesiser(settings.female_voice_path, settings.male_voice_path),
         task_queue=CeleryTaskQueue(create_celery(settings)),
+        purchase_verifier=FakePurchaseVerifier(),
         dialogue_library=dialogue_library,
         partner=create_partner(dialogue_library, load_settings(PartnerSettings)),
     )
@@ -56,7 +59,7 @@ def run_server(settings: DevSettings) -> None:
         f"password {logins.PASSWORD}",
         flush=True,
     )
-    with run_worker(settings):
+    with run_worker(settings), run_dictionary_import(settings):
         uvicorn.run(create_app(services), host=settings.host, port=settings.port, access_log=False)
 
 

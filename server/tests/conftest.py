@@ -10,11 +10,13 @@ from fastapi.testclient import TestClient
 from sqlalchemy import delete, make_url
 
 from dev.databases import create_database, drop_database
+from dev.purchases import FakePurchaseVerifier
 from dev.settings import PACKAGED_MODEL_PATH, DevSettings
 from dev.voices import create_dev_synthesiser
 from hanaseba.accounts.models import OneTimeCode, User
 from hanaseba.app import create_app
 from hanaseba.attempts.jobs import AnalysisJob
+from hanaseba.billing.models import StoreRefund
 from hanaseba.catalogue.publishing import publish_course
 from hanaseba.database import create_session_factory
 from hanaseba.dialogue.library import load_dialogue_library
@@ -71,6 +73,7 @@ def create_services(synthesiser):
         mailer=FakeMailer(),
         synthesiser=synthesiser,
         task_queue=FakeTaskQueue(),
+        purchase_verifier=FakePurchaseVerifier(),
         dialogue_library=dialogue_library,
         partner=ScriptedPartner(dialogue_library),
     )
@@ -83,6 +86,7 @@ def services(settings, create_services):
     with services.session_factory.begin() as session:
         session.execute(delete(User))
         session.execute(delete(OneTimeCode))
+        session.execute(delete(StoreRefund))
     session.bind.dispose()
     for key in services.redis.scan_iter(f"{settings.redis_prefix}:*", count=1000):
         services.redis.delete(key)

@@ -2,6 +2,8 @@
 
 from hanaseba.accounts.mail import SmtpMailer
 from hanaseba.app import create_app
+from hanaseba.billing.settings import StoreSettings
+from hanaseba.billing.verification import AppStoreVerifier
 from hanaseba.dialogue.factory import PartnerSettings, create_partner
 from hanaseba.dialogue.library import load_dialogue_library
 from hanaseba.logs import configure_logging
@@ -25,6 +27,7 @@ app = create_app(
         mailer=SmtpMailer(load_settings(SmtpSettings)),
         synthesiser=create_synthesiser(load_settings(VoiceSettings)),
         task_queue=CeleryTaskQueue(create_celery(settings)),
+        purchase_verifier=AppStoreVerifier(load_settings(StoreSettings)),
         dialogue_library=dialogue_library,
         partner=create_partner(dialogue_library, load_settings(PartnerSettings)),
     )

@@ -7,6 +7,7 @@ from functools import cached_property
 from redis import Redis
 
 from hanaseba.accounts.mail import Mailer
+from hanaseba.billing.verification import PurchaseVerifier
 from hanaseba.database import MAX_CONNECTION_COUNT, SessionFactory, create_session_factory
 from hanaseba.dialogue.library import DialogueLibrary
 from hanaseba.dialogue.partner import ConversationPartner
@@ -26,6 +27,7 @@ class Services:
     mailer: Mailer
     synthesiser: Synthesiser
     task_queue: TaskQueue
+    purchase_verifier: PurchaseVerifier
     dialogue_library: DialogueLibrary
     partner: ConversationPartner
 
