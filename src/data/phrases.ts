@@ -8,20 +8,24 @@ import {
   type Register,
   type SavedPhraseResponse,
 } from "./generated";
-import { MAXIMUM_BATCH_SIZE } from "./operations/operation";
 
 export type PhraseFilters = { search: string; register?: Register; theme?: string };
 
 /** This phone's own changes are written to the cache, so only another phone's make it stale. */
 const SAVED_PHRASES_STALE_MILLISECONDS = 5 * 60_000;
+/** Small enough that validating one page does not stall scrolling. */
+const SAVED_PHRASES_PAGE_SIZE = 200;
 
 async function fetchSavedPhrases(signal: AbortSignal): Promise<SavedPhraseResponse[]> {
   // A phrase that is added between two pages would make one item appear on both.
   const phrasesById = new Map<string, SavedPhraseResponse>();
-  for (let offset = 0; ; offset += MAXIMUM_BATCH_SIZE) {
-    const page = await listSavedPhrases({ query: { limit: MAXIMUM_BATCH_SIZE, offset }, signal });
+  for (let offset = 0; ; offset += SAVED_PHRASES_PAGE_SIZE) {
+    const page = await listSavedPhrases({
+      query: { limit: SAVED_PHRASES_PAGE_SIZE, offset },
+      signal,
+    });
     for (const phrase of page.items) phrasesById.set(phrase.id, phrase);
-    if (offset + MAXIMUM_BATCH_SIZE >= page.totalCount) return [...phrasesById.values()];
+    if (offset + SAVED_PHRASES_PAGE_SIZE >= page.totalCount) return [...phrasesById.values()];
   }
 }
 

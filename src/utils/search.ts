@@ -1,10 +1,9 @@
-import { toHiragana } from "wanakana";
-
 import { containsRomaji, convertRomajiToKana } from "./romaji";
 import { countCodePoints } from "./text";
 
 /** The API's limit on search text. */
 const MAXIMUM_SEARCH_LENGTH = 100;
+const KATAKANA_OFFSET = "ア".charCodeAt(0) - "あ".charCodeAt(0);
 
 type SearchableText = { text: string; reading: string; romaji: string; meaning: string | null };
 
@@ -22,7 +21,7 @@ function foldText(text: string): string {
     .toLowerCase()
     .replace(/[\s、。]/g, "")
     .replaceAll("’", "'")
-    .replace(/[ァ-ヴ]/g, (kana) => toHiragana(kana));
+    .replace(/[ァ-ヴ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET));
 }
 
 /** Lets gakkō, gakkou and gakko match each other. */

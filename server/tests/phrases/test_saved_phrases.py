@@ -1,9 +1,11 @@
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import select
 
 from hanaseba.catalogue.ids import get_phrase_id
 from hanaseba.japanese.register import Register
+from hanaseba.media.models import AudioClip
 
 
 def save_phrase(learner, saved_id=None, **fields):
@@ -70,3 +72,25 @@ def test_paid_catalogue_phrase_can_be_saved_but_not_played(learner):
         "おいしい。",
         402,
     )
+
+
+def test_only_a_saved_phrase_of_a_paid_unit_requires_a_subscription(learner):
+    save_phrase(learner)
+    for intent in ("thank", "praise-food"):
+        save_phrase(learner, phraseId=str(get_phrase_id(intent, Register.CASUAL)))
+    items = learner.get("/saved-phrases").json()["items"]
+    assert [item["requiresSubscription"] for item in items] == [True, False, False]
+
+
+def test_reading_preview_gives_the_predicted_reading(learner):
+    assert learner.post("/phrase-readings", json={"jp": "一人で"}).json() == {"reading": "ひとりで"}
+
+
+def test_reading_preview_refuses_a_reading_that_does_not_fit(learner):
+    response = learner.post("/phrase-readings", json={"jp": "食べる", "reading": "のむ"})
+    assert response.status_code == 422
+
+
+def test_reading_preview_stores_no_draft(learner, session):
+    learner.post("/phrase-readings", json={"jp": "秘密"})
+    assert session.scalars(select(AudioClip).filter_by(user_id=learner.user_id)).all() == []

@@ -10,12 +10,12 @@ from hanaseba.dictionary.models import Posting, TermKind
 from hanaseba.dictionary.terms import VERB_PREFIX, get_gloss_term, list_content_words
 
 # Added to an entry's points for the term; see indexing.py.
-WHOLE_GLOSS_POINTS = 100
+WHOLE_GLOSS_POINTS = 70
 ENDING_PENALTY = 50
-PARTIAL_QUERY_PENALTY = 60
-DROPPED_WORD_PENALTY = 30
+PARTIAL_QUERY_PENALTY = 90
+DROPPED_WORD_PENALTY = 45
 # "five things" is about five, and "men's suit" about a suit; the first kind is more frequent.
-DROPPED_FIRST_WORD_PENALTY = 20
+DROPPED_FIRST_WORD_PENALTY = 40
 
 MIN_PREFIX_LENGTH = 3
 MAX_SPLIT_WORD_COUNT = 8
@@ -41,9 +41,9 @@ def find_english(session: Session, query: str) -> list[Posting]:
     ]
     postings += _find_all_words(session, list_content_words(term))
     if len(term) >= MIN_PREFIX_LENGTH and len(postings) < MAX_RESULT_COUNT:
-        kind = TermKind.GLOSS if " " in term else TermKind.GLOSS_WORD
-        completions = index.load_prefix_postings(session, kind, term)
-        postings += [(entry_id, score - PREFIX_PENALTY) for entry_id, score in completions]
+        for prefix in (term, VERB_PREFIX + term):
+            completions = index.load_prefix_postings(session, TermKind.GLOSS, prefix)
+            postings += [(entry_id, score - PREFIX_PENALTY) for entry_id, score in completions]
     return postings
 
 

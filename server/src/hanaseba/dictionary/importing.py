@@ -21,7 +21,7 @@ from hanaseba.dictionary.models import (
 from hanaseba.dictionary.source import EntryReader, list_entry_ids, open_source, read_kanji_rows
 
 # Raise this after changing what the import writes, so that existing databases import again.
-INDEX_VERSION = 1
+INDEX_VERSION = 2
 INSERT_BATCH_SIZE = 10_000
 
 

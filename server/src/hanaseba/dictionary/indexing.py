@@ -1,7 +1,7 @@
 """Builds the search index: for each term, its entries with their scores.
 
-Scores are points that add up. The constants here and in search.py were tuned on the tuning split
-of benchmarks/dictionary_ranking.py.
+Scores are points that add up. The constants here, in english.py and in search.py were chosen on
+the tuning split of benchmarks/dictionary_ranking.py.
 """
 
 import math
@@ -37,7 +37,7 @@ RARE_VARIANT_SHARE = 0.3
 # A word's frequency says less about its later senses.
 SENSE_DECAY = 0.3
 LATER_SENSE_PENALTY = 15
-GLOSS_POSITION_PENALTY = 15
+GLOSS_POSITION_PENALTY = 25
 GLOSS_LENGTH_PENALTY = 8
 DATED_NOTES = frozenset({"archaic", "obscure", "obsolete", "vulgar", "derogatory"})
 DATED_PENALTY = 30

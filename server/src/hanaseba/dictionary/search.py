@@ -53,7 +53,7 @@ class Match:
 def search_entries(session: Session, query: str) -> list[Match]:
     if contains_japanese(query):
         candidates = _find_japanese(session, query) + _find_completions(session, query)
-        return _rank_candidates(session, candidates) or _search_sentence(session, query)
+        return _rank_candidates(session, candidates, query) or _search_sentence(session, query)
     # JMdict also has headwords in Latin letters, such as ＡＴＭ.
     candidates = _find_japanese(session, query, -ROMAJI_PENALTY)
     candidates += _list_candidates(find_english(session, query), 0)
@@ -70,7 +70,7 @@ def search_entries(session: Session, query: str) -> list[Match]:
 def match_word(session: Session, *, lemma: str, reading: str) -> list[Match]:
     """Match a word of annotated text. Its reading, as inflected there, decides among homographs."""
     reading_terms = {get_japanese_term(item.lemma) for item in list_deinflections(reading)}
-    matches = _rank_candidates(session, _find_japanese(session, lemma))
+    matches = _rank_candidates(session, _find_japanese(session, lemma), lemma)
     return sorted(
         matches or _search_sentence(session, lemma),
         key=lambda match: reading_terms.isdisjoint(
@@ -126,7 +126,11 @@ def _search_sentence(session: Session, text: str) -> list[Match]:
     return _rank_candidates(session, candidates)
 
 
-def _rank_candidates(session: Session, candidates: list[Candidate]) -> list[Match]:
+def _rank_candidates(
+    session: Session, candidates: list[Candidate], typed_text: str = ""
+) -> list[Match]:
+    """An entry whose headword is typed_text, in the same script, goes before its homophones."""
+    spelling = clean_japanese(typed_text)
     # The score of a whole spelling depends on its entry; the others are final and can be cut.
     final_candidates = [item for item in candidates if item.deinflection is None]
     final_candidates.sort(key=lambda candidate: -candidate.score)
@@ -137,7 +141,7 @@ def _rank_candidates(session: Session, candidates: list[Candidate]) -> list[Matc
         match
         for candidate in candidates
         if candidate.entry_id in entries
-        and (match := _build_match(candidate, entries[candidate.entry_id]))
+        and (match := _build_match(candidate, entries[candidate.entry_id], spelling))
     ]
     best_matches: dict[int, Match] = {}
     for match in sorted(matches, key=lambda match: (-match.score, match.entry.id)):
@@ -145,7 +149,7 @@ def _rank_candidates(session: Session, candidates: list[Candidate]) -> list[Matc
     return list(best_matches.values())[:MAX_RESULT_COUNT]
 
 
-def _build_match(candidate: Candidate, entry: Entry) -> Match | None:
+def _build_match(candidate: Candidate, entry: Entry, typed_spelling: str) -> Match | None:
     """Return None if the entry cannot inflect as the candidate assumed."""
     if candidate.deinflection is None:
         return Match(entry, candidate.score, ())
@@ -155,11 +159,10 @@ def _build_match(candidate: Candidate, entry: Entry) -> Match | None:
     is_same_spelling = to_hiragana(lemma) in map(to_hiragana, spellings)
     if word_class and not (is_same_spelling and word_class in entry.word_classes):
         return None
-    is_exact = is_same_spelling and not labels
     score = (
         candidate.score
         + SAME_SPELLING_POINTS * is_same_spelling
-        + HEADWORD_POINTS * (is_exact and lemma == entry.headword.word)
+        + HEADWORD_POINTS * (entry.headword.word == typed_spelling)
         + COMMON_EXACT_POINTS * (entry.is_common and not labels)
         - INFLECTION_STEP_PENALTY * len(labels)
         - STEM_PENALTY * (STEM_LABEL in labels)

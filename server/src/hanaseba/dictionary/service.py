@@ -19,6 +19,7 @@ from hanaseba.errors import NotFoundError
 from hanaseba.japanese.alignment import ReadingError
 from hanaseba.japanese.annotation import list_pitch_morae
 from hanaseba.japanese.conjugation import Form, WordClass, build_paradigm, can_conjugate
+from hanaseba.japanese.kana import contains_kanji
 from hanaseba.japanese.romaji import convert_kana_to_romaji
 from hanaseba.japanese.utterance import build_utterance
 from hanaseba.media.clips import ClipSpec, build_line, register_clip
@@ -62,6 +63,8 @@ def get_entry(session: Session, *, entry_id: int) -> DictionaryEntryResponse:
     if entry is None:
         raise NotFoundError("We couldn't find that word.")
     spec = _get_clip_spec(entry)
+    # The headword of a word that is usually written in kana has no kanji, but its next form does.
+    kanji_spelling = next((form.word for form in entry.forms if contains_kanji(form.word)), "")
     meaning = "; ".join(entry.senses[0].glosses[:SUMMARY_GLOSS_COUNT])[:MAX_CARD_MEANING_LENGTH]
     return DictionaryEntryResponse(
         id=entry.id,
@@ -72,7 +75,7 @@ def get_entry(session: Session, *, entry_id: int) -> DictionaryEntryResponse:
         pitch=list_pitch_morae(build_utterance(spec.text, spec.reading)),
         senses=[Sense.model_validate(sense) for sense in entry.senses],
         other_forms=[WordForm.model_validate(form) for form in entry.forms[1:]],
-        kanji=list(load_kanji(session, entry.headword.word).values()),
+        kanji=list(load_kanji(session, kanji_spelling).values()),
         conjugations=_list_conjugations(entry),
     )
 

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
 from hanaseba.catalogue.models import Phrase, Publication, Unit
@@ -53,7 +53,7 @@ def list_variants(session: Session, *, phrase_id: UUID) -> list[CataloguePhrase]
     phrase = session.get(Phrase, phrase_id)
     if phrase is None:
         raise NotFoundError(NOT_FOUND_MESSAGE)
-    return _load_phrases(session, intent=phrase.intent)
+    return _load_phrases(session, Phrase.intent == phrase.intent)
 
 
 def _load_index(session: Session) -> list[IndexedPhrase]:
@@ -66,11 +66,11 @@ def _load_index(session: Session) -> list[IndexedPhrase]:
     return index
 
 
-def _load_phrases(session: Session, **filters: str) -> list[CataloguePhrase]:
+def _load_phrases(session: Session, *conditions: ColumnElement[bool]) -> list[CataloguePhrase]:
     rows = session.execute(
         select(Phrase, Unit.free_preview)
-        .filter_by(is_retired=False, **filters)
         .join(Unit)
+        .where(~Phrase.is_retired, *conditions)
         .order_by(Unit.order, Phrase.order)
     )
     return [
