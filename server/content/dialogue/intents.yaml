@@ -19,8 +19,10 @@ change_topic: >-
   話題+変える 話+変える 別の話 他の話 ほかの話 違う話 の話をし の話がし の話しよう の話しない
   について話 について聞きたい
 digression: ^ところで ^そういえば ^それより 話は変わ 話変《はなしか》わ
+unprompted_preference: polar+like+anything+!yes_word+!no_word+!echo
+volunteered_answer: like+!polar 今日+!polar $job echo
 ask_back: >-
-  あなた ゆい ユイ そっち そちら 君は きみは どうですか =どう どう思う
+  ask_advice あなた ゆい ユイ そっち そちら 君は きみは どうですか =どう どう思う
 open_question: 何《なに》 何《なん》 どこ 誰 いつ どう どんな どれ どっち なぜ どうして いくら ですか ますか あなた ゆい
 
 # Agreeing and refusing.
@@ -38,9 +40,10 @@ okay: >-
   仕方がない
 decline: no_word 結構 -要る やめる 遠慮 negative+!yes_word
 no_thanks: decline 大丈夫+!yes_word =いいです そのまま
-unavailable: no 用事 予定がある 都合が悪い 忙しい 厳しい 難しい バイト 仕事がある ごめん
-nothing: 特に+negative 別に 何《なに》も なんにも =ない =ありません =ないです 特になし
-unsure: -分かる わかんない -知る -決める -決まる 迷う どうかな どうだろう 微妙 -覚える 忘れた 忘れました 考《かんが》え中《ちゅう》
+busy: 用事 予定がある 都合が悪い 忙しい 厳しい バイト 仕事がある
+unavailable: no busy 難しい ごめん
+nothing: 特に+negative 別に ~何《なに》も なんにも =ない =ありません =ないです 特になし
+unsure: -分かる わかんない -知る -決める -決まる 迷う どうかな どうだろう 微妙 覚えてない 覚えていません 忘れた 忘れました 考《かんが》え中《ちゅう》
 either: どっちも どちらも 両方 どっちでも どちらでも 何《なん》でも なんでも 全部 どこでも いつでも お任せ
 
 # Social formulas.
@@ -81,7 +84,9 @@ abroad: $world_city $country
 place: $japan_place abroad $japan
 activity: $sport $instrument $hobby
 person: $relative $companion
-anything: $title $food $sweet $ingredient beverage $music $genre activity $animal place $outing $season $thing
+anything: >-
+  $title $food $sweet $ingredient beverage $music $genre activity $animal place $outing $season
+  $venue $belonging $clothes $transport $field $chore $thing
 clock: $time $number
 
 # Common questions and payment.

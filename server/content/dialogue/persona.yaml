@@ -22,10 +22,12 @@ answers:
     say: (ゆいだよ。ゆいって呼んでね/ゆいです。ゆいと呼んでください)。 | I'm Yui. Just call me Yui.
   - when: 何歳 なんさい おいくつ =いくつ 年齢 ask_back+いくつ
     say: 28歳(だよ/です)。 | I'm 28.
+  - when: 今+何してる 今+何をしている 今+何をしています
+    say: 猫をひざにのせて、おしゃべりして(るところ/いるところです)。 | I'm chatting to you with the cat on my lap.
   - when: 元気 調子
     say: (元気だよ、ありがとう！/元気です。ありがとうございます。) | I'm well, thank you!
   - when: 結婚 彼氏 恋人 独身
-    say: 独身(だよ。今は猫がいれば十分/です。今は猫がいれば十分です)。 | I'm single. My cat is enough for now.
+    say: 独身(だよ。今は猫がいれば十分《じゅうぶん》/です。今は猫がいれば十分《じゅうぶん》です)。 | I'm single. My cat is enough for now.
   - when: 英語+話す 英語+できる 英語+分かる
     say: 英語は少しだけ。だから日本語で(話そう/話しましょう)。 | Only a little English, so let's stick to Japanese.
   - when: 日本人 にほんじん

@@ -1,6 +1,6 @@
-# Rules for a reply that no rule of the current state matches. The first match applies.
+# Rules that all scenarios or all topics share. In each list, the first match applies.
 
-# In a scenario. The question is then asked again.
+# In a scenario, when no rule of its own matches. The question is then asked again.
 scenario:
   - when: hesitate unsure
     say: (ゆっくりでいいよ/ゆっくりで大丈夫ですよ/どうぞ、ごゆっくり)。 | Take your time.
@@ -18,15 +18,38 @@ scenario:
     say: (いえいえ/いえいえ/とんでもございません)。 | Not at all.
   - when: =すみません
     say: (うん/はい)。 | Yes?
+  - when: yes_word+polar
+    say: (オッケー/はい/かしこまりました)。 | All right.
 
-# In free chat. The chat then moves on.
-chat:
-  - when: 名前+$name といいます+$name と言います+$name と申します+$name って呼んで+$name
+# In free chat, before the rules of the current question.
+chat_first:
+  - when: ^名前+$name 私の名前+$name 僕の名前+$name といいます+$name と言います+$name と申します+$name って呼んで+$name
     remember: learner_name
+    next: stay
     say: $itさん(だね。よろしく！/ですね。よろしくお願いします。) | $it, is it? Nice to meet you!
-  - when: 亡くなる 死ぬ
+  - when: 亡くなりました 亡くなった 死にました 死んだ 死んじゃ 死んでしま
     next: end
-    say: (そうだったんだ。それはつらかったね/そうでしたか。それはつらかったですね)。 | I'm so sorry. That must have been hard.
+    say: (そうだったんだ。それはつらかったね/そうでしたか。それはつらかったですね)。少し別の話を(しようか/しましょうか)。ええと、 | I'm so sorry. That must have been hard. Let's talk about something else for a bit…
+
+# In free chat, when no rule of the question matches. The question still stands afterwards.
+chat_asides:
+  - when: hesitate
+    say:
+      - (ゆっくり考えていいよ/ゆっくり考えてください)。 | Take your time.
+      - (急がなくて大丈夫/急がなくて大丈夫ですよ)。 | There's no hurry.
+  - when: greeting+!anything pleased_to_meet+!anything
+    say: (どうも！今日はよろしくね/どうも。お会いできてうれしいです)。 | Hello! It's good to see you.
+  - when: thanks+!anything
+    say: どういたしまして。 | You're welcome.
+  - when: =なるほど =へえ =そうなんだ =そうですか =いいね =いいですね =そうなんですね =私も =すごい =おもしろい =面白い =かわいい
+    say:
+      - (でしょ？/そうなんですよ。) | I know, right?
+      - (うんうん/ええ)。 | Mm-hm.
+
+# In free chat, when nothing else matches. The chat then moves on.
+chat:
+  - when: either+!negative
+    say: ひとつに決めるのは難しい(よね/ですよね)。 | It's hard to pick just one, isn't it?
   - when: 風邪 病気 具合が悪い 熱がある 痛い けが -元気
     say:
       - (え、大丈夫？無理しないでね/大丈夫ですか。無理しないでくださいね)。 | Oh, are you all right? Take it easy.
@@ -57,6 +80,10 @@ chat:
     say:
       - $it(か。いいなあ/ですか。いいですね)。 | $it? Lucky you.
       - $it、私も行きたい(な/です)。 | I'd like to go to $it too.
+  - when: wish
+    say:
+      - それ、できると(いいね/いいですね)。 | I hope you get to do that.
+      - (かなうといいね/かなうといいですね)。 | I hope it happens for you.
   - when: 疲れる 眠い
     say:
       - (おつかれさま。ゆっくり休んでね/お疲れさまです。ゆっくり休んでくださいね)。 | You must be tired. Get some rest.
@@ -81,8 +108,6 @@ chat:
     say:
       - 特にないん(だね/ですね)。 | Nothing in particular, then.
       - (そっか、それもありだね/そうですか。それもいいと思います)。 | I see. That's fine too.
-  - when: either
-    say: ひとつに決めるのは難しい(よね/ですよね)。 | It's hard to pick just one, isn't it?
   - when: 秘密 内緒 言いたくない 話したくない
     next: end
     say: (わかった、聞かないでおくね/わかりました。聞かないでおきますね)。 | All right, I won't ask.
@@ -99,18 +124,11 @@ chat:
     say: まあまあ(ってところか/というところですか)。 | So-so, then.
   - when: rarely
     say: (そっか、あんまりなんだね/そうですか、あまりないんですね)。 | I see, not much, then.
-
-# In free chat. The question still stands afterwards.
-chat_asides:
-  - when: hesitate
+  - when: yes+polar
     say:
-      - (ゆっくり考えていいよ/ゆっくり考えてください)。 | Take your time.
-      - (急がなくて大丈夫/急がなくて大丈夫ですよ)。 | There's no hurry.
-  - when: greeting pleased_to_meet
-    say: (どうも！今日はよろしくね/どうも。お会いできてうれしいです)。 | Hello! It's good to see you.
-  - when: thanks
-    say: どういたしまして。 | You're welcome.
-  - when: =なるほど =へえ =そうなんだ =そうですか =いいね =いいですね =そうなんですね 私も
+      - (お、そうなんだ/あ、そうなんですね)。 | Oh, really?
+      - (へえ、そっか/へえ、そうですか)。 | Oh, I see.
+  - when: no+polar
     say:
-      - (でしょ？/そうなんですよ。) | I know, right?
-      - (うんうん/ええ)。 | Mm-hm.
+      - (そっか、違うんだね/そうですか、違うんですね)。 | Ah, so that's a no.
+      - (なるほどね/なるほど)。 | I see.

@@ -14,7 +14,8 @@ food: {
   オートミール: porridge, ヨーグルト: yoghurt, チーズ: cheese, お弁当/弁当: bento,
   お米/白米/ライス: rice, 和食/日本料理/日本食: Japanese food, 中華/中華料理/中国料理: Chinese food,
   イタリアン/イタリア料理: Italian food, 韓国料理: Korean food, タイ料理: Thai food,
-  インド料理: Indian food, ポテト/フライドポテト: chips, 枝豆: edamame, バーベキュー: barbecue,
+  インド料理: Indian food, ポテト/フライドポテト: chips, 枝豆: edamame, 七面鳥/ターキー: turkey,
+  じゃがいも: potatoes, バーベキュー: barbecue,
   肉じゃが: nikujaga
   }
 ingredient: {
@@ -195,11 +196,12 @@ transport: {
 colour: {
   赤/赤い/レッド: red, 青/青い/ブルー: blue, 黒/黒い/ブラック: black, 白/白い/ホワイト: white,
   緑/グリーン: green, 黄色/黄色い: yellow, 茶色/茶色い/ブラウン: brown, ピンク: pink, 紫: purple,
-  グレー/灰色: grey, 紺/ネイビー: navy, ベージュ: beige
+  グレー/灰色: grey, 紺/ネイビー: navy, ベージュ: beige,
+  透明: clear
   }
 clothes: {
   Tシャツ/ティーシャツ: a T-shirt, シャツ: a shirt, セーター: a jumper, ジャケット: a jacket,
-  コート: a coat, ズボン/パンツ: trousers, ジーンズ: jeans, スカート: a skirt, ドレス: a dress,
+  コート: a coat, ズボン/パンツ: trousers, ジーンズ: jeans, スカート: a skirt, ワンピース/ドレス: a dress,
   スーツ: a suit, パーカー: a hoodie, 靴: shoes, スニーカー: trainers, 帽子: a hat,
   着物: a kimono, 服/洋服: clothes
   }
@@ -225,6 +227,7 @@ body: {
   背中: back, 足: leg, 膝: knee, 肩: shoulder, 首: neck, 目: eye, 耳: ear, 胸: chest,
   腕: arm, 手: hand
   }
+# Nouns that are too vague to be repeated as $thing.
 vague: {
   こと/もの/物/ところ/所/感じ/方/ほう/やつ/人/自分/名前/意味/質問/言葉/話/最初/最後/本当/普通/全部/色々/一番/趣味/好み/予定/気分/気持ち/理由/問題/場所/種類/食べ物/飲み物/おすすめ/お願い/一緒/ごめん/ゆい/ゆいさん/ユイ/あなた/出身/経験/興味/大好物/ファン/お気に入り/休み/家/うち/曲/番組/作品/系/派/オッケー/OK: something
   }

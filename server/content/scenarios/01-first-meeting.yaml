@@ -61,7 +61,7 @@ states:
       - when: ask_job
         goal: ask
         say: 看護師です。病院で働いています。 | I'm a nurse. I work at a hospital.
-      - when: ask_origin
+      - when: ask_origin 住む+question
         goal: ask
         say: 大阪出身です。今は東京に住んでいます。 | I'm from Osaka. I live in Tokyo now.
       - when: ask_hobby

@@ -16,6 +16,11 @@ states:
       - コーヒーを2つお願いします。 | Two coffees, please.
       - 紅茶をください。 | Tea, please.
     replies:
+      - when: $drink+チーズケーキ
+        goal: drink
+        remember: order
+        next: sold_out
+        say: $drinkですね。すみません、チーズケーキは売り切れなんです。 | $drink, certainly. I'm sorry, the cheesecake has sold out.
       - when: $drink
         goal: drink
         remember: order

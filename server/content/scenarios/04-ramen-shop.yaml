@@ -18,6 +18,9 @@ states:
       - 2人です。 | Two of us.
       - 1人です。 | Just me.
     replies:
+      - when: $people+大人 $people+子供
+        goal: seat
+        say: ご家族ですね。テーブル席へどうぞ。 | A family? Take a table, please.
       - when: $people
         goal: seat
         say: $peopleですね。こちらへどうぞ。 | $people. This way, please.
@@ -31,6 +34,10 @@ states:
       - 味噌ラーメンをお願いします。 | Miso ramen, please.
       - しょうゆラーメンをください。 | Soy sauce ramen, please.
     replies:
+      - when: $ramen+$count
+        goal: order
+        remember: order
+        say: $ramenラーメン、$countですね。 | $ramen ramen ×$count.
       - when: $ramen
         goal: order
         remember: order

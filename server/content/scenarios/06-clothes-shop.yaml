@@ -18,7 +18,7 @@ states:
       - セーターを探しています。 | I'm looking for a jumper.
       - シャツはありますか。 | Do you have shirts?
     replies:
-      - when: $clothes $thing+探す $thing+欲しい $thing+ある
+      - when: $clothes $belonging $thing+探す $thing+欲しい $thing+ある
         goal: item
         remember: item
         say: $itですね。こちらです。 | $it? Over here.
@@ -52,7 +52,7 @@ states:
         say: よかったです。お似合いですよ。 | Oh, good. It suits you.
       - when: 大きすぎ 小さいの 小さいサイズ ちょっと大きいです 少し大きいです
         goal: size
-        say: では、ひとつ下のサイズをどうぞ。ぴったりですね。 | Then try one size down. A perfect fit.
+        say: では、ひとつ下《した》のサイズをどうぞ。ぴったりですね。 | Then try one size down. A perfect fit.
       - when: 小さい 大きい きつい 短い エル L XL yes サイズ+question
         goal: size
         say: では、ひとつ上のサイズをどうぞ。ぴったりですね。 | Then try one size up. A perfect fit.

@@ -13,7 +13,7 @@ intents:
 states:
   tell:
     ask: 週末、何《なに》してたの？ | What did you get up to at the weekend?
-    easier: 出かけた？家にいた？ | Did you go out or stay in?
+    easier: 出かけた？家《いえ》にいた？ | Did you go out or stay in?
     hints:
       - 映画を見たよ。 | I saw a film.
       - 家でのんびりしてた。 | I took it easy at home.
@@ -48,7 +48,7 @@ states:
         say: $itと一緒だったんだ。 | Oh, with your $it.
       - when: alone
         say: ひとりも気楽でいいよね。 | It's nice and easy on your own.
-      - when: $thing
+      - when: $animal $job $thing
         say: へえ、$itと。 | Oh, with $it.
   how:
     ask: どうだった？ | How was it?

@@ -73,7 +73,7 @@ states:
       - when: accept 貸す 払う 返して おごる 今度
         goal: bill
         say: 助かる！明日、絶対返すね。 | You're a lifesaver! I'll pay you back tomorrow.
-      - when: no 探す かばん ポケット 本当 また
+      - when: no 探す かばん ポケット 本当 まじ うそ また
         goal: bill
         say: あ、待って、ポケットにあった！ごめんごめん。 | Oh wait, it's in my pocket! Sorry about that.
 anytime:

@@ -40,7 +40,7 @@ states:
       - 明日は家にいます。 | I'm at home tomorrow.
       - 土曜日にお願いします。 | Saturday, please.
     replies:
-      - when: $day
+      - when: $day+!busy $day+okay
         goal: day
         say: $dayですね。 | $day, then.
       - when: 週末
@@ -49,7 +49,7 @@ states:
       - when: either yes
         goal: day
         say: では、明日伺います。 | I'll come tomorrow, then.
-      - when: "no"
+      - when: unavailable
         next: stay
         say: では、何曜日《なんようび》がいいですか。 | Which day would suit you, then?
   time:

@@ -35,7 +35,7 @@ states:
       - うん、空《あ》いてるよ。 | Yes, I'm free.
       - 土曜日はバイトがあるんだ。 | I'm working on Saturday.
     replies:
-      - when: 日曜+!-日曜
+      - when: 日曜+!busy 日曜+okay
         goal: day
         next: time
         say: じゃあ、日曜日にしよう。 | Sunday, then.
@@ -50,7 +50,7 @@ states:
       - 日曜日なら大丈夫。 | Sunday works.
       - 金曜日はどう？ | How about Friday?
     replies:
-      - when: $day
+      - when: $day+!busy $day+okay
         goal: day
         say: $dayなら行ける！ | I can do $day!
       - when: 来週
@@ -59,6 +59,9 @@ states:
       - when: accept either
         goal: day
         say: じゃあ、日曜日で決まり。 | Sunday it is.
+      - when: unavailable
+        next: stay
+        say: そっか。何曜日《なんようび》なら空《あ》いてる？ | Oh well. Which day are you free?
   time:
     ask: 何時に会う？ | What time shall we meet?
     easier: 11時？2時？ | Eleven? Two?

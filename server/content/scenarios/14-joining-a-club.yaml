@@ -59,7 +59,10 @@ states:
       - when: 火曜
         goal: book
         say: では、火曜日で予約しますね。 | I'll book you in for Tuesday, then.
-      - when: accept 来週
+      - when: $day+!土曜 平日
+        next: stay
+        say: 体験は火曜日と土曜日だけなんです。どちらかは、いかがですか。 | Trials are only on Tuesdays and Saturdays. Could you do either?
+      - when: accept 来週 土曜
         goal: book
         say: では、来週の土曜日で予約しますね。 | I'll book you in for next Saturday, then.
       - when: unavailable
@@ -83,5 +86,5 @@ anytime:
     say: 夜7時から1時間です。 | It's one hour, from seven in the evening.
   - when: どんな+教室 ask_advice
     say: テニス、ヨガ、料理、書道などがあります。 | There's tennis, yoga, cooking, calligraphy and more.
-  - when: 持つ+question 必要+question
+  - when: 持つ+question 必要+question 借りる+question 道具 ~ラケット
     say: 道具はお貸しします。飲み物だけ持ってきてください。 | We lend you the equipment. Just bring a drink.

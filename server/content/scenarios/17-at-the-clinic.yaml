@@ -58,7 +58,7 @@ states:
       - いいえ、特にありません。 | No, none.
       - ペニシリンのアレルギーがあります。 | I'm allergic to penicillin.
     replies:
-      - when: $ingredient $thing 花粉
+      - when: edible $drink $animal $thing 花粉
         say: $itですね。それに気をつけて選びます。 | $it. I'll bear that in mind.
       - when: no nothing 大丈夫
         say: では、いつもの薬で大丈夫ですね。 | Then the usual medicine will be fine.

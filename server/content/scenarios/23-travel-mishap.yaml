@@ -60,6 +60,10 @@ states:
       - とりあえず、近くの人に聞いてみたんだ。 | First I tried asking someone nearby.
       - しょうがないから、ずっと待ってた。 | There was nothing for it but to wait.
     replies:
+      - when: 届く 見つかる 戻ってくる
+        goal: ending
+        next: end
+        say: 見つかったの？よかったあ！それ、一生使えるネタじゃん。 | It turned up? What a relief! You'll be telling that one for life.
       - when: 交番 警察 駅員 聞く 電話 連絡 相談 助ける 頼む 病院 大使館 スタッフ 借りる yes
         say: やっぱり、そういうときは人に頼るのが一番だよね。 | Asking for help really is the best thing at times like that.
       - when: 待つ 探す 戻る 歩く 走る タクシー 買う 泊まる 調べる 次の 寝る 薬 乗る

@@ -27,7 +27,7 @@ states:
     replies:
       - when: 学生 卒業 -経験 新卒
         say: では、これからのご活躍に期待ですね。 | Then your career is all ahead of you.
-      - when: $job $field $thing
+      - when: $job $field $venue $thing
         say: $itのご経験がおありなんですね。 | $it, I see. That is useful experience.
   motive:
     ask: 弊社を志望された理由をお聞かせください。 | Please tell me why you applied to us.

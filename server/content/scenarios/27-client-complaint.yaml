@@ -41,6 +41,8 @@ states:
       - 明日の午前中にはお届けいたします。 | We will deliver by tomorrow morning.
       - 本日中に、私《わたくし》が直接お持ちいたします。 | I will bring it myself today.
     replies:
+      - when: 確認+!届ける 連絡+!届ける 折り返す
+        say: 連絡だけでは困るんです。明日の朝一番で使うんですよ。 | A call alone won't do. We need it first thing tomorrow.
       - when: 本日 今日 直接 すぐ 至急 今から 夕方
         goal: solve
         next: prevent

@@ -18,9 +18,12 @@ states:
       - when: 外出 外す 会議 出張 休み 不在 出かける no
         goal: absent
         say: さようでございますか。 | I see.
-      - when: 世話 待つ 確認 yes
+      - when: 待つ お待ち 確認 yes
         next: stay
-        say: 恐れ入ります。ご在席でしょうか。 | Thank you. Is she at her desk?
+        say: はい、お待ちします。あの、もしかして、ご不在ですか。 | Yes, I'll hold. Er, is she out, by any chance?
+      - when: 世話
+        next: stay
+        say: こちらこそ。 | Likewise.
   return:
     ask: 何時ごろお戻りでしょうか。 | When do you expect her back?
     easier: 何時に戻りますか。 | What time will she be back?

@@ -31,8 +31,8 @@ states:
       - 週に1回ぐらい(かな/です)。 | About once a week.
       - あまり(食べない/食べません)。 | Not very often.
     replies:
-      - when: $occasions
-        say: $occasions(か。楽しみになるね/ですか。楽しみになりますね)。 | $occasions? That's something to look forward to.
+      - when: $occasions+!高い
+        say: そのくらいだと、毎回楽しみに(なるね/なりますね)。 | At that rate it's always something to look forward to.
       - when: rarely sometimes no 高い
         say: たまに食べるから、おいしいん(だよね/ですよね)。 | It tastes all the better as a treat.
       - when: often yes
@@ -53,7 +53,7 @@ states:
       - when: -$thing+dislike -辛《から》い 辛《から》い+dislike 苦い
         say: そういうのは苦手(なんだね/なんですね)。 | So that's not for you.
       - when: either nothing no 食べる like
-        say: 好き嫌いがないのは、(いいことだね/いいことですね)。 | It's good not to be fussy.
+        say: 好き嫌《ぎら》いがないのは、(いいことだね/いいことですね)。 | It's good not to be fussy.
       - when: "yes"
         next: stay
         say: (何《なに》が苦手なの？/何《なに》が苦手ですか。) | What don't you like?

@@ -5,7 +5,7 @@ related: [hobbies, friends, sleep]
 states:
   last:
     ask: この前の週末は、何《なに》(してたの？/をしましたか。) | What did you do last weekend?
-    easier: 週末は(出かけた？家にいた？/出かけましたか。家にいましたか。) | Did you go out at the weekend, or stay in?
+    easier: 週末は(出かけた？家《いえ》にいた？/出かけましたか。家にいましたか。) | Did you go out at the weekend, or stay in?
     answer: 私は猫と一緒に、家で本を読んで(たよ/いました)。 | I stayed in reading with my cat.
     asked: 週末+何+!予定+!今度 休みの日
     hints:
@@ -22,7 +22,7 @@ states:
         say: のんびりするのも大事(だよね/ですよね)。 | It's important to take it easy, too.
       - when: person
         say: $itと過ごしたん(だね/ですね)。 | So you spent it with your $it.
-      - when: 出かける 遊ぶ $thing+行く
+      - when: 出かける 遊ぶ 行く
         say: 出かけたん(だね/ですね)。 | So you went out.
   how:
     ask: どう(だった？/でしたか。) | How was it?

@@ -1,6 +1,6 @@
 slug: music
 title: Music
-keywords: 音楽 $music $instrument カラオケ 歌 バンド
+keywords: 音楽 $music $instrument カラオケ 歌 歌う バンド
 related: [films, hobbies, commute]
 states:
   genre:
@@ -26,17 +26,19 @@ states:
         say: $it(か。詳しくないから、今度聞いてみるね/ですか。詳しくないので、今度聞いてみます)。 | $it? I don't know much about that, so I'll have a listen.
   instrument:
     ask: 何か楽器は(できる？/できますか。) | Can you play an instrument?
-    easier: ピアノは(弾ける？/弾けますか。) | Can you play the piano?
+    easier: ピアノは(弾《ひ》ける？/弾けますか。) | Can you play the piano?
     answer: 私は子どものころ、ピアノを習って(たよ/いました)。 | I had piano lessons as a child.
     asked: 楽器 $instrument
     hints:
-      - ギターが少し(弾けるよ/弾けます)。 | I play the guitar a little.
+      - ギターが少し(弾《ひ》けるよ/弾けます)。 | I play the guitar a little.
       - 何も(できない/できません)。 | I can't play anything.
     replies:
       - when: $instrument
         say: $it(か。かっこいいね！/ですか。かっこいいですね。) | $it? That's cool!
+      - when: 歌う 歌
+        say: 歌も立派な楽器(だよ/ですよ)。 | The voice is an instrument too.
       - when: "no"
-        say: 聞くだけでも、十分楽しい(よね/ですよね)。 | Just listening is fun enough.
+        say: 聞くだけでも、十分《じゅうぶん》楽しい(よね/ですよね)。 | Just listening is fun enough.
       - when: yes 少し
         say: (すごい！いつか聞かせてね/すごいですね。いつか聞かせてください)。 | Impressive! Play for me some time.
   karaoke:

@@ -29,6 +29,8 @@ states:
     replies:
       - when: 一緒に住
         say: 一緒に住んでいると、毎日話せていい(ね/ですね)。 | It's nice to live together and talk every day.
+      - when: 時差 じさ 遠い 忙しい
+        say: なかなか時間が合わない(よね/ですよね)。 | It's hard to find a time that works.
       - when: rarely no
         say: 家族の形は、いろいろ(だよね/ですよね)。 | Every family is different.
       - when: often yes

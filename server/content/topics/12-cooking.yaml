@@ -28,7 +28,7 @@ states:
       - パスタが得意(だよ/です)。 | I'm good at pasta.
       - よくカレーを(作る/作ります)。 | I often make curry.
     replies:
-      - when: $food $sweet $thing $ingredient
+      - when: edible $thing
         say: $it(か。食べてみたいな/ですか。食べてみたいです)。 | $it? I'd love to try yours.
   wish:
     ask: 作ってみたい日本料理は(ある？/ありますか。) | Is there a Japanese dish you'd like to try making?

@@ -17,7 +17,7 @@ states:
         say: 学生(なんだね/さんなんですね)。 | So you're a student.
       - when: $job
         say: $it(なんだ！/なんですね。) | Oh, you're $it!
-      - when: -work 探す 退職 無職 引退 辞める
+      - when: -work やめました やめた 探す 退職 無職 引退 辞める
         next: end
         say: 今は働いていないん(だね/ですね)。 | So you're not working at the moment.
       - when: $field $venue $outing $thing

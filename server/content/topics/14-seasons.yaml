@@ -12,6 +12,9 @@ states:
       - 春が好き(だよ/です)。 | I like spring.
       - 夏が一番好き(/です)。 | I like summer best.
     replies:
+      - when: $season+きれい $season+暖かい $season+涼しい $season+activity $season+誕生日
+        next: blossom
+        say: (わかる！$itならではだよね/わかります。$itならではですよね)。 | I know! You only get that in $it.
       - when: $season
         remember: season
         say: $it、いい(よね/ですよね)。 | $it is lovely.

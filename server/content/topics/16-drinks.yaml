@@ -42,6 +42,6 @@ states:
       - when: $alcohol+!酒
         say: $it(か。ごはんに合うよね/ですか。ごはんに合いますよね)。 | $it? It goes well with a meal.
       - when: no rarely 弱い 未成年
-        say: 飲まなくても、十分楽しめ(るよね/ますよね)。 | You can have plenty of fun without it.
+        say: 飲まなくても、十分《じゅうぶん》楽しめ(るよね/ますよね)。 | You can have plenty of fun without it.
       - when: yes sometimes often like
         say: 楽しく飲むのが一番(だね/ですね)。 | The main thing is to enjoy it.

@@ -45,4 +45,4 @@ states:
       - when: activity $thing
         say: $it、おもしろそう(！/ですね。) | $it sounds interesting!
       - when: "no"
-        say: 今の生活で十分楽しいん(だね/ですね)。 | So you're happy as you are.
+        say: 今の生活で十分《じゅうぶん》楽しいん(だね/ですね)。 | So you're happy as you are.

@@ -42,6 +42,8 @@ states:
       - (うん、できるよ/はい、できます)。 | Yes, I can.
       - 免許が(ない/ありません)。 | I don't have a licence.
     replies:
+      - when: yes+-車 yes+-運転
+        say: 私と同じ(だね/ですね)。 | Same as me.
       - when: yes often like 免許
         say: 運転できると、どこでも行けて便利(だね/ですね)。 | It's handy to be able to go anywhere.
       - when: "no"

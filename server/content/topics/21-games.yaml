@@ -29,7 +29,7 @@ states:
     replies:
       - when: $title
         say: $itは、やめどきが難しい(よね/ですよね)。 | It's hard to put $it down.
-      - when: $thing
+      - when: $genre $sport $thing
         say: $it(か。やったことないから、気になるな/ですか。やったことがないので、気になります)。 | $it? I've never played that, so I'm curious.
   company:
     ask: ひとりで(やるの？誰かと一緒に？/やりますか。誰かと一緒ですか。) | Do you play alone, or with others?

@@ -42,7 +42,7 @@ states:
     replies:
       - when: edible
         say: 本場の$itは、おいしい(よ/ですよ)。 | $it is delicious here.
-      - when: $japan_place $outing activity $thing
+      - when: $japan_place $outing activity $clothes $transport $thing
         say: $it、きっと気に入る(よ/と思います)。 | I'm sure you'll love $it.
   onsen:
     ask: 温泉には入ってみたい(？/ですか。) | How do you feel about hot springs?

@@ -12,7 +12,7 @@ states:
       - 新しい靴を(買ったよ/買いました)。 | I bought new shoes.
       - 何も買って(ない/いません)。 | I haven't bought anything.
     replies:
-      - when: $clothes $belonging edible $thing
+      - when: anything
         say: $it(か。いい買い物をしたね/ですか。いい買い物をしましたね)。 | $it? A good buy.
       - when: no nothing 食べ物
         say: 節約して(るんだね/いるんですね)。 | So you're saving your money.
@@ -28,6 +28,8 @@ states:
       - ネットで(買うよ/買います)。 | I buy online.
       - お店が多い(/です)。 | Mostly in shops.
     replies:
+      - when: ネット+店 either
+        say: 上手に使い分けて(るんだね/いるんですね)。 | So you get the best of both.
       - when: ネット オンライン インターネット アマゾン 通販 yes
         say: 便利で、つい買いすぎ(るよね/ますよね)。 | It's so easy that you end up buying too much.
       - when: 店 スーパー デパート モール no
@@ -42,5 +44,5 @@ states:
     replies:
       - when: 時間 休み お金
         say: それは、みんな欲しい(よね/ですよね)。 | Don't we all!
-      - when: $belonging $clothes $transport $animal $thing
+      - when: anything
         say: $it、手に入るといい(ね/ですね)。 | $it? I hope you get it.

@@ -29,7 +29,7 @@ states:
       - when: person
         say: $itと一緒にお祝いするん(だ。いいね/ですね。いいですね)。 | So you celebrate with your $it. Lovely.
       - when: edible activity $outing 食べる 飲む yes
-        say: 年に一度の楽しみ(だね/ですね)。 | A once-a-year treat.
+        say: 年《ねん》に一度の楽しみ(だね/ですね)。 | A once-a-year treat.
       - when: no nothing work rest 普通
         say: いつもどおりの誕生日も、悪くない(よね/ですよね)。 | An ordinary birthday isn't bad either.
   present:
@@ -40,5 +40,5 @@ states:
     hints:
       - 時計を(もらったよ/もらいました)。 | I got a watch.
     replies:
-      - when: $belonging $clothes $animal $instrument $transport $thing
+      - when: anything
         say: $it(か。すてきなプレゼントだね/ですか。すてきなプレゼントですね)。 | $it? What a lovely present.

@@ -25,7 +25,7 @@ states:
         say: 楽《らく》な服が一番(だよね/ですよね)。 | Comfortable clothes are best.
       - when: $colour
         say: $itの服(か。似合いそう/ですか。似合いそうですね)。 | $it clothes? I bet they suit you.
-      - when: $clothes+!=服 $thing
+      - when: $clothes $thing
         say: $it(か。似合いそう/ですか。似合いそうですね)。 | $it? I bet that suits you.
   kimono:
     ask: 着物や浴衣を着たことは(ある？/ありますか。) | Have you ever worn a kimono or a yukata?

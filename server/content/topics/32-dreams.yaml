@@ -14,7 +14,7 @@ states:
     replies:
       - when: $job
         say: $it(か。きっとなれるよ/ですか。きっとなれますよ)。 | $it? I'm sure you'll get there.
-      - when: 住みたい 働きたい なりたい したい 作りたい 行きたい 持ちたい 買いたい 住む 旅行 結婚 世界 会社 店 ペラペラ 話せる
+      - when: wish 住む 旅行 結婚 世界 会社 店 ペラペラ 話せる
         say: すてきな夢(だね。応援してるよ/ですね。応援しています)。 | What a lovely dream. I'm rooting for you.
       - when: no unsure
         say: ゆっくり見つければいい(よ/と思います)。 | There's plenty of time to find one.

@@ -28,6 +28,8 @@ states:
     replies:
       - when: activity edible beverage
         say: $it(か。効きそうだね/ですか。効きそうですね)。 | $it? I bet that works.
+      - when: $animal
+        say: 動物には、癒《いや》され(るよね/ますよね)。 | Animals are so soothing.
       - when: rest 風呂 シャワー 瞑想 話す yes nothing
         say: それが一番(だよね/ですよね)。 | There's nothing better.
   bath:

@@ -25,6 +25,8 @@ states:
     hints:
       - チキンとケーキを(食べるよ/食べます)。 | We have chicken and cake.
     replies:
+      - when: 作る 手作り
+        say: 手作りの料理が一番(だよね/ですよね)。 | Home cooking is the best.
       - when: edible $thing
         say: $it(か。ごちそうだね/ですか。ごちそうですね)。 | $it? What a feast.
   festival:

@@ -25,7 +25,7 @@ states:
       - だいたいきれい(だよ/です)。 | Mostly tidy.
       - ちょっと汚い(/です)。 | A bit messy.
     replies:
-      - when: no 汚い 散らかる so_so sometimes
+      - when: no 汚い だけ 散らかる so_so sometimes
         say: 少し散らかっているほうが、落ち着(くよね/きますよね)。 | A little mess feels more homely.
       - when: yes きれい often
         say: 私も見習いたい(な/です)。 | I should follow your example.

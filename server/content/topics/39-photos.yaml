@@ -15,6 +15,9 @@ states:
       - when: no rarely
         next: end
         say: 自分の目で見るのが一番(だよね/ですよね)。 | Seeing things with your own eyes is best.
+      - when: $animal
+        next: share
+        say: $itの写真、見て(みたいな/みたいです)。 | I'd love to see your photos of $it.
       - when: yes often sometimes like 旅行
         say: あとで見ると、楽しい(よね/ですよね)。 | They're fun to look back on.
   subject:
@@ -25,7 +28,7 @@ states:
       - 景色の写真が多い(/です)。 | Mostly scenery.
       - 食べ物(だよ/です)。 | Food.
     replies:
-      - when: $animal person $outing $thing
+      - when: person anything
         say: $itの写真、見て(みたいな/みたいです)。 | I'd love to see your photos of $it.
       - when: 食べ物 料理 ご飯
         say: 見ると、おなかがすきそう(だね/ですね)。 | They'd make me hungry.

@@ -67,6 +67,20 @@ def test_change_of_topic_is_followed(play_chat, text):
     assert play_chat("food", text)[-1].state["script_slug"] == "music"
 
 
+def test_bereavement_gets_sympathy_and_no_question_about_pets(play_chat):
+    reply = play_chat("work", "うちの犬が昨日死にました")[-1]
+    assert reply.jp.startswith("そうでしたか。それはつらかったですね。")
+    assert reply.state["script_slug"] != "pets"
+
+
+def test_bare_yes_gets_only_the_follow_up_question(play_chat):
+    assert play_chat("sport", "はい")[-1].jp == "何をするんですか。"
+
+
+def test_liking_something_else_is_not_a_yes(play_chat):
+    assert play_chat("games", "私は猫が大好きです")[-1].state["script_slug"] == "pets"
+
+
 def test_earlier_answer_is_recalled(play_chat):
     reply = play_chat("food", "カレーです", "毎日", "私の好きな食べ物、覚えていますか")[-1]
     assert reply.jp.startswith("カレーが好きって言ってましたよね。")

@@ -77,6 +77,18 @@ def test_ordinary_word_is_not_a_name(create_matcher, text):
     assert not create_matcher(text).matches("$name")
 
 
+def test_listed_word_is_not_an_unknown_thing(create_matcher):
+    assert not create_matcher("映画です").matches("$thing")
+
+
+def test_repeating_the_verb_of_an_open_question_does_not_mean_yes(create_matcher):
+    assert not create_matcher("読むよ", "何を読む？").matches("yes")
+
+
+def test_nanimo_is_not_a_question(create_matcher):
+    assert not create_matcher("なにもしませんでした").matches("question")
+
+
 def test_repeating_the_verb_of_the_question_means_yes(create_matcher):
     assert create_matcher("読むよ", "漫画は読む？").matches("yes")
 

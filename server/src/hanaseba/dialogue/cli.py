@@ -57,7 +57,7 @@ def run_chat(
         )
         _validate_slugs(library, settings)
         _exchange_lines(create_partner(library, load_settings(PartnerSettings)), settings)
-    except (ContentError, PartnerError, UnicodeDecodeError) as error:
+    except (ContentError, PartnerError, ValueError) as error:
         raise SystemExit(str(error)) from error
 
 

@@ -1,11 +1,11 @@
 """Moves through the questions of the free-chat topics."""
 
 import random
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from hanaseba.dialogue.patterns import Matcher
 from hanaseba.dialogue.repair import ask_for_another_reply
-from hanaseba.dialogue.scripts import END_STATE, Rule, Topic, TopicState, get_next_state
+from hanaseba.dialogue.scripts import SAME_STATE, Rule, Topic, TopicState, get_next_state
 from hanaseba.dialogue.turn import Turn, find_rule
 from hanaseba.japanese.level import Level
 
@@ -40,33 +40,65 @@ class FreeChat:
 
     def _accept_topic_change(self, matcher: Matcher) -> None:
         topic = self._find_mentioned_topic(matcher)
-        self.turn.say_phrase(self.turn.library.phrases.topic_accepted)
+        self.turn.say_link(self.turn.library.phrases.topic_accepted)
         self._start_topic(topic or self._choose_next_topic())
 
     def _react_and_continue(self, matcher: Matcher) -> None:
+        reactions = self.turn.library.reactions
         statements = matcher.select_clauses(is_question=False)
         questions = matcher.select_clauses(is_question=True)
-        is_digression = matcher.matches("digression")
-        rule = None if is_digression else self._react(self.state.replies, statements)
-        is_on_topic = rule is not None
-        rule = rule or self._react(self.turn.library.reactions.chat, statements)
-        new_topic = None if is_on_topic else self._find_mentioned_topic(matcher)
+        rule = self._react(reactions.chat_first, statements)
+        if rule is None and not self._is_digression(statements):
+            rule = self._react(self.state.replies, statements)
+        new_topic = None if rule else self._find_mentioned_topic(matcher)
+        if new_topic and (rule := self._answer_first_question(new_topic, statements)):
+            new_topic = None
+        is_answer = rule is not None
+        if rule is None and not self._react(reactions.chat_asides, statements):
+            rule = self._react(reactions.chat, statements)
         if questions.message.clauses:
             new_topic = self._answer_question(questions, has_reacted=rule is not None) or new_topic
-        elif rule and is_on_topic:
-            self._volunteer_answer()
 
         if new_topic:
-            if not self.turn.lines:
-                self.turn.say_phrase(self.turn.library.phrases.topic_accepted)
-            self._start_topic(new_topic)
+            self._follow_topic(new_topic, matcher)
         elif rule:
-            self._advance(rule)
-        elif self.turn.lines or self._react(self.turn.library.reactions.chat_asides, matcher):
+            self._advance(rule, is_answer=is_answer)
+        elif self.turn.lines:
             self._return_to_question()
         elif not ask_for_another_reply(self.turn, self.state):
-            self.turn.say_phrase(self.turn.library.phrases.move_on)
-            self._start_topic(self._choose_next_topic())
+            self._change_topic(self.turn.library.phrases.move_on)
+
+    def _is_digression(self, statements: Matcher) -> bool:
+        """Whether the learner changed the subject. 猫が好き is no answer to ゲームはする？"""
+        if statements.matches("digression"):
+            return True
+        match = find_rule(self.state.replies, statements)
+        return (
+            (match is None or not match.captures)
+            and statements.matches("unprompted_preference")
+            and self._find_mentioned_topic(statements) is not None
+        )
+
+    def _answer_first_question(self, topic: Topic, statements: Matcher) -> Rule | None:
+        """Enter topic without asking if its first question is answered already: ジャズが好き."""
+        state_name, state = next(iter(topic.states.items()))
+        question = self.turn.render_variants(state.ask, {})[state.ask[-1]].jp
+        statements = replace(statements, question=question)
+        match = find_rule(state.replies, statements)
+        if match is None or not statements.matches("volunteered_answer"):
+            return None
+        self.turn.enter_state(topic.slug, state_name)
+        return self._react([match.rule], statements)
+
+    def _follow_topic(self, topic: Topic, matcher: Matcher) -> None:
+        if not self.turn.lines:
+            captures = matcher.match_pattern(f"{topic.keywords} anything")
+            self.turn.say_link(self.turn.library.phrases.topic_noticed, captures)
+        self._start_topic(topic)
+
+    def _change_topic(self, link: list[str]) -> None:
+        self.turn.say_link(link)
+        self._start_topic(self._choose_next_topic())
 
     def _react(self, rules: list[Rule], matcher: Matcher) -> Rule | None:
         match = find_rule(rules, matcher)
@@ -112,20 +144,24 @@ class FreeChat:
             self.turn.say_line([state.answer])
 
     def _return_to_question(self) -> None:
-        if self.turn.ask_again(self.state):
-            return
-        if not self.turn.say_phrase(self.turn.library.phrases.your_turn):
-            self._start_topic(self._choose_next_topic())
+        phrases = self.turn.library.phrases
+        if not self.turn.ask_again(self.state) and not self.turn.say_link(phrases.your_turn):
+            self._change_topic(phrases.topic_change)
 
-    def _advance(self, rule: Rule) -> None:
-        state_names = list(self.script.states)
-        state_name = get_next_state(state_names, self.turn.memory.state_name, rule)
-        if state_name != END_STATE and not self.turn.has_visited(self.script.slug, state_name):
-            self._ask_state(self.script, state_name)
+    def _advance(self, rule: Rule, *, is_answer: bool) -> None:
+        if rule.next == SAME_STATE:
+            if not self.turn.keep_last_line_as_question():
+                self._return_to_question()
             return
-        if not self.turn.request.should_wind_up:
-            self.turn.say_phrase(self.turn.library.phrases.topic_change)
-        self._start_topic(self._choose_next_topic())
+        state_name = get_next_state(list(self.script.states), self.turn.memory.state_name, rule)
+        state = self.script.states.get(state_name)
+        # A question that the learner cannot put to the persona follows on from the one before.
+        if state is None or not (is_answer or state.asked):
+            self._change_topic(self.turn.library.phrases.topic_change)
+            return
+        if is_answer:
+            self._volunteer_answer()
+        self._ask_state(self.script, state_name)
 
     def _start_topic(self, topic: Topic) -> None:
         self._ask_state(topic, next(iter(topic.states)))

@@ -16,7 +16,9 @@ _MIN_UNBOUNDED_LENGTH = 5
 _MIN_TOLERANT_LENGTH = 4
 _OPTIONAL_PARTICLES = frozenset("がをはも")
 _PARTICLE_SOUNDS = "がをはもにでとのへやわお"
-_WORD_END = re.compile(f"[{_PARTICLE_SOUNDS}]|だ[よねっ]|な|かな|から|まえ|さま|び|じゃ|すき|くださ|$")
+_WORD_END = re.compile(
+    f"[{_PARTICLE_SOUNDS}]|だ[よねっ]|な|かな|から|まえ|さま|び|じゃ|すき|くださ|$"
+)
 _EQUIVALENT_KANA = {"を": "[をお]", "づ": "[づず]", "ず": "[づず]", "ぢ": "[ぢじ]", "は": "[はわ]"}
 _LONG_VOWEL = re.compile(
     "ー|(?<=[おこそとのほもよろごぞどぼぽょくすつゆゅふ])う|(?<=[えけせてねめれげ])い"
@@ -148,6 +150,9 @@ def _is_same_word(keyword: Keyword, message: Message, span: Span) -> bool:
             return is_on_boundaries and length > 2 and keyword.text == to_hiragana(keyword.text)
         is_same_spelling = all(char in keyword.text for char in surface if contains_kanji(char))
         return is_same_spelling and first.start == span.start
+    if length == 1 and contains_kanji(keyword.text) and not keyword.is_inflected:
+        # え is far more often an interjection than 絵.
+        return is_on_boundaries and message.sounds.startswith(("が", "を"), span.end)
     is_function_word = all(m.token.part_of_speech in {"助詞", "助動詞"} for m in morphemes)
     if is_function_word and length <= 2 and not keyword.is_inflected:
         return span.start == 0

@@ -42,6 +42,8 @@ _QUESTION_ENDING = re.compile(
     r"(?:\?|(?:です|ます|ません|でした|ました|でしょう|ましょう)か)[。.!]*$"
 )
 _RHETORICAL_ENDING = re.compile(r"(?:かなあ?|かも|そうですか|そうなの|そうなんですか)[ー?。.!]*$")
+# After an interrogative, these make a statement: 何も, どこかに, どこにあるかわからない.
+_INDEFINITE_SUFFIX = re.compile("[にでとへ]?も|か(?!ら)|.*[かて]も|.*か(?:わか|しら)")
 _TOPIC_ENDING = re.compile(r"(?:さん|ちゃん|あなた|そっち|そちら|きみ|ゆい)は[。.]*$")
 
 
@@ -146,21 +148,22 @@ def _starts_clause(clause: list[Token], previous: Token, current: Token) -> bool
 
 def _build_clause(sounds: str, morphemes: list[Morpheme], negation_ends: list[int]) -> Clause:
     start, end = morphemes[0].start, morphemes[-1].end
-    is_question = _is_question(sounds[start:end], [morpheme.token for morpheme in morphemes])
+    is_question = _is_question(sounds[:end], morphemes)
     # A negative question is an invitation or a request: 行きませんか.
     ends = () if is_question else tuple(offset for offset in negation_ends if start < offset <= end)
     return Clause(start, end, is_question, ends)
 
 
-def _is_question(sounds: str, tokens: list[Token]) -> bool:
+def _is_question(sounds: str, morphemes: list[Morpheme]) -> bool:
+    """sounds runs from the start of the message to the end of the clause."""
     if _RHETORICAL_ENDING.search(sounds):
         return False
     if _QUESTION_ENDING.search(sounds) or _TOPIC_ENDING.search(sounds):
         return True
-    # A transcript has no question mark. 何も and どこか are not questions.
+    # A transcript has no question mark.
     return any(
-        token.normalised_form in _INTERROGATIVES
-        and len(get_sound(token)) > 1
-        and not any(later.surface in {"も", "か", "でも"} for later in tokens[index + 1 :])
-        for index, token in enumerate(tokens)
+        morpheme.token.normalised_form in _INTERROGATIVES
+        and morpheme.end - morpheme.start > 1
+        and not _INDEFINITE_SUFFIX.match(sounds, morpheme.end)
+        for morpheme in morphemes
     )

@@ -13,20 +13,22 @@ from hanaseba.japanese.tokenizer import tokenize_text
 
 _MAX_NOUN_LENGTH = 14
 _MIN_HIRAGANA_NOUN_LENGTH = 3
+_AFTER_NOUN = re.compile(r"[がをはもにでとのへやだか]|すき|\W|$")
+_INNER_SPACE = re.compile("(?<![A-Za-z]) | (?![A-Za-z])")
 _NAME_PREAMBLE = re.compile(
     "はじめまして|初めまして|こんにち[はわ]|こんばん[はわ]|おはようございます|どうも|^はい|^あの[うー]?"
     "|えー?っ?と|(?:私|わたし|わたくし|僕|ぼく|俺|おれ)[はのわ]?|(?:名前|なまえ)[はわ]?"
-    "|.*(?:から(?:来|き)ました|予約し(?:た|ている|ております|てる)|よやくした|おります)"
+    "|[^、。]*(?:から(?:来|き|参り|まいり)ました|予約し(?:た|ている|ております|てる)|よやくした|おります)"
 )
 _NAME = re.compile(
     r"(?:^|[、。,.!]|(?<=[^ぁ-ん])の|の(?=[ァ-ヴ]))"
-    r"(?P<name>[A-Za-z]{2,20}|[ァ-ヴー・]{2,20}|[一-鿿々]{1,4}|[ぁ-んー]{2,7}?)"
+    r"(?P<name>[A-Za-z ]{2,30}|[ァ-ヴー・]{2,20}|[一-鿿々]{1,4}|[ぁ-んー]{2,7}?)"
     r"(?:(?P<cue>(?:と|って)(?:言|い|申|もう|呼|よん))|です|でお|でござ|で予約|だよ|[、。.!]|$)"
 )
 
 
 def find_name(message: Message) -> Line | None:
-    text = _NAME_PREAMBLE.sub("、", message.text.replace(" ", ""))
+    text = _NAME_PREAMBLE.sub("、", _INNER_SPACE.sub("", message.text))
     # An explicit introduction, such as と申します, wins over a noun with です.
     for match in sorted(_NAME.finditer(text), key=lambda match: not match["cue"]):
         name = match["name"]
@@ -40,7 +42,7 @@ def _resembles_name(text: str) -> bool:
     tokens = tokenize_text(text)
     if contains_kanji(text):
         return any(token.part_of_speech_details[1] == "人名" for token in tokens)
-    if is_kana(text) and text == to_hiragana(text):
+    if is_kana(text) and text == to_hiragana(text) and "ー" not in text:
         katakana_tokens = tokenize_text(to_katakana(text))
         return len(katakana_tokens) == 1 and (
             "人名"
@@ -55,8 +57,11 @@ def find_nouns(message: Message) -> Iterator[tuple[Span, str]]:
     for is_noun, group in groupby(message.morphemes, _is_noun):
         morphemes = list(group)
         surface = "".join(morpheme.token.surface for morpheme in morphemes)
-        if is_noun and len(surface) <= _MAX_NOUN_LENGTH and _is_word(surface, morphemes):
-            yield Span(morphemes[0].start, morphemes[-1].end), surface
+        if is_noun and len(surface) <= _MAX_NOUN_LENGTH and _is_word(surface, morphemes, message):
+            # A word typed in hiragana is repeated in its standard spelling.
+            is_hiragana = is_kana(surface) and surface == to_hiragana(surface)
+            spelling = morphemes[0].token.normalised_form if is_hiragana else surface
+            yield Span(morphemes[0].start, morphemes[-1].end), spelling
 
 
 def describe_noun(noun: str) -> Line:
@@ -78,7 +83,7 @@ def _is_noun(morpheme: Morpheme) -> bool:
     )
 
 
-def _is_word(surface: str, morphemes: list[Morpheme]) -> bool:
+def _is_word(surface: str, morphemes: list[Morpheme], message: Message) -> bool:
     """Tell a word from a fragment of mistyped or misrecognised hiragana."""
     first_token = morphemes[0].token
     if first_token.part_of_speech == "接尾辞":
@@ -89,4 +94,5 @@ def _is_word(surface: str, morphemes: list[Morpheme]) -> bool:
         len(morphemes) == 1
         and not first_token.is_unknown
         and len(surface) >= _MIN_HIRAGANA_NOUN_LENGTH
+        and _AFTER_NOUN.match(message.sounds, morphemes[0].end) is not None
     )

@@ -9,13 +9,13 @@ from functools import cache
 from hanaseba.dialogue.keywords import Span, compile_keyword, find_keyword
 from hanaseba.dialogue.lines import Line, join_lines
 from hanaseba.dialogue.message import Message
+from hanaseba.dialogue.questions import find_predicate, is_polar_question
 from hanaseba.dialogue.slots import Mention
-from hanaseba.japanese.tokenizer import tokenize_text
 
 Captures = dict[str, Line]
 
 FIRST_CAPTURE_NAME = "it"
-BUILT_IN_INTENTS = frozenset({"question", "negative", "echo"})
+BUILT_IN_INTENTS = frozenset({"question", "negative", "wish", "polar", "echo"})
 _MAX_CAPTURED_VALUE_COUNT = 3
 _TERM = re.compile(r"(!?)([-~^=]?)(.+)")
 _INTENT_NAME = re.compile("[a-z_]+")
@@ -115,16 +115,19 @@ class Matcher:
         return {} if self._has_keyword(term.body, modifier) else None
 
     def _capture_slot(self, slot_name: str, modifier: Modifier) -> Captures | None:
-        values = dict.fromkeys(
-            mention.value
+        mentions = [
+            mention
             for mention in self.mentions
             if mention.slot_name == slot_name and self._accepts_span(mention.span, modifier)
-        )
-        if not values:
+        ]
+        if not mentions:
             return None
-        # The last noun of a Japanese phrase is its head: 母の料理.
-        chosen = list(values)[-1:] if slot_name == "thing" else list(values)
-        value = join_lines(chosen[:_MAX_CAPTURED_VALUE_COUNT], "と", " and ")
+        # A later clause usually adds detail: 紅茶です。ミルクを入れます。
+        clause = self.message.find_clause(mentions[0].span.start)
+        mentions = [m for m in mentions if self.message.find_clause(m.span.start) == clause]
+        # The last noun of a Japanese phrase is its head: 母のアップルパイ.
+        values = [mentions[-1].value] if slot_name == "thing" else [m.value for m in mentions]
+        value = join_lines(list(dict.fromkeys(values))[:_MAX_CAPTURED_VALUE_COUNT], "と", " and ")
         return {slot_name: value, FIRST_CAPTURE_NAME: value}
 
     def _has_keyword(self, markup: str, modifier: Modifier) -> bool:
@@ -136,8 +139,12 @@ class Matcher:
             return self.message.has_question
         if name == "negative":
             return any(clause.negation_ends for clause in self.message.clauses)
+        if name == "polar":
+            return is_polar_question(self.question)
+        if name == "wish":
+            return "たい" in self.message.forms and not self._has_built_in_intent("negative")
         statements = self.select_clauses(is_question=False)
-        predicate = _find_predicate(self.question)
+        predicate = find_predicate(self.question)
         return predicate is not None and statements._has_keyword(predicate, Modifier.AFFIRMED)
 
     def _accepts_span(self, span: Span, modifier: Modifier) -> bool:
@@ -152,15 +159,3 @@ class Matcher:
             )
         is_negated = any(end > span.end for end in clause.negation_ends)
         return modifier is Modifier.EITHER or is_negated == (modifier is Modifier.NEGATED)
-
-
-def _find_predicate(question: str) -> str | None:
-    """Return the last verb or adjective of question, other than the auxiliary in ている."""
-    predicate = None
-    previous_surface = ""
-    for token in tokenize_text(question):
-        is_predicate = token.part_of_speech in {"動詞", "形容詞", "形状詞"}
-        if is_predicate and previous_surface not in {"て", "で"} and token.lemma != "ない":
-            predicate = token.lemma
-        previous_surface = token.surface
-    return predicate

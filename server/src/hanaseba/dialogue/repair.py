@@ -17,6 +17,9 @@ _MEANING_QUESTION = re.compile(
     r"|(?:って|とは|というのは|は|の|、)、?(?:どういう|どうゆう|どんな|何の|なんの)?(?:意味|いみ)"
     r"|(?:って|は)、?(?:英語|えいご)で(?:何|なん|なに))"
 )
+_WHAT_IS_QUESTION = re.compile(
+    r"(?P<word>[^、。,.!?「」]{2,20})」?は、?(?:何|なに|なん)(?:ですか|\W|$)"
+)
 # Three words in a row: one or two are usually a name or a title inside a Japanese sentence.
 _ENGLISH_PHRASE = re.compile(r"(?:[A-Za-z']+[ ,]+){2}[a-z']+")
 _CONTENT_WORDS = frozenset({"名詞", "動詞", "形容詞", "形状詞", "副詞"})
@@ -25,10 +28,10 @@ _CONTENT_WORDS = frozenset({"名詞", "動詞", "形容詞", "形状詞", "副�
 def answer_repair_request(turn: Turn, matcher: Matcher, state: State) -> bool:
     """Answer a message that is about the conversation itself, and return whether it was one."""
     text = matcher.message.text
-    meaning_question = _MEANING_QUESTION.search(text.replace(" ", ""))
+    queried_word = _find_queried_word(matcher, turn.memory.question)
     turn.is_slow = matcher.matches("slower")
-    if meaning_question:
-        explain_word(turn, meaning_question["word"], state)
+    if queried_word:
+        _explain_word(turn, queried_word, state)
     elif turn.memory.last_reply and (turn.is_slow or matcher.matches("repeat")):
         turn.lines.append(turn.memory.last_reply)
     elif _is_english(text):
@@ -45,7 +48,7 @@ def answer_repair_request(turn: Turn, matcher: Matcher, state: State) -> bool:
 def ask_for_another_reply(turn: Turn, state: State) -> bool:
     """Ask to rephrase, then ask the easier question. Return False once both have been tried."""
     turn.memory.miss_count += 1
-    if turn.memory.miss_count == 1 and turn.say_phrase(turn.library.phrases.rephrase):
+    if turn.memory.miss_count == 1 and turn.say_link(turn.library.phrases.rephrase):
         return True
     return simplify_question(turn, state)
 
@@ -60,10 +63,21 @@ def simplify_question(turn: Turn, state: State) -> bool:
 
 
 def suggest_reply(turn: Turn, state: State) -> bool:
-    return turn.say_phrase(turn.library.phrases.suggest, _choose_hint(turn, state))
+    return turn.say_link(turn.library.phrases.suggest, _choose_hint(turn, state))
 
 
-def explain_word(turn: Turn, word: str, state: State) -> None:
+def _find_queried_word(matcher: Matcher, question: str) -> str | None:
+    text = matcher.message.text.replace(" ", "")
+    if match := _MEANING_QUESTION.search(text):
+        return match["word"]
+    # 和室は何ですか asks for a meaning if the partner has just said 和室; 趣味は何ですか does not.
+    match = _WHAT_IS_QUESTION.search(text)
+    if match and match["word"] in question and not matcher.matches("$vague work"):
+        return match["word"]
+    return None
+
+
+def _explain_word(turn: Turn, word: str, state: State) -> None:
     last_reply = turn.memory.last_reply
     gloss = _find_meaning(word, last_reply.jp if last_reply else "")
     captures = {"word": Line(word, word, word)}

@@ -2,9 +2,10 @@
 
 from dataclasses import dataclass
 
+from hanaseba.dialogue.lines import list_placeholders
 from hanaseba.dialogue.patterns import Matcher
 from hanaseba.dialogue.repair import ask_for_another_reply, suggest_reply
-from hanaseba.dialogue.scripts import END_STATE, Scenario, State, get_next_state
+from hanaseba.dialogue.scripts import END_STATE, Scenario, ScenarioState, get_next_state
 from hanaseba.dialogue.turn import RuleMatch, Turn, find_rule
 
 _QUESTION_INTENT_PREFIX = "ask_"
@@ -16,7 +17,7 @@ class RolePlay:
     script: Scenario
 
     @property
-    def state(self) -> State:
+    def state(self) -> ScenarioState:
         return self.script.states[self.turn.memory.state_name]
 
     def open_conversation(self) -> None:
@@ -32,6 +33,8 @@ class RolePlay:
             matcher = matcher.select_clauses(is_question=False)
         reply = find_rule(self.state.replies, matcher)
         if reply:
+            if aside is None and self._has_unanswered_question(matcher):
+                self.turn.say_phrase(self.turn.library.phrases.unknown_answer)
             self._apply_reply(reply, matcher)
             return
         if aside is None:
@@ -57,6 +60,15 @@ class RolePlay:
             return None
         return find_rule(self.script.anytime, questions)
 
+    def _has_unanswered_question(self, matcher: Matcher) -> bool:
+        questions = matcher.select_clauses(is_question=True)
+        statements = matcher.select_clauses(is_question=False)
+        return (
+            questions.matches("open_question+!okay")
+            and find_rule(self.state.replies, questions) is None
+            and find_rule(self.state.replies, statements) is not None
+        )
+
     def _apply_aside(self, match: RuleMatch) -> None:
         self.turn.record_match(match)
         self.turn.say_line(match.rule.say, match.captures)
@@ -67,10 +79,8 @@ class RolePlay:
         next_state = get_next_state(list(self.script.states), state_name, match.rule)
         if next_state != state_name:
             self._move_to_state(next_state, matcher)
-        elif not self.turn.lines or not self.turn.lines[-1].en.endswith("?"):
+        elif not self.turn.keep_last_line_as_question():
             self._ask_current_question()
-        else:
-            self.turn.memory.question = self.turn.lines[-1].jp
 
     def _move_to_state(self, state_name: str, matcher: Matcher) -> None:
         if state_name == END_STATE:
@@ -81,7 +91,10 @@ class RolePlay:
         # Only the first rule is tried: the later ones, such as yes, answer the unasked question.
         early_reply = find_rule(self.state.replies[:1], matcher)
         if early_reply and is_first_visit and self.state.may_be_answered_early:
-            self._apply_reply(early_reply, matcher)
+            # A bare acknowledgement would only repeat the one just said.
+            say = [line for line in early_reply.rule.say if list_placeholders(line)]
+            rule = early_reply.rule.model_copy(update={"say": say})
+            self._apply_reply(RuleMatch(rule, early_reply.captures), matcher)
         elif not self.turn.ask_question(self.state.ask):
             self._ask_current_question()
 

@@ -37,6 +37,9 @@ class State(ScriptModel):
     easier: LineTemplate
     hints: Variants = Field(min_length=1)
     replies: list[Rule] = Field(min_length=1)
+
+
+class ScenarioState(State):
     # If set, the reply that leads to this state can also answer it, and it is then not asked.
     may_be_answered_early: bool = False
 
@@ -64,7 +67,7 @@ class Scenario(Script):
     goals: dict[str, str] = Field(min_length=3, max_length=3)
     """Goal slug to its English label, in display order."""
     opening: Variants = []
-    states: dict[str, State] = Field(min_length=1)
+    states: dict[str, ScenarioState] = Field(min_length=1)
     anytime: list[Rule] = []
 
 
@@ -88,6 +91,7 @@ class Phrases(ScriptModel):
     greeting: Variants
     topic_change: Variants
     topic_accepted: Variants
+    topic_noticed: Variants
     rephrase: Variants
     simplify: Variants
     move_on: Variants
@@ -105,11 +109,12 @@ class Phrases(ScriptModel):
 
 
 class Reactions(ScriptModel):
-    """Rules that apply when no rule of the current state does."""
+    """Rules that are shared by all scenarios or all topics."""
 
     scenario: list[Rule]
-    chat: list[Rule]
+    chat_first: list[Rule]
     chat_asides: list[Rule]
+    chat: list[Rule]
 
 
 def get_next_state(states: list[str], current_state: str, rule: Rule) -> str:

@@ -8,13 +8,11 @@ from hanaseba.dialogue.lines import Line, parse_japanese
 from hanaseba.dialogue.message import Message
 from hanaseba.dialogue.open_slots import describe_noun, find_name, find_nouns
 from hanaseba.dialogue.quantities import QUANTITY_SLOT_NAMES, find_quantities
+from hanaseba.dialogue.questions import offers_choices
 from hanaseba.dialogue.scripts import WordClasses
 from hanaseba.japanese.tokenizer import tokenize_text
 
 BUILT_IN_SLOT_NAMES = QUANTITY_SLOT_NAMES | {"name", "thing"}
-# Its words are too vague to be repeated as $thing.
-_VAGUE_CLASS = "vague"
-_OFFERS_CHOICES = re.compile("どっち|どちらが|？.+？$|か[、。].+か。$")
 _COUNT_CONNECTOR = re.compile("[をおはもが、]?")
 
 
@@ -85,19 +83,16 @@ def _add_count(mention: Mention, quantities: list[Mention], message: Message) ->
 def _find_things(
     message: Message, listed_words: list[Mention], quantities: list[Mention], question: str
 ) -> list[Mention]:
-    vague_spans = {word.span for word in listed_words if word.slot_name == _VAGUE_CLASS}
-    known_values = {word.span: word.value for word in listed_words}
-    if _OFFERS_CHOICES.search(question):
+    if offers_choices(question):
         question = ""
     question_sounds = "".join(token.reading for token in tokenize_text(question))
     return [
-        Mention("thing", span, known_values.get(span) or describe_noun(noun))
+        Mention("thing", span, describe_noun(noun))
         for span, noun in find_nouns(message)
-        if span not in vague_spans
-        and noun not in question
+        if noun not in question
         and message.sounds[span.start : span.end] not in question_sounds
         and not any(_overlaps(quantity.span, span) for quantity in quantities)
-        and not any(_splits_word(span, word.span) for word in listed_words)
+        and not any(_is_listed(span, word.span) for word in listed_words)
     ]
 
 
@@ -105,6 +100,7 @@ def _overlaps(span: Span, other_span: Span) -> bool:
     return span.start < other_span.end and other_span.start < span.end
 
 
-def _splits_word(span: Span, word_span: Span) -> bool:
-    """Whether span has only part of word_span, as when どようび is tokenized as ど and ようび."""
-    return _overlaps(span, word_span) and (word_span.start < span.start or span.end < word_span.end)
+def _is_listed(span: Span, word_span: Span) -> bool:
+    """Whether span is all or part of word_span. A compound of it, such as 東京駅, is not listed."""
+    is_compound = span != word_span and span.start <= word_span.start and word_span.end <= span.end
+    return _overlaps(span, word_span) and not is_compound

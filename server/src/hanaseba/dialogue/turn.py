@@ -81,6 +81,25 @@ class Turn:
         offset = self.request.settings.seed % len(variants)
         return self.say_new_line([*variants[offset:], *variants[:offset]], captures)
 
+    def say_link(self, variants: Sequence[str], captures: Captures | None = None) -> bool:
+        """Like say_phrase, for a phrase that expects more talk: the wind-up omits it.
+
+        It is also omitted after a line that ends in a comma, which makes its own link.
+        """
+        is_linked = bool(self.lines) and self.lines[-1].jp.endswith("、")
+        return (
+            not self.request.should_wind_up
+            and not is_linked
+            and self.say_phrase(variants, captures)
+        )
+
+    def keep_last_line_as_question(self) -> bool:
+        """If the reply already ends in a question, make it the current one and return True."""
+        if not self.lines or not self.lines[-1].en.endswith("?"):
+            return False
+        self.memory.question = self.lines[-1].jp
+        return True
+
     def ask_question(self, variants: Sequence[str]) -> bool:
         """Like say_new_line, and keep the line as the question that the next reply answers."""
         if self.request.should_wind_up or not self.say_new_line(variants):
