@@ -58,12 +58,15 @@ export function createReviewRoutes(initialCards: Api.ReviewCardResponse[] = []):
   }
 
   return [
-    defineRoute<Api.ListDueCardsData, Api.DueCardsResponse>("GET", "/review/due", () => ({
-      cards: listCards(),
-      kanji: [WATER_KANJI],
-      omittedDueCount: 0,
-      cardCount: cardsById.size,
-    })),
+    defineRoute<Api.ListDueCardsData, Api.DueCardsResponse>("GET", "/review/due", ({ query }) => {
+      const endIndex = Number(query.offset) + Number(query.limit);
+      return {
+        cards: listCards().slice(Number(query.offset), endIndex),
+        kanji: [WATER_KANJI],
+        omittedDueCount: listCards().slice(endIndex).length,
+        cardCount: cardsById.size,
+      };
+    }),
     defineRoute<Api.SyncGradesData, Api.SyncGradesResponse>("POST", "/review/sync", ({ body }) => {
       body.grades.forEach(applyGrade);
       return body.grades.flatMap(({ cardId }) => cardsById.get(cardId) ?? []);

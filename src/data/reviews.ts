@@ -1,5 +1,6 @@
 import { infiniteQueryOptions, keepPreviousData, queryOptions } from "@tanstack/react-query";
 
+import type { DueCardsResponse, ReviewCardResponse } from "./generated";
 import { findCardId, listDueCards, listLessonKanji, searchCards } from "./generated";
 
 export type Headword = { word: string; reading: string };
@@ -7,9 +8,33 @@ export type Headword = { word: string; reading: string };
 /** The prefix of the keys of every query that reads the deck, apart from the due list. */
 export const DECK_QUERY_KEY = ["deck"];
 
+/** The API's largest page. */
+const DUE_PAGE_LENGTH = 100;
+/** The most cards that are kept for offline use: about 700 kB. */
+const MAXIMUM_DUE_LIST_LENGTH = 300;
+
+async function fetchDueCards(signal: AbortSignal): Promise<DueCardsResponse> {
+  const pages: DueCardsResponse[] = [];
+  for (let offset = 0; offset < MAXIMUM_DUE_LIST_LENGTH; offset += DUE_PAGE_LENGTH) {
+    const page = await listDueCards({ query: { limit: DUE_PAGE_LENGTH, offset }, signal });
+    pages.push(page);
+    if (page.cards.length < DUE_PAGE_LENGTH) break;
+  }
+  return {
+    ...pages.at(-1)!,
+    cards: removeRepeatedCards(pages.flatMap(({ cards }) => cards)),
+    kanji: pages.flatMap(({ kanji }) => kanji),
+  };
+}
+
+/** A grade from another device can move a card from one page to the next between two requests. */
+export function removeRepeatedCards(cards: ReviewCardResponse[]): ReviewCardResponse[] {
+  return [...new Map(cards.map((card) => [card.id, card])).values()];
+}
+
 export const dueCardsQuery = queryOptions({
   queryKey: ["dueCards"],
-  queryFn: ({ signal }) => listDueCards({ signal }),
+  queryFn: ({ signal }) => fetchDueCards(signal),
 });
 
 export function createDeckQuery(search: string) {

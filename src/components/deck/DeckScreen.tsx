@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -11,6 +10,7 @@ import { Skeleton } from "@/components/ui/Skeleton";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { useDueCards } from "@/hooks/useDueCards";
+import { useSearchText } from "@/hooks/useSearchText";
 import { GAP, SCREEN_MARGIN } from "@/theme/tokens";
 import { formatCount } from "@/utils/text";
 
@@ -21,8 +21,7 @@ const PARTIAL_DECK_MESSAGE = "While you’re offline, only the words due soonest
 
 export function DeckScreen() {
   const navigation = useNavigation();
-  const [searchText, setSearchText] = useState("");
-  const search = searchText.trim();
+  const { search, fieldProps } = useSearchText();
   const query = useDeckCards(search);
   const cardCount = useDueCards().data?.cardCount;
   const subtitle = cardCount ? formatCount(cardCount, "word") : undefined;
@@ -75,12 +74,7 @@ export function DeckScreen() {
       isScrollable={false}
       contentStyle={styles.content}
     >
-      <SearchField
-        label="Search your deck"
-        placeholder="Search your deck"
-        value={searchText}
-        onChangeText={setSearchText}
-      />
+      <SearchField label="Search your deck" placeholder="Search your deck" {...fieldProps} />
       {query.data?.length ? (
         <DeckList cards={query.data} footer={listFooter} onEndReached={query.loadNextPage} />
       ) : (

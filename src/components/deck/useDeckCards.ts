@@ -2,9 +2,10 @@ import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import { combineQueries } from "@/data/queryState";
-import { createDeckQuery, dueCardsQuery } from "@/data/reviews";
+import { createDeckQuery, dueCardsQuery, removeRepeatedCards } from "@/data/reviews";
 import { usePendingDeckChanges } from "@/hooks/usePendingDeckChanges";
 import { useIsOnline } from "@/stores/connection";
+import { createTextMatcher } from "@/utils/search";
 
 /** Pages through the server's matches. Offline, it searches the cached due list instead. */
 export function useDeckCards(search: string) {
@@ -15,10 +16,11 @@ export function useDeckCards(search: string) {
   const dueList = dueQuery.data;
 
   const serverCards = useMemo(() => {
-    if (!isOnline) return dueList?.cards.filter(({ line }) => line.text.includes(search));
-    // A grade from another device can move a card from one page to the next.
-    const cardsById = new Map(pages?.flatMap(({ items }) => items.map((card) => [card.id, card])));
-    return pages && [...cardsById.values()];
+    if (!isOnline) {
+      const matchesSearch = createTextMatcher(search);
+      return dueList?.cards.filter(({ line }) => matchesSearch(line));
+    }
+    return pages && removeRepeatedCards(pages.flatMap(({ items }) => items));
   }, [isOnline, dueList, pages, search]);
   const { cards } = usePendingDeckChanges(serverCards);
 

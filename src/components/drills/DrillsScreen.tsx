@@ -29,11 +29,14 @@ export function DrillsScreen({ route }: Props) {
   const navigation = useNavigation();
   const query = useDrillSource(lessonId);
   const isLesson = lessonId !== undefined;
+  const startReview = () => navigation.navigate("Drill", { mode: "flashcards" });
+  const footer = isLesson ? (
+    <Button label="Done" onPress={() => navigation.goBack()} />
+  ) : (
+    Boolean(query.data?.items.length) && <Button label="Start review" onPress={startReview} />
+  );
   return (
-    <Screen
-      header={<StackHeader title={isLesson ? "Lesson words" : "Review"} />}
-      footer={isLesson && <Button label="Done" onPress={() => navigation.goBack()} />}
-    >
+    <Screen header={<StackHeader title={isLesson ? "Lesson words" : "Review"} />} footer={footer}>
       <QueryView query={query} skeletonHeights={[64, 140, 140]}>
         {(source) => (source.items.length > 0 ? <DrillMenu {...source} /> : <NothingDueMessage />)}
       </QueryView>

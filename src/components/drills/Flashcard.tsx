@@ -24,7 +24,7 @@ const FLIP_MILLISECONDS = 220;
 export function FlashcardFront({ item: { line }, onReveal }: FrontProps) {
   const isKanaOnly = usePreferencesStore(({ script }) => script === "kana");
   return (
-    <Card onPress={onReveal} accessibilityLabel={`${line.text}, turn over`} style={styles.front}>
+    <Card onPress={onReveal} style={styles.front}>
       <JapaneseText
         text={line}
         size={getWordSize(isKanaOnly ? line.reading : line.text)}

@@ -59,13 +59,10 @@ export function MatchingBoard({ items, onAttempt, onComplete }: Props) {
         const meaningItem = meaningItems[index]!;
         return (
           <View key={item.id} style={styles.row}>
-            <MatchingTile label={item.word} {...getTileProps("word", item)}>
+            <MatchingTile {...getTileProps("word", item)}>
               <JapaneseText text={item.line} size={20} isCentred />
             </MatchingTile>
-            <MatchingTile
-              label={formatMeanings(meaningItem)}
-              {...getTileProps("meaning", meaningItem)}
-            >
+            <MatchingTile {...getTileProps("meaning", meaningItem)}>
               <AppText isCentred numberOfLines={4}>
                 {formatMeanings(meaningItem)}
               </AppText>

@@ -9,11 +9,11 @@ import { RADIUS } from "@/theme/tokens";
 
 export type TileState = "idle" | "selected" | "mismatched" | "matched";
 
-type Props = { label: string; state: TileState; onPress: () => void; children: ReactNode };
+type Props = { state: TileState; onPress: () => void; children: ReactNode };
 
 export const LEAVE_MILLISECONDS = 450;
 
-export function MatchingTile({ label, state, onPress, children }: Props) {
+export function MatchingTile({ state, onPress, children }: Props) {
   const { colors } = useAppTheme();
   const isMatched = state === "matched";
   const opacity = useSharedValue(1);
@@ -35,7 +35,8 @@ export function MatchingTile({ label, state, onPress, children }: Props) {
   return (
     <Animated.View aria-hidden={isMatched} style={[styles.slot, leaveStyle]}>
       <Touchable
-        aria-label={state === "selected" ? `${label}, selected` : label}
+        role="checkbox"
+        aria-checked={state === "selected"}
         disabled={isMatched}
         onPress={onPress}
         style={[styles.tile, { backgroundColor, borderColor }]}

@@ -4,6 +4,11 @@ import type { DrillItem } from "./drillItems";
 
 export const BLANK_MARK = "＿＿＿";
 
+// prettier-ignore
+const POTENTIAL_ENDINGS: Record<string, string> = {
+  う: "え", く: "け", ぐ: "げ", す: "せ", つ: "て", ぬ: "ね", ぶ: "べ", む: "め", る: "れ",
+};
+
 export type Blank = {
   item: DrillItem;
   example: Line;
@@ -52,6 +57,11 @@ function findByText(words: readonly TextWord[], headword: string): Range | null 
   return start === -1 ? null : { start, end: start + headword.length };
 }
 
+/** The tokenizer gives a potential verb a dictionary form of its own: 断れる, not 断る. */
+function getPotentialForm(headword: string): string {
+  return headword.replace(/[うくぐすつぬぶむる]$/, (ending) => `${POTENTIAL_ENDINGS[ending]}る`);
+}
+
 /** Splits a segment around `range`. Kanji share their furigana, so they are never divided. */
 function splitSegment(segment: TextSegment, { start, end }: Range) {
   const { text, furigana } = segment;
@@ -88,7 +98,10 @@ export function createBlank(item: DrillItem): Blank | null {
   if (!example) return null;
   const words = listWords(example);
   const headword = item.word.replace(/[〜~]/g, "");
-  const range = findByLemma(words, headword) ?? findByText(words, headword);
+  const range =
+    findByLemma(words, headword) ??
+    findByText(words, headword) ??
+    findByLemma(words, getPotentialForm(headword));
   if (!range) return null;
   const { sentence, removedSegments } = removeRange(example, range);
   const reading = removedSegments.map(({ text, furigana }) => furigana ?? text).join("");

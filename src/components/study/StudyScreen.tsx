@@ -11,6 +11,7 @@ import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/TabHeader";
 import { useDueCards } from "@/hooks/useDueCards";
+import { useSavedPhrases } from "@/hooks/useSavedPhrases";
 import { useAppTheme } from "@/theme/theme";
 import { formatCount } from "@/utils/text";
 
@@ -21,14 +22,10 @@ export function StudyScreen() {
   const { colors } = useAppTheme();
   const dueQuery = useDueCards();
   const cardCount = dueQuery.data?.cardCount;
-  const phraseCount: number | undefined = undefined;
+  const phraseCount = useSavedPhrases().data?.length;
   return (
     <Screen header={<TabHeader title="Study" />}>
-      <Card
-        accessibilityLabel="Look up a word"
-        style={styles.search}
-        onPress={() => navigation.navigate("Dictionary", {})}
-      >
+      <Card style={styles.search} onPress={() => navigation.navigate("Dictionary", {})}>
         <Icon name="magnify" colour={colors.onSurfaceVariant} />
         <AppText tone="secondary" numberOfLines={1} style={styles.searchText}>
           Look up a word: 食べた, taberu, eat

@@ -6,7 +6,6 @@ Replaying makes the result independent of the order in which devices sync.
 from collections.abc import Mapping, Sequence
 from dataclasses import asdict, fields
 from datetime import datetime, timedelta
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import case, literal, select, update
@@ -34,21 +33,22 @@ def sync_grades(
     if schedules:
         _store_schedules(session, user_id, schedules, due_times)
     return [
-        CardSchedule(id=card_id, due_at=due_times[card_id], **describe_schedule(schedule))
+        describe_schedule(card_id, schedule, due_times[card_id])
         for card_id, schedule in schedules.items()
     ]
 
 
-def describe_schedule(schedule: Schedule) -> dict[str, Any]:
-    """Return the fields of CardSchedule that schedule determines."""
+def describe_schedule(card_id: UUID, schedule: Schedule, due_at: datetime) -> CardSchedule:
     intervals = {grade.value: compute_interval(schedule, grade) for grade in Grade}
-    return {
-        "ease": schedule.ease_percent / 100,
-        "interval_days": schedule.interval_days,
-        "reps": schedule.reps,
-        "lapses": schedule.lapses,
-        "next_intervals": NextIntervals(**intervals),
-    }
+    return CardSchedule(
+        id=card_id,
+        ease=schedule.ease_percent / 100,
+        interval_days=schedule.interval_days,
+        due_at=due_at,
+        reps=schedule.reps,
+        lapses=schedule.lapses,
+        next_intervals=NextIntervals(**intervals),
+    )
 
 
 def _replay_grades(

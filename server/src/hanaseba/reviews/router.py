@@ -1,7 +1,8 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
+from pydantic_core import to_json
 
 from hanaseba.accounts.dependencies import CurrentUserId
 from hanaseba.billing.dependencies import CurrentAccess
@@ -20,14 +21,26 @@ from hanaseba.reviews.schemas import (
     GradeBatch,
 )
 
+MAX_PAGE_LENGTH = 100
+
 router = APIRouter(tags=["reviews"])
 
 WordParameter = Annotated[str, Query(max_length=MAX_WORD_LENGTH)]
+PageLimit = Annotated[int, Query(ge=1, le=MAX_PAGE_LENGTH)]
+PageOffset = Annotated[int, Query(ge=0, le=1_000_000)]
 
 
-@router.get("/review/due")
-def list_due_cards(user_id: CurrentUserId, session: DatabaseSession) -> DueCardsResponse:
-    return service.list_due_cards(session, user_id=user_id, now=get_current_time())
+@router.get("/review/due", response_model=DueCardsResponse)
+def list_due_cards(
+    user_id: CurrentUserId,
+    session: DatabaseSession,
+    limit: PageLimit = MAX_PAGE_LENGTH,
+    offset: PageOffset = 0,
+) -> Response:
+    page = service.list_due_cards(
+        session, user_id=user_id, now=get_current_time(), limit=limit, offset=offset
+    )
+    return Response(to_json(page), media_type="application/json")
 
 
 @router.post("/review/sync")
@@ -38,16 +51,17 @@ def sync_grades(
     return grading.sync_grades(session, user_id=user_id, grades=body.grades)
 
 
-@router.get("/review/cards")
+@router.get("/review/cards", response_model=DeckPage)
 def search_cards(
     user_id: CurrentUserId,
     session: DatabaseSession,
     search: WordParameter = "",
-    limit: Annotated[int, Query(ge=1, le=service.MAX_DUE_LIST_LENGTH)] = 50,
-    offset: Annotated[int, Query(ge=0, le=1_000_000)] = 0,
-) -> DeckPage:
+    limit: PageLimit = 50,
+    offset: PageOffset = 0,
+) -> Response:
     """Matches Japanese, romaji or English. The earliest dueAt comes first."""
-    return service.search_cards(session, user_id=user_id, search=search, limit=limit, offset=offset)
+    page = service.search_cards(session, user_id=user_id, search=search, limit=limit, offset=offset)
+    return Response(to_json(page), media_type="application/json")
 
 
 @router.get("/review/card-id")

@@ -56,7 +56,7 @@ class DueCardsResponse(ApiModel):
         description="Due now or within a week, for offline use; the earliest dueAt first."
     )
     kanji: list[KanjiResponse] = Field(description="Every kanji in the words of cards.")
-    omitted_due_count: int = Field(description="Cards that are due now but did not fit in cards.")
+    omitted_due_count: int = Field(description="Cards that are due now and come after this page.")
     card_count: int = Field(description="The size of the whole deck.")
 
 

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createCard } from "@dev/api/reviews";
 
@@ -52,6 +52,7 @@ describe("a typed answer", () => {
     ["kin’en", "禁煙", "きんえん"],
     ["ōkii", "大きい", "おおきい"],
     ["kōhī", "コーヒー", "コーヒー"],
+    ["matcha", "抹茶", "まっちゃ"],
     ["tsuzuku", "続く", "つづく"],
     ["kiotsukete", "気をつけて", "きをつけて"],
   ])("accepts the romaji %s for %s", (text, word, reading) => {
@@ -84,6 +85,7 @@ describe("a blank", () => {
     ["食べる", "もう 食[た]べました=食べる 。", "もう＿＿＿。", "たべました"],
     ["注文する", "注文[ちゅうもん] した=する よ", "＿＿＿よ", "ちゅうもんした"],
     ["お腹が空く", "お 腹[なか] 空[す]いた=空く 。", "＿＿＿。", "おなかすいた"],
+    ["断る", "断[ことわ]れない=断れる よ", "＿＿＿よ", "ことわれない"],
     ["いい", "かわいい し いい ね", "かわいいし＿＿＿ね", "いい"],
     ["すみません", "あ すみ=すむ ません=ます 。", "あ＿＿＿。", "すみません"],
   ])("replaces %s in its sentence", (word, example, expectedText, expectedReading) => {

@@ -20,6 +20,12 @@ const BOOK = createCard(2, { word: "本", reading: "ほん", meaning: "book" });
 const RAIN = createCard(3, { word: "雨", reading: "あめ", meaning: "rain" });
 const STUDY_TAB = ["Tabs", { screen: "Study" }];
 
+function createCards(length) {
+  return Array.from({ length }, (_, index) =>
+    createCard(index, { word: "水", reading: "みず", meaning: "water" }),
+  );
+}
+
 function renderDeck(cards, route) {
   return renderApp({ routes: createReviewRoutes(cards), route });
 }
@@ -41,6 +47,14 @@ describe("Study", () => {
     await renderApp();
 
     expect(await screen.findByRole("button", { name: "Review, 0 due" })).toBeOnTheScreen();
+  });
+
+  it("counts a backlog that is longer than the stored due list", async () => {
+    const { api } = await renderDeck(createCards(320), STUDY_TAB);
+
+    await expectText("320 words due");
+    const offsets = api.listRequests("GET", "/review/due").map(({ query }) => query.offset);
+    expect(offsets).toEqual(["0", "100", "200"]);
   });
 
   it("says when the next words are due once the review is done", async () => {
@@ -128,9 +142,7 @@ describe("flashcards", () => {
   });
 
   it("applies 300 offline grades once across a restart and a lost reply", async () => {
-    const cards = Array.from({ length: 300 }, (_, index) =>
-      createCard(index, { ...WATER, meaning: "water" }),
-    );
+    const cards = createCards(300);
     const routes = createReviewRoutes(cards);
     const syncRoute = routes.find(({ url }) => url === "/review/sync");
     const handleSync = jest.fn(syncRoute.handle).mockImplementationOnce((request) => {
@@ -162,7 +174,9 @@ describe("matching", () => {
   it("lists a mismatched word in the summary", async () => {
     await renderDeck([WATER, BOOK], ["Drill", { mode: "matching" }]);
 
-    await pressButtons("水", "book", "water", "水", "本", "book");
+    for (const name of ["水", "book", "water", "水", "本", "book"]) {
+      await userEvent.press(await screen.findByRole("checkbox", { name }));
+    }
 
     await expectText("1 of 2 right first time.");
     await expectText("水（みず）");
