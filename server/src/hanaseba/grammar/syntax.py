@@ -77,15 +77,6 @@ def is_question(word: Word) -> bool:
     return word.next.surface == "か" or skip_final_particles(word).surface.startswith("?")
 
 
-def find_phrase_start(noun: Word) -> Word:
-    """Return the first word of the compound that noun ends."""
-    while noun.previous.is_noun or "接頭辞" in noun.previous.tags:
-        if "副詞可能" in noun.previous.tags and "接尾辞" not in noun.tags:
-            break
-        noun = noun.previous
-    return noun
-
-
 def find_governing_verb(particle: Word, *, across_arguments: bool = False) -> Word | None:
     """Return the verb that follows particle, past adverbs and, if asked, other arguments.
 

@@ -14,6 +14,7 @@ first_person: 私 わたし 僕 俺 あたし わたくし うち
 respected_people: 先生 社長 部長 課長 教授 お客様 客 様 さん 皆様
 humble_verbs: 御座る 致す 頂く 申す 参る おる
 family: 父 母 兄 姉 祖父 祖母 弟 妹 息子 娘
+honorific_words: いらっしゃる 仰る 召し上がる 為さる 下さる 宜しく 宜しい どうぞ 大事
 
 # Conjugation
 valid_forms: >-
@@ -27,6 +28,9 @@ verbal_nouns: >-
   匂い 笑い 光 座 割 語 回 通 乗り 売り 作り 締め 焼き 揚げ 漬け 煮 並み 好み 痛み 嫌い 空き
   漏れ 出会い 覚え 感じ 憧れ 飽き 受け 向け 付け 触れ 始め 初め 眺め 助け 支え 育ち 生まれ
   こだわり つながり 上がり
+stems_used_as_nouns: >-
+  違う 変わる 限る 頼る 拘る こだわる 関わる 休む 足る 余る 残る 終わる 上がる 切る 遊ぶ 悩む 迷う
+  間違う ちがう きる
 
 # Adjectives
 not_na_adjectives: >-
@@ -49,6 +53,11 @@ negative_adverbs: 余り あまり あんまり 全然 ちっとも
 negative_in_meaning: 違う 駄目 無理 過ぎる 詰まらない 下らない 変わる 苦手 別 嫌い 酷い 少ない 同じ 知る 居る
 negated_after_zenzen: >-
   分かる 話せる 読める 書ける 食べる 飲む 為る 好き 面白い 高い 難しい 勉強 話す 読む 寝る 聞く
+compounds: 得意料理 有名店 有名人 有名大学 簡単料理 簡単レシピ
+na_adjectives_before_nai: >-
+  元気 必要 暇 危険 遠慮 不自由 不思議 心配 楽 無理 面倒 余計 自然 幸せ 変 先生 医者 病気 社長
+  選手 大人 教師 看護師 異常
+na_adjectives_used_as_prefixes: 高級 主要 自然 巨大 重要 安全 危険 特別 特殊
 
 # Nouns
 people: >-
@@ -87,6 +96,17 @@ suffixes: さん 君 ちゃん 達 誰 彼 彼女 ここ 此処 そこ 其処 �
 nouns_with_no: 日本語 英語 語 今日 明日 昨日 病気 緑 茶色 紫 次 本当 沢山
 nouns_used_as_adjectives: 子供 田舎 男 女 問題 物 人
 formal_nouns: 訳 筈 為 所為 方 楽しみ 久し振り 初めて 趣味 本当 好み 最高 夢 一苦労 憧れ 感じ 納得 苦労 おすすめ 勧め 謎 面倒 あり 有り
+predicate_nouns: 雨 雪 晴れ 曇り 休み 病気 学生 先生 天気
+held_events: 祭り パーティー コンサート 試合 会議 イベント 事故 結婚式
+media: 本 新聞 雑誌 漫画 映画 テレビ アニメ ドラマ
+sounds: 音楽 歌 ラジオ 曲
+illnesses: 風邪
+appetites: 腹 お腹 おなか 喉
+homes: 家 うち 部屋
+streets: 道 角 道路 廊下
+questions: 質問
+plans: 予定 計画 時間 約束
+personal_details: 名前 趣味
 
 # Times
 relative_times: 今日 明日 昨日 明後日 一昨日 今朝 今晩 今夜 昨夜 毎日 毎朝 毎晩 毎週 毎月 毎年 今週 来週 先週 来月 先月 来年 去年 今年 いつ
@@ -109,27 +129,7 @@ state_verbs: 住む 持つ 働く 勤める 降る
 adverbs: >-
   迚も とても 沢山 良く よく 一寸 少し 余り 全然 もう 未だ 又 いつも 時々 毎日 毎朝 毎晩 今日
   明日 昨日 今 直ぐ 一緒 ゆっくり 一度 ずっと 初めて 凄い 早い 大変 正直 全部 真っ直ぐ まっすぐ
-stems_used_as_nouns: >-
-  違う 変わる 限る 頼る 拘る こだわる 関わる 休む 足る 余る 残る 終わる 上がる 切る 遊ぶ 悩む 迷う
-  間違う ちがう きる
-predicate_nouns: 雨 雪 晴れ 曇り 休み 病気 学生 先生 天気
-compounds: 得意料理 有名店 有名人 有名大学 簡単料理 簡単レシピ
 verb_suffixes: 為さる 過ぎる 遅れる 損ねる 損なう
 location_verbs: >-
   行く 来る 帰る 戻る 出掛ける 入る 住む 有る 居る 置く 持つ 通う 寄る 着く 成る 為る 泊まる
   連れる 送る 出る 向かう 並ぶ 入れる 飾る 出来る
-na_adjectives_before_nai: >-
-  元気 必要 暇 危険 遠慮 不自由 不思議 心配 楽 無理 面倒 余計 自然 幸せ 変 先生 医者 病気 社長
-  選手 大人 教師 看護師 異常
-held_events: 祭り パーティー コンサート 試合 会議 イベント 事故 結婚式
-media: 本 新聞 雑誌 漫画 映画 テレビ アニメ ドラマ
-na_adjectives_used_as_prefixes: 高級 主要 自然 巨大 重要 安全 危険 特別 特殊
-honorific_words: いらっしゃる 仰る 召し上がる 為さる 下さる 宜しく 宜しい どうぞ 大事
-sounds: 音楽 歌 ラジオ 曲
-illnesses: 風邪
-appetites: 腹 お腹 おなか 喉
-homes: 家 うち 部屋
-streets: 道 角 道路 廊下
-questions: 質問
-plans: 予定 計画 時間 約束
-personal_details: 名前 趣味
