@@ -3,7 +3,11 @@ const { defineConfig } = require("eslint/config");
 
 /** Forbids imports that run against components → hooks → stores → data → services, storage. */
 function restrictImports(files, directories) {
-  const group = ["@dev/*", ...directories.map((directory) => `@/${directory}/*`)];
+  const group = [
+    "@dev/*",
+    ...directories.map((directory) => `@/${directory}/*`),
+    "!@/data/generated",
+  ];
   return {
     files,
     ignores: ["**/__tests__/**"],

@@ -1,14 +1,18 @@
 import type * as Api from "@/data/generated";
 
 import { ATTEMPT, FREE_UNIT, LESSON, PAID_UNIT, PROGRESS } from "./course";
+import { createDictionaryRoutes } from "./dictionary";
 import { ACCOUNT, FREE_ENTITLEMENT, PROFILE, SIGN_IN, TODAY, TOKENS } from "./fixtures";
 import { defineRoute, type Route } from "./inMemoryApi";
+import { createPhraseRoutes } from "./phrases";
 import { createReviewRoutes } from "./reviews";
 
 /** A free beginner who has finished Onboarding and nothing else. */
 export function createDefaultRoutes(): Route[] {
   const progressByLesson = new Map<string, Api.LessonProgressResponse>();
   return [
+    ...createDictionaryRoutes(),
+    ...createPhraseRoutes(),
     ...createReviewRoutes(),
     defineRoute<Api.SignUpData, Api.SignUpResponse>("POST", "/auth/signup", () => ({
       ...SIGN_IN,

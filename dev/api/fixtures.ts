@@ -56,6 +56,7 @@ export const FREE_ENTITLEMENT: Api.EntitlementResponse = {
   plan: null,
   expiresAt: null,
   willRenew: false,
+  isInGracePeriod: false,
   updatedAt: TIMESTAMP,
 };
 

@@ -6,6 +6,8 @@ import type { MicrophonePermission } from "@/services/recorder";
 import type { Services } from "@/services/services";
 import type { TimePickerProps } from "@/services/TimePicker";
 
+import { createFakeBilling } from "../billing.fake";
+
 function createMemoryFileStore(): FileStore & { files: Map<string, Blob> } {
   const files = new Map<string, Blob>();
   return {
@@ -70,8 +72,11 @@ function TestTimePicker({ label, time, onChange }: TimePickerProps) {
 export function createTestServices(fetch: Services["fetch"]) {
   return {
     apiUrl: "http://api.test",
+    termsUrl: "https://hanaseba.test/terms",
+    privacyUrl: "https://hanaseba.test/privacy",
     fetch,
     createWebSocket: jest.fn(() => ({ send: jest.fn(), close: jest.fn() }) as unknown as WebSocket),
+    billing: createFakeBilling(),
     network: createTestNetwork(),
     tokens: createTestTokenStore(),
     documents: createMemoryFileStore(),

@@ -1,8 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { focusManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import "react-native-gesture-handler/jestSetup";
 
 import { queryClient } from "@/data/queryClient";
+import { setTypingPreferred } from "@/stores/microphone";
 import { dismissToast } from "@/stores/toast";
 
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
@@ -29,5 +31,7 @@ queryClient.setDefaultOptions({
 beforeEach(async () => {
   await AsyncStorage.clear();
   queryClient.clear();
+  focusManager.setFocused(true);
   dismissToast();
+  setTypingPreferred(false);
 });

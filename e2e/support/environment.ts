@@ -12,9 +12,12 @@ databaseUrl.pathname = instanceName;
 
 export const SERVER_ENVIRONMENT = {
   HANASEBA_PORT: API_PORT,
+  HANASEBA_HOST: "127.0.0.1",
   HANASEBA_DATABASE_URL: databaseUrl.href,
   HANASEBA_REDIS_PREFIX: instanceName,
   HANASEBA_DATA_DIRECTORY: path.resolve("artifacts", instanceName),
+  // The common words import in a fifth of the time.
+  HANASEBA_DICTIONARY_COMMON_ONLY: "true",
   // Every test signs up, all from one address.
   HANASEBA_SIGNUP_CLIENT_RATE: "100000/hour",
 };

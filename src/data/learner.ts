@@ -1,8 +1,9 @@
 import { queryOptions } from "@tanstack/react-query";
 
+import { getServices } from "@/services/services";
 import { getTimezone } from "@/services/timezone";
 
-import { getEntitlement, getProfile, getToday, listProgress } from "./generated";
+import { getProfile, getToday, listProgress } from "./generated";
 
 export const profileQuery = queryOptions({
   queryKey: ["profile"],
@@ -12,7 +13,7 @@ export const profileQuery = queryOptions({
 /** Never fresh, so that each return to the foreground checks it again. */
 export const entitlementQuery = queryOptions({
   queryKey: ["entitlement"],
-  queryFn: ({ signal }) => getEntitlement({ signal }),
+  queryFn: () => getServices().billing.getEntitlement(),
   staleTime: 0,
 });
 

@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import { z } from "zod";
 
 import {
   zGetEntitlementResponse,
@@ -8,6 +8,7 @@ import {
   zListLessonKanjiResponse,
   zListProgressResponse,
   zListUnitsResponse,
+  zSavedPhraseResponse,
 } from "./generated/zod.gen";
 
 // The queries that survive a restart, by the first element of their key, with their data's schema.
@@ -22,5 +23,6 @@ export const LEARNER_SCHEMAS: Record<string, z.ZodType> = {
   lessonKanji: zListLessonKanjiResponse,
   profile: zGetProfileResponse,
   progress: zListProgressResponse,
+  savedPhrases: z.array(zSavedPhraseResponse),
   today: zGetTodayResponse,
 };

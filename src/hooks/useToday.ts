@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
-import { format, isToday } from "date-fns";
+import { format } from "date-fns/format";
+import { isToday } from "date-fns/isToday";
 
 import { todayQuery } from "@/data/learner";
 import { practiceEventOperation } from "@/data/operations/learner";

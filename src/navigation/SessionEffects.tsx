@@ -1,8 +1,9 @@
-import { useQuery } from "@tanstack/react-query";
+import { usePrefetchQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { entitlementQuery } from "@/data/learner";
+import { savedPhrasesQuery } from "@/data/phrases";
 import { useDailyReminder } from "@/hooks/useDailyReminder";
+import { useEntitlementSync } from "@/hooks/useEntitlementSync";
 import { useProfile } from "@/hooks/useProfile";
 import { useSessionSync } from "@/hooks/useSessionSync";
 import { initialisePreferences } from "@/stores/preferences";
@@ -17,7 +18,9 @@ function openToday(): void {
 export function SessionEffects() {
   useSessionSync();
   useDailyReminder(openToday);
-  useQuery(entitlementQuery);
+  useEntitlementSync();
+  // Makes saved phrases readable offline, even if the phrasebook has never been opened.
+  usePrefetchQuery(savedPhrasesQuery);
 
   const level = useProfile()?.level;
   useEffect(() => {

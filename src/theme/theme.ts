@@ -2,6 +2,7 @@ import { MD3DarkTheme, MD3LightTheme, useTheme } from "react-native-paper";
 
 import {
   DARK_COLOURS,
+  FULL_COLOUR_SECONDARY_TEXT,
   FULL_COLOUR_SURFACE,
   FULL_COLOUR_TRACK,
   LIGHT_COLOURS,
@@ -33,7 +34,7 @@ function createFullColours(isDark: boolean, unitColour: UnitColour) {
     outline: WHITE,
     outlineVariant: FULL_COLOUR_TRACK,
     onSurface: WHITE,
-    onSurfaceVariant: WHITE,
+    onSurfaceVariant: FULL_COLOUR_SECONDARY_TEXT,
     primary: WHITE,
     onPrimary: strong,
     primaryContainer: FULL_COLOUR_SURFACE,

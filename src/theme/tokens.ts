@@ -48,6 +48,7 @@ export const DARK_COLOURS: typeof LIGHT_COLOURS = {
 
 /** Overlays for surfaces and tracks that are drawn on a unit's strong colour. */
 export const FULL_COLOUR_SURFACE = "rgba(0, 0, 0, 0.2)";
+export const FULL_COLOUR_SECONDARY_TEXT = "rgba(255, 255, 255, 0.88)";
 export const FULL_COLOUR_TRACK = "rgba(255, 255, 255, 0.3)";
 
 /** `strong` on `soft` is the light pair, and `pale` on `deep` the dark pair. */

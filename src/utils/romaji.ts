@@ -18,13 +18,13 @@ export function containsRomaji(text: string): boolean {
 }
 
 function convertWord(word: string, isFirstWord: boolean): string {
-  const particle = isFirstWord ? undefined : PARTICLES[word];
-  if (particle) return particle;
+  if (!isFirstWord && Object.hasOwn(PARTICLES, word)) return PARTICLES[word]!;
   if (Object.hasOwn(GREETINGS, word)) return GREETINGS[word]!;
   const spelling = word
     .normalize("NFD")
     .replace(/([aiueo])[\u0304\u0302]/g, (_, vowel: string) => LONG_VOWELS[vowel]!)
     .replace(/m(?=[bp])/g, "n")
+    .replaceAll("tch", "cch")
     // An IME's "nn" for ん; before a vowel or y it is ん followed by a mora of the な row.
     .replace(/nn(?![aiueoy])/g, "n'");
   return toKana(spelling);

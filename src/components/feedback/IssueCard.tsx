@@ -19,15 +19,12 @@ const ISSUE_STYLES: Record<IssueType, { label: string; tone: "error" | "warning"
 };
 const PITCH_STYLE = { label: "Pitch hint", tone: "warning" } as const;
 
-function describeChange({ span, suggestion }: Issue): string {
-  return [...new Set([span, suggestion])].filter((text) => text !== "").join("  →  ");
-}
-
 export function IssueCard({ issue, onPlay, children }: Props) {
   const { colors } = useAppTheme();
   const { label, tone } =
     issue.issueCode === "pitch_accent" ? PITCH_STYLE : ISSUE_STYLES[issue.type];
-  const change = describeChange(issue);
+  const { span, suggestion } = issue;
+  const hasSuggestion = suggestion !== "" && suggestion !== span;
   const content = (
     <>
       <View style={styles.heading}>
@@ -36,7 +33,13 @@ export function IssueCard({ issue, onPlay, children }: Props) {
         </AppText>
         {onPlay && <Icon name="play-circle-outline" size={20} colour={colors.onSurfaceVariant} />}
       </View>
-      {change !== "" && <AppText style={styles.change}>{change}</AppText>}
+      <View style={styles.change}>
+        {span !== "" && <AppText style={styles.japanese}>{span}</AppText>}
+        {span !== "" && hasSuggestion && (
+          <Icon name="arrow-right" size={18} colour={colors.onSurfaceVariant} />
+        )}
+        {hasSuggestion && <AppText style={styles.japanese}>{suggestion}</AppText>}
+      </View>
       <AppText tone="secondary">{issue.note}</AppText>
     </>
   );
@@ -62,5 +65,6 @@ const styles = StyleSheet.create({
   card: { borderWidth: 1, borderRadius: RADIUS, overflow: "hidden" },
   content: { gap: 2, padding: 14 },
   heading: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
-  change: { fontSize: 20, lineHeight: 30 },
+  change: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
+  japanese: { flexShrink: 1, fontSize: 20, lineHeight: 30 },
 });

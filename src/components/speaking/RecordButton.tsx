@@ -30,8 +30,8 @@ export function RecordButton({ onRecorded, size = 104 }: Props) {
   const idleLabel = isTapMode ? "Tap to speak" : "Hold to speak";
   const stopLabel = isTapMode ? "Tap to check" : "Release to check";
   const handlers = isTapMode
-    ? { onPress: meter ? stopRecording : startRecording }
-    : { onPressIn: startRecording, onPressOut: stopRecording };
+    ? { onPress: meter ? stopRecording : () => void startRecording() }
+    : { onPressIn: () => void startRecording(), onPressOut: stopRecording };
   const getCircleStyle = (diameter: number) => ({
     width: diameter,
     height: diameter,

@@ -1,11 +1,12 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { JapaneseText } from "@/components/ui/JapaneseText";
 import type { Line } from "@/data/generated";
 import { useIsShortScreen } from "@/hooks/useIsShortScreen";
+import { SCREEN_MARGIN } from "@/theme/tokens";
 import { countCodePoints } from "@/utils/text";
 
 import { LineCard } from "./LineCard";
@@ -24,13 +25,19 @@ export type SpeakTask = {
 
 type Props = { task: SpeakTask; isTyped: boolean };
 
-const SHORT_TEXT_LENGTH = 14;
-const LONG_TEXT_LENGTH = 24;
+const LONG_TEXT_LENGTH = 16;
+const MINIMUM_TEXT_SIZE = 24;
 
-function getTextSize(text: string, isShortScreen: boolean): number {
-  const length = countCodePoints(text);
-  if (isShortScreen || length > LONG_TEXT_LENGTH) return 28;
-  return length > SHORT_TEXT_LENGTH ? 32 : 36;
+/** The largest size at which the longest phrase fits on one line. A glyph is one em wide. */
+function getTextSize({ text, phrases }: Line, lineWidth: number, isShortScreen: boolean): number {
+  const phraseLengths = phrases.map(({ words }) =>
+    countCodePoints(
+      words.flatMap(({ segments }) => segments.map((segment) => segment.text)).join(""),
+    ),
+  );
+  const preferredSize = countCodePoints(text) > LONG_TEXT_LENGTH ? 32 : 36;
+  const fittingSize = Math.floor(lineWidth / Math.max(...phraseLengths));
+  return Math.max(MINIMUM_TEXT_SIZE, Math.min(isShortScreen ? 28 : preferredSize, fittingSize));
 }
 
 export function SpeakPrompt({
@@ -39,6 +46,7 @@ export function SpeakPrompt({
 }: Props) {
   const [isRevealed, setIsRevealed] = useState(false);
   const isShortScreen = useIsShortScreen();
+  const lineWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
   // Typing a sentence that is on the screen would practise nothing.
   const isExampleShown = isRevealed || (cue === undefined && !isTyped);
   const verb = isTyped ? "Type it" : "Say it";
@@ -57,7 +65,11 @@ export function SpeakPrompt({
         </AppText>
       )}
       {isExampleShown && (
-        <JapaneseText text={example} size={getTextSize(example.text, isShortScreen)} isCentred />
+        <JapaneseText
+          text={example}
+          size={getTextSize(example, lineWidth, isShortScreen)}
+          isCentred
+        />
       )}
       {cue === undefined && (
         <AppText variant={isShortScreen ? "heading" : "title"} isCentred>

@@ -31,16 +31,16 @@ export function LessonHero({ location }: Props) {
   const stepIndex = getResumeIndex(lesson);
   const minutes = Math.ceil((lesson.stepCount - stepIndex) * MINUTES_PER_STEP);
   const startDescription = describeStart(location, stepIndex);
+  const position = `${unit.title} · Lesson ${lesson.order}`;
   return (
     <Card
-      accessibilityLabel={`Next lesson: ${lesson.title}, ${startDescription}`}
       style={[styles.card, { backgroundColor: colors.background }]}
       onPress={() => openLesson(location)}
     >
       <CoverWatermark kanji={unit.coverKanji} />
       <View style={styles.titles}>
-        <AppText variant="overline">
-          {unit.title} · Lesson {lesson.order}
+        <AppText role="heading" aria-label={`Next lesson: ${position}`} variant="overline">
+          {position}
         </AppText>
         <AppText variant="title" style={styles.title}>
           {lesson.title}

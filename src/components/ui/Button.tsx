@@ -37,6 +37,8 @@ export function Button({
   const { foreground, container } = getToneColours(theme, tone);
   const backgroundColor = { filled: foreground, tonal: container, text: "transparent" }[variant];
   const color = variant === "filled" ? theme.colors.onPrimary : foreground;
+  // On a full-colour screen all text is white, so colour cannot mark a link.
+  const isUnderlined = variant === "text" && theme.isFullColour;
   return (
     <Touchable
       onPress={onPress}
@@ -50,7 +52,7 @@ export function Button({
       <AppText
         variant={isCompact ? "label" : "heading"}
         isCentred
-        style={[styles.label, { color }]}
+        style={[styles.label, { color }, isUnderlined && styles.underlined]}
       >
         {label}
       </AppText>
@@ -71,4 +73,5 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: MINIMUM_TARGET, borderRadius: MINIMUM_TARGET / 2, paddingHorizontal: 16 },
   label: { flexShrink: 1 },
+  underlined: { fontWeight: "400", textDecorationLine: "underline" },
 });

@@ -26,6 +26,17 @@ const MINIMUM_FURIGANA_SIZE = 10;
 /** Larger text is already readable, and at 200% one phrase would not fit a line. */
 const LARGE_TEXT_SIZE = 28;
 
+/** Groups each word with the punctuation after it, so that a long phrase never wraps before 。 */
+function attachPunctuation(words: TextWord[]): TextWord[][] {
+  const runs: TextWord[][] = [];
+  for (const word of words) {
+    const previousRun = runs.at(-1);
+    if (word.lemma === null && previousRun) previousRun.push(word);
+    else runs.push([word]);
+  }
+  return runs;
+}
+
 /** Draws annotated Japanese in the learner's script, wrapping between phrases. */
 export function JapaneseText({ text, size = 18, colour, isCentred, onWordPress, ...props }: Props) {
   const { colors } = useAppTheme();
@@ -41,6 +52,10 @@ export function JapaneseText({ text, size = 18, colour, isCentred, onWordPress, 
     styles.japanese,
     { color, fontSize: furiganaSize, lineHeight: furiganaSize * 1.2 },
   ];
+
+  const pressableWords = onWordPress
+    ? text.phrases.flatMap(({ words }) => words).filter(({ lemma }) => lemma !== null)
+    : [];
 
   function renderSegment(
     { text: surface, furigana }: TextSegment,
@@ -96,11 +111,24 @@ export function JapaneseText({ text, size = 18, colour, isCentred, onWordPress, 
         role="group"
         aria-label={text.text}
         accessibilityLanguage="ja-JP"
+        // A screen reader reads the sentence as one element, and offers its words as actions.
+        accessibilityActions={pressableWords.map(({ lemma }, index) => ({
+          name: String(index),
+          label: `Look up ${lemma}`,
+        }))}
+        onAccessibilityAction={({ nativeEvent }) => {
+          const word = pressableWords[Number(nativeEvent.actionName)];
+          if (word) onWordPress?.(word);
+        }}
         style={[styles.row, isCentred && styles.centred]}
       >
         {text.phrases.map((phrase, index) => (
           <View key={index} style={[styles.row, styles.phrase, isCentred && styles.centred]}>
-            {phrase.words.map(renderWord)}
+            {attachPunctuation(phrase.words).map((words, runIndex) => (
+              <View key={runIndex} style={styles.word}>
+                {words.map(renderWord)}
+              </View>
+            ))}
           </View>
         ))}
       </View>
@@ -122,7 +150,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", rowGap: 2 },
   centred: { justifyContent: "center" },
   phrase: { maxWidth: "100%" },
-  word: { flexDirection: "row", alignItems: "flex-end", maxWidth: "100%" },
+  word: { flexDirection: "row", alignItems: "flex-end", flexShrink: 1, maxWidth: "100%" },
   segment: { alignItems: "center", flexShrink: 1 },
   marked: { textDecorationLine: "underline" },
   pressed: { opacity: 0.5 },

@@ -1,11 +1,8 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { createErrorResponse, defineRoute } from "@dev/api/inMemoryApi";
+import { pressButton } from "@dev/testing/actions";
 import { renderApp } from "@dev/testing/renderApp";
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function enterCredentials(email, password) {
   await userEvent.paste(await screen.findByLabelText("E-mail"), email);
@@ -66,4 +63,24 @@ it("opens Today after a verified code", async () => {
   await pressButton("Continue");
 
   expect(await screen.findByRole("tab", { name: "Today" })).toBeOnTheScreen();
+});
+
+it("saves the answers of Onboarding as the profile", async () => {
+  const { api } = await renderApp({ routes: [defineRoute("GET", "/profile", () => null)] });
+  for (const name of [/Intermediate/, /15 minutes/, /Casual/]) {
+    await userEvent.press(await screen.findByRole("radio", { name }));
+    await pressButton("Continue");
+  }
+
+  await pressButton("Remind me and start");
+
+  await screen.findByRole("tab", { name: "Today" });
+  expect(api.listRequests("PUT", "/profile")[0].body).toEqual({
+    displayName: null,
+    level: "intermediate",
+    dailyGoalMin: 15,
+    register: "casual",
+    reminderTime: "19:00",
+    timezone: "UTC",
+  });
 });

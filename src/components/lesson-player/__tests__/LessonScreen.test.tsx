@@ -1,0 +1,319 @@
+import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
+
+import { ATTEMPT, LESSON, PROGRESS } from "@dev/api/course";
+import { createErrorResponse, defineRoute } from "@dev/api/inMemoryApi";
+import { holdRecordButton, pressButton } from "@dev/testing/actions";
+import { renderApp } from "@dev/testing/renderApp";
+
+const STEP_INDEXES = { listen: 0, repeat: 1, grammar: 2, respond: 3, quiz: 4, vocab: 5 };
+
+function renderStep(stepName, { routes = [], prepare = undefined } = {}) {
+  const progressRoute = defineRoute("GET", "/progress", () => [
+    { ...PROGRESS, stepIndex: STEP_INDEXES[stepName] },
+  ]);
+  return renderApp({
+    route: ["Lesson", { lessonId: LESSON.id }],
+    routes: [progressRoute, ...routes],
+    prepare,
+  });
+}
+
+function createAttemptRoute(fields) {
+  return defineRoute("POST", "/attempts", ({ body }) => ({ ...ATTEMPT, id: body.id, ...fields }));
+}
+
+function denyMicrophone({ services }) {
+  services.recorder.getPermission.mockResolvedValue("denied");
+}
+
+function changeAppState(appState) {
+  const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === "change");
+  return act(() => listeners.forEach(([, listener]) => listener(appState)));
+}
+
+beforeEach(() => AppState.addEventListener.mockClear());
+
+describe("steps", () => {
+  it("hides the transcript until it is requested", async () => {
+    await renderStep("listen");
+    await screen.findByText("You meet a neighbour.");
+    expect(screen.queryByText("Hello.")).toBeNull();
+
+    await pressButton("Show transcript");
+
+    expect(screen.getByText("Hello.")).toBeOnTheScreen();
+  });
+
+  it("plays the example slowly", async () => {
+    const { services } = await renderStep("repeat");
+
+    await pressButton("Slow");
+
+    await waitFor(() => expect(services.player.play.mock.lastCall[1].rate).toBe(0.7));
+  });
+
+  it("resumes at the saved step", async () => {
+    await renderStep("grammar");
+
+    expect(await screen.findByLabelText("Step 3 of 6")).toBeOnTheScreen();
+  });
+
+  it("sends only the first answer of a quiz", async () => {
+    const { api } = await renderStep("quiz");
+
+    await pressButton("Tea");
+    await pressButton("Water, right answer");
+
+    const answers = api.listRequests("PUT", "/progress").flatMap(({ body }) => body.quizAnswers);
+    expect(answers.map(({ choiceIndex }) => choiceIndex)).toEqual([0]);
+  });
+
+  it("marks the score as pending when the lesson is finished offline", async () => {
+    const { services } = await renderStep("vocab");
+    await screen.findByText("Words from this lesson");
+    await act(() => services.network.setConnection({ isOnline: false }));
+
+    await pressButton("Continue");
+
+    expect(
+      await screen.findByText("Your score is pending until your answers sync."),
+    ).toBeOnTheScreen();
+  });
+
+  it("offers Retry when audio cannot be fetched", async () => {
+    await renderStep("repeat", {
+      routes: [defineRoute("GET", "/media/{key}", () => Promise.reject(new Error("timeout")))],
+    });
+
+    expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
+  });
+});
+
+describe("recording", () => {
+  it("refuses a recording shorter than a second", async () => {
+    const { api, services } = await renderStep("repeat");
+    services.recorder.getStatus.mockReturnValue({
+      isRecording: true,
+      durationMilliseconds: 500,
+      level: -20,
+    });
+
+    await holdRecordButton();
+
+    expect(await screen.findByText("Too short, hold to speak")).toBeOnTheScreen();
+    expect(api.listRequests("POST", "/media")).toEqual([]);
+  });
+
+  it("records nothing after the press that opened the permission prompt", async () => {
+    const { services } = await renderStep("repeat", {
+      prepare: ({ services }) => services.recorder.getPermission.mockResolvedValue("undetermined"),
+    });
+    services.recorder.requestPermission.mockResolvedValue("granted");
+
+    await fireEvent(await screen.findByRole("button", { name: "Hold to speak" }), "pressIn");
+
+    expect(await screen.findByText("All set. Hold the button and speak.")).toBeOnTheScreen();
+    expect(services.recorder.start).not.toHaveBeenCalled();
+  });
+
+  it("stops recording when the app goes to the background", async () => {
+    const { services } = await renderStep("repeat");
+    await fireEvent(await screen.findByRole("button", { name: "Hold to speak" }), "pressIn");
+    await screen.findByText(/Release to check/);
+
+    await changeAppState("background");
+
+    expect(await screen.findByText("The recording was interrupted. Try again.")).toBeOnTheScreen();
+    expect(services.recorder.stop).toHaveBeenCalledTimes(1);
+  });
+
+  it("records between two taps with a screen reader", async () => {
+    await renderStep("repeat", {
+      prepare: ({ services }) => services.isScreenReaderEnabled.mockResolvedValue(true),
+    });
+
+    await pressButton("Tap to speak");
+    await pressButton("Tap to check");
+
+    expect(await screen.findByLabelText("Score 82 out of 100")).toBeOnTheScreen();
+  });
+});
+
+describe("feedback", () => {
+  it("plays the stretch of the recording that an issue names", async () => {
+    const { services } = await renderStep("repeat");
+    await holdRecordButton();
+
+    await pressButton(/Hold a silent beat/);
+
+    await waitFor(() =>
+      expect(services.player.play.mock.lastCall[1]).toEqual({
+        rate: 1,
+        startSeconds: expect.closeTo(0.42),
+        endSeconds: expect.closeTo(0.88),
+      }),
+    );
+  });
+
+  it("compares the beats of a length issue", async () => {
+    const timing = {
+      phraseIndex: 0,
+      isHigh: false,
+      startSeconds: 0.6,
+      endSeconds: 0.7,
+      semitones: [],
+    };
+    const morae = [
+      { ...timing, kana: "ま", recognisedKana: "ま", verdict: "correct" },
+      { ...timing, kana: "っ", recognisedKana: "", verdict: "deleted" },
+      { ...timing, kana: "て", recognisedKana: "て", verdict: "correct" },
+    ];
+    await renderStep("repeat", { routes: [createAttemptRoute({ morae })] });
+
+    await holdRecordButton();
+
+    expect(await screen.findByText("Target · 3 beats")).toBeOnTheScreen();
+    expect(screen.getByText("You · 2 beats")).toBeOnTheScreen();
+  });
+
+  it("shows three issues until more are requested", async () => {
+    await renderStep("repeat", {
+      routes: [createAttemptRoute({ issues: Array(5).fill(ATTEMPT.issues[0]) })],
+    });
+
+    await holdRecordButton();
+
+    expect(await screen.findByRole("button", { name: "Show 2 more" })).toBeOnTheScreen();
+    expect(screen.getAllByText("Pronunciation")).toHaveLength(3);
+  });
+
+  it("saves the target as a phrase", async () => {
+    const { api } = await renderStep("repeat");
+    await holdRecordButton();
+
+    await pressButton("Save phrase");
+
+    await waitFor(() =>
+      expect(api.listRequests("PUT", "/saved-phrases/{saved_phrase_id}")[0].body.jp).toBe(
+        "ちょっとまってください。",
+      ),
+    );
+  });
+
+  it.each([
+    ["no speech", { outcome: "no_speech", score: null }, "We didn't hear you"],
+    [
+      "an unreadable recording",
+      { status: "failed", failureReason: "unreadable_audio" },
+      "Try again",
+    ],
+    ["no issues", { score: 97, issues: [] }, "Spot on"],
+  ])("has a state for %s", async (_name, fields, title) => {
+    await renderStep("repeat", { routes: [createAttemptRoute(fields)] });
+
+    await holdRecordButton();
+
+    expect(await screen.findByRole("heading", { name: title })).toBeOnTheScreen();
+  });
+
+  it("says that feedback is busy when rate limited", async () => {
+    const route = defineRoute("POST", "/attempts", () =>
+      createErrorResponse(429, "feedback_busy", "Busy."),
+    );
+    await renderStep("repeat", { routes: [route] });
+
+    await holdRecordButton();
+
+    expect(await screen.findByText("Feedback busy, try again shortly")).toBeOnTheScreen();
+  });
+
+  it("analyses a failed attempt again on Retry", async () => {
+    const retryRoute = defineRoute("POST", "/attempts/{attempt_id}/retry", ({ path }) => ({
+      ...ATTEMPT,
+      id: path.attempt_id,
+    }));
+    await renderStep("repeat", {
+      routes: [
+        createAttemptRoute({ status: "failed", failureReason: "analysis_failed" }),
+        retryRoute,
+      ],
+    });
+    await holdRecordButton();
+    await screen.findByText("We couldn’t check that");
+
+    await pressButton("Retry");
+
+    expect(await screen.findByLabelText("Score 82 out of 100")).toBeOnTheScreen();
+  });
+
+  it("polls for the result while the socket is down", async () => {
+    const resultRoute = defineRoute("GET", "/attempts/{attempt_id}", ({ path }) => ({
+      ...ATTEMPT,
+      id: path.attempt_id,
+    }));
+    await renderStep("repeat", {
+      routes: [createAttemptRoute({ status: "analysing" }), resultRoute],
+    });
+
+    await holdRecordButton();
+
+    expect(await screen.findByLabelText("Score 82 out of 100")).toBeOnTheScreen();
+  });
+
+  it("asks the learner to confirm a response that matches no accepted answer", async () => {
+    await renderStep("respond", {
+      routes: [createAttemptRoute({ outcome: "unmatched", score: null, transcript: "まってね" })],
+    });
+
+    await holdRecordButton();
+
+    expect(await screen.findByLabelText("Your answer")).toHaveDisplayValue("まってね");
+  });
+
+  it("offers the feedback of an offline recording on Today after reconnecting", async () => {
+    const { services } = await renderStep("repeat");
+    await screen.findByText("One moment, please.");
+    await act(() => services.network.setConnection({ isOnline: false }));
+    await holdRecordButton();
+    await pressButton("Continue");
+    await pressButton("Close");
+
+    await act(() => services.network.setConnection({ isOnline: true }));
+    await pressButton(/Your feedback is ready/);
+
+    expect(await screen.findByLabelText("Score 82 out of 100")).toBeOnTheScreen();
+  });
+});
+
+describe("typed answers", () => {
+  it("opens the system settings when microphone permission is denied", async () => {
+    const { services } = await renderStep("repeat", { prepare: denyMicrophone });
+
+    await pressButton("Open settings");
+
+    expect(services.recorder.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it("notices a grant on return to the app", async () => {
+    const { services } = await renderStep("repeat", { prepare: denyMicrophone });
+    await screen.findByLabelText("Your answer");
+    services.recorder.getPermission.mockResolvedValue("granted");
+
+    await changeAppState("active");
+
+    expect(await screen.findByRole("button", { name: "Hold to speak" })).toBeOnTheScreen();
+  });
+
+  it("sends romaji as kana", async () => {
+    const { api } = await renderStep("respond");
+    await pressButton("Can’t speak now");
+    await userEvent.paste(screen.getByLabelText("Your answer"), "chotto matte");
+
+    await pressButton("Check");
+
+    await waitFor(() =>
+      expect(api.listRequests("POST", "/attempts")[0].body.typedText).toBe("ちょっとまって"),
+    );
+  });
+});
