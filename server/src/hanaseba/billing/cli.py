@@ -27,7 +27,7 @@ def grant_entitlement(
         int | None, typer.Option(min=1, max=36_500, help="By default the length of the plan.")
     ] = None,
 ) -> None:
-    """Give access from now, in place of any earlier grant. A store subscription is not shortened."""
+    """Give access from now, replacing any earlier grant. It never shortens a subscription."""
     expires_at = get_current_time() + timedelta(days=days or PLAN_DAYS[plan])
     with create_session_factory(load_settings(DatabaseSettings).database_url).begin() as session:
         user_id = get_user_id(session, email)

@@ -8,7 +8,6 @@ from hanaseba.billing.schemas import Plan
 from hanaseba.clock import get_current_time
 from hanaseba.database import Base, UserId
 
-
 STORE_ID_LENGTH = 64
 
 

@@ -22,6 +22,9 @@ class EntitlementResponse(ApiModel):
     plan: Plan | None
     expires_at: datetime | None
     will_renew: bool
+    is_in_grace_period: bool = Field(
+        description="A renewal failed, and the store keeps access open until expiresAt."
+    )
     updated_at: datetime
 
 

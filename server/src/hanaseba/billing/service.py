@@ -7,7 +7,7 @@ from hanaseba.accounts.users import lock_user
 from hanaseba.billing.access import SUBSCRIPTION_MESSAGE, can_try_lesson, get_entitled_until
 from hanaseba.billing.models import Entitlement, LessonTrial
 from hanaseba.billing.schemas import EntitlementResponse, Plan
-from hanaseba.billing.subscriptions import refresh_entitlement
+from hanaseba.billing.subscriptions import is_in_grace_period, refresh_entitlement
 from hanaseba.catalogue.service import get_lesson
 from hanaseba.clock import get_current_time
 from hanaseba.database import insert_missing_rows
@@ -18,12 +18,14 @@ def get_entitlement(session: Session, *, user_id: UUID) -> EntitlementResponse:
     entitlement = session.get(Entitlement, user_id)
     entitled_until = get_entitled_until(entitlement)
     now = get_current_time()
+    is_active = entitled_until is not None and now < entitled_until
     return EntitlementResponse(
         user_id=user_id,
-        active=entitled_until is not None and now < entitled_until,
+        active=is_active,
         plan=entitlement.plan if entitlement else None,
         expires_at=entitled_until,
         will_renew=entitlement.will_renew if entitlement else False,
+        is_in_grace_period=is_active and is_in_grace_period(session, user_id=user_id),
         updated_at=entitlement.updated_at if entitlement else now,
     )
 

@@ -71,6 +71,18 @@ def refresh_entitlement(session: Session, *, user_id: UUID) -> None:
     session.add(entitlement)
 
 
+def is_in_grace_period(session: Session, *, user_id: UUID) -> bool:
+    subscription_id = session.scalar(
+        select(StoreSubscription.original_transaction_id)
+        .join(Entitlement, Entitlement.user_id == StoreSubscription.user_id)
+        .where(
+            StoreSubscription.user_id == user_id,
+            StoreSubscription.grace_period_expires_at == Entitlement.expires_at,
+        )
+    )
+    return subscription_id is not None
+
+
 def _bind_subscription(session: Session, *, user_id: UUID, purchase: Purchase) -> StoreSubscription:
     subscription_id = purchase.transaction.original_transaction_id
     row = {
