@@ -8,9 +8,16 @@ import { App } from "@/App";
 import { createPhoneServices } from "@/services/phoneServices";
 import { RECORDING_OPTIONS } from "@/services/recorder";
 
+import { createFakeBilling } from "./billing.fake";
 import { addBrowserStandIns, getBrowserApiUrl } from "./browser/services";
 
 const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? "8000";
+const termsUrl = process.env.EXPO_PUBLIC_TERMS_URL ?? "https://example.com/terms";
+const privacyUrl = process.env.EXPO_PUBLIC_PRIVACY_URL ?? "https://example.com/privacy";
+
+const billing = createFakeBilling();
+// The debugger's console and end-to-end tests change the fake's settings through this global.
+Object.assign(globalThis, { hanasebaBilling: billing });
 
 /** A phone reaches the API on the computer that serves its bundle. */
 function getPhoneApiUrl(): string {
@@ -23,7 +30,10 @@ function DevRoot() {
   const services = useMemo(() => {
     const isBrowser = Platform.OS === "web";
     const apiUrl = isBrowser ? getBrowserApiUrl(API_PORT) : getPhoneApiUrl();
-    const phoneServices = createPhoneServices(apiUrl, audioRecorder);
+    const phoneServices = createPhoneServices(
+      { apiUrl, termsUrl, privacyUrl, billing },
+      audioRecorder,
+    );
     return isBrowser ? addBrowserStandIns(phoneServices) : phoneServices;
   }, [audioRecorder]);
   return <App services={services} />;

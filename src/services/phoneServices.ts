@@ -12,9 +12,14 @@ import { sharing } from "./sharing";
 import { TimePicker } from "./TimePicker";
 import { tokens } from "./tokens";
 
-export function createPhoneServices(apiUrl: string, audioRecorder: AudioRecorder): Services {
+type EntryServices = Pick<Services, "apiUrl" | "termsUrl" | "privacyUrl" | "billing">;
+
+export function createPhoneServices(
+  entryServices: EntryServices,
+  audioRecorder: AudioRecorder,
+): Services {
   return {
-    apiUrl,
+    ...entryServices,
     fetch: (input, init) => fetch(input, init),
     createWebSocket: (url) => new WebSocket(url),
     network,

@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 
+import type { BillingService } from "./billing";
 import type { FileStore } from "./files";
 import type { Network } from "./network";
 import type { Player } from "./player";
@@ -12,8 +13,11 @@ import type { TokenStore } from "./tokens";
 /** Everything that differs between a phone, the browser preview and a test. */
 export type Services = {
   apiUrl: string;
+  termsUrl: string;
+  privacyUrl: string;
   fetch: typeof fetch;
   createWebSocket: (url: string) => WebSocket;
+  billing: BillingService;
   network: Network;
   tokens: TokenStore;
   /** Files that must survive: queued recordings and downloads. */

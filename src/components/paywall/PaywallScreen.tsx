@@ -1,10 +1,115 @@
 import type { StaticScreenProps } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/StackHeader";
+import { plansQuery } from "@/data/billing";
+import { findLesson } from "@/data/course";
+import type { Plan } from "@/data/generated";
+import { useBillingAction } from "@/hooks/useBillingAction";
+import { useCourse } from "@/hooks/useCourse";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
+import { useAppTheme } from "@/theme/theme";
 
+import { Benefits } from "./Benefits";
+import { BillingNotice } from "./BillingNotice";
+import { LegalLinks } from "./LegalLinks";
+import { PlanPicker } from "./PlanPicker";
+import { describeRenewalTerms } from "./plans";
+import { TrialButton } from "./TrialButton";
+import { UnitCovers } from "./UnitCovers";
+import { useReturnAfterPurchase } from "./useReturnAfterPurchase";
+
+/** With `lessonId` a purchase opens that lesson; without it, the previous screen. */
 type Props = StaticScreenProps<{ lessonId?: string }>;
 
-export function PaywallScreen(_props: Props) {
-  return <Screen header={<StackHeader title="Paywall" />}>{null}</Screen>;
+export function PaywallScreen({ route }: Props) {
+  const { lessonId } = route.params;
+  const { colors } = useAppTheme();
+  const isShortScreen = useIsShortScreen();
+  const units = useCourse().data?.units ?? [];
+  const location = lessonId === undefined ? undefined : findLesson(units, lessonId);
+  const plans = useQuery(plansQuery);
+  const [selectedId, setSelectedId] = useState<Plan>();
+  const plan = plans.data?.find(({ id }) => id === selectedId) ?? plans.data?.[0];
+  const action = useBillingAction();
+  const runningType = action.isPending ? action.variables.type : null;
+  useReturnAfterPurchase(location);
+
+  const restoreButton = (
+    <Button
+      label="Restore"
+      variant="text"
+      isCompact
+      isLoading={runningType === "restore"}
+      isDisabled={runningType === "purchase"}
+      onPress={() => action.mutate({ type: "restore" })}
+    />
+  );
+  const offers = (
+    <>
+      {plan && (
+        <Button
+          label={`Subscribe for ${plan.displayPrice}`}
+          isLoading={runningType === "purchase"}
+          isDisabled={runningType === "restore"}
+          onPress={() => action.mutate({ type: "purchase", planId: plan.id })}
+        />
+      )}
+      {location?.lesson.canTryFree && (
+        <TrialButton
+          lessonId={location.lesson.id}
+          isPrimary={plans.data?.length === 0}
+          isDisabled={action.isPending}
+        />
+      )}
+      <View style={styles.terms}>
+        {plan && (
+          <AppText variant="footnote" tone="secondary" isCentred>
+            {describeRenewalTerms(plan)}
+          </AppText>
+        )}
+        <LegalLinks />
+      </View>
+    </>
+  );
+  const hasNotice = action.isError || (action.isSuccess && action.data.status !== "active");
+  // On a short screen, pinned buttons would leave no room for the plans.
+  const footer = (hasNotice || !isShortScreen) && (
+    <>
+      <BillingNotice action={action} />
+      {!isShortScreen && offers}
+    </>
+  );
+
+  return (
+    <Screen
+      backgroundColour={colors.surface}
+      header={<StackHeader exit="close" action={restoreButton} />}
+      footer={footer}
+      contentStyle={!isShortScreen && styles.pinnedContent}
+    >
+      {!isShortScreen && !hasNotice && <UnitCovers units={units} firstUnitId={location?.unit.id} />}
+      <AppText role="heading" variant="title" isCentred style={!isShortScreen && styles.title}>
+        Keep the conversation going
+      </AppText>
+      <Benefits />
+      <View style={styles.plans}>
+        <PlanPicker plans={plans} selectedId={plan?.id} onSelect={setSelectedId} />
+      </View>
+      {isShortScreen && offers}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  pinnedContent: { paddingBottom: 0 },
+  title: { fontSize: 27, lineHeight: 34 },
+  plans: { marginTop: "auto" },
+  // The links' touch area already supplies space below them.
+  terms: { marginBottom: -12 },
+});

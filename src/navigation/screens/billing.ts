@@ -1,5 +1,5 @@
 import { PaywallScreen } from "@/components/paywall/PaywallScreen";
 
 export const billingScreens = {
-  Paywall: PaywallScreen,
+  Paywall: { screen: PaywallScreen, options: { animation: "slide_from_bottom" } as const },
 };
