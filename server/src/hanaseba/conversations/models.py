@@ -14,7 +14,7 @@ from hanaseba.japanese.annotated_text import AnnotatedText
 from hanaseba.japanese.kana import contains_japanese
 from hanaseba.japanese.level import Level
 from hanaseba.japanese.register import Register
-from hanaseba.media.schemas import MEDIA_KEY_LENGTH, Line
+from hanaseba.media.schemas import Line
 from hanaseba.media.scopes import SUBSCRIPTION_SCOPE, AccessScope, get_unit_scope
 from hanaseba.speech.synthesis import Voice
 
@@ -87,7 +87,7 @@ class Turn(Base):
 
     # The partner's turns only.
     en: Mapped[str | None] = mapped_column(Text)
-    audio_key: Mapped[str | None] = mapped_column(String(MEDIA_KEY_LENGTH))
+    audio_keys: Mapped[list[str]] = mapped_column(PydanticJson(list[str]), default=list)
     hints: Mapped[list[Line]] = mapped_column(PydanticJson(list[Line]), default=list)
 
     # The learner's turns only.

@@ -90,7 +90,7 @@ class TurnResponse(ApiModel):
     reading: str
     en: str | None = Field(description="Null for the learner, and until it is requested.")
     text: AnnotatedText
-    audio_key: str | None = Field(description="Null for the learner.")
+    audio_keys: list[str] = Field(description="One for each sentence of a partner's turn.")
     is_checked: bool = Field(description="True for a learner's turn that contains Japanese.")
     issues: list[Issue]
     correction: str | None = Field(description="Null if there are no issues.")

@@ -1,5 +1,9 @@
-"""Appends turns to a session. Callers hold lock_user."""
+"""Appends turns to a session. Callers hold lock_user.
 
+Every clip is private, because the partner repeats what the learner said.
+"""
+
+import re
 from datetime import datetime
 from uuid import uuid4
 
@@ -9,13 +13,14 @@ from hanaseba.conversations.models import ConversationSession, Turn
 from hanaseba.conversations.schemas import TurnRequest
 from hanaseba.dialogue.partner import MAX_TURN_COUNT, PartnerReply, TurnRole
 from hanaseba.grammar.checker import TextCheck
-from hanaseba.japanese.annotated_text import AnnotatedText
 from hanaseba.japanese.annotation import annotate_text
+from hanaseba.japanese.kana import extract_kana
 from hanaseba.media.clips import ClipSpec, build_line, register_private_clip
 from hanaseba.media.schemas import Line
 
 # The rate at which the app plays slow audio.
 SLOW_SPEED = 0.7
+_SENTENCE_BOUNDARY = re.compile(r"(?<=[。！？!?])(?![。！？!?」』）)])")
 
 
 def append_learner_turn(
@@ -46,15 +51,19 @@ def append_partner_turn(
     session: Session, conversation: ConversationSession, *, reply: PartnerReply, now: datetime
 ) -> None:
     speed = SLOW_SPEED if reply.is_slow else 1.0
-    spec = ClipSpec(reply.jp, reply.reading, voice=conversation.voice, speed=speed)
-    line = _create_line(session, conversation, spec, reply.en)
+    specs = [
+        ClipSpec(jp, reading, voice=conversation.voice, speed=speed)
+        for jp, reading in split_sentences(reply.jp, reply.reading)
+    ]
     turn = Turn(
         id=uuid4(),
         role=TurnRole.AI,
         jp=reply.jp,
-        text=AnnotatedText.model_validate(dict(line)),
+        text=annotate_text(reply.jp, reply.reading),
         en=reply.en,
-        audio_key=line.audio_key,
+        audio_keys=[
+            register_private_clip(session, spec, user_id=conversation.user_id).key for spec in specs
+        ],
         hints=[
             _create_line(session, conversation, ClipSpec(hint.jp, hint.reading), hint.en)
             for hint in reply.hints
@@ -73,6 +82,17 @@ def append_partner_turn(
         conversation.end(now)
 
 
+def split_sentences(jp: str, reading: str) -> list[tuple[str, str]]:
+    """Return the text and reading of each sentence that has something to pronounce.
+
+    Synthesis time grows with length, so the first sentence plays while the others are rendered.
+    """
+    sentences, readings = _SENTENCE_BOUNDARY.split(jp), _SENTENCE_BOUNDARY.split(reading)
+    if len(sentences) != len(readings):
+        return [(jp, reading)]
+    return [pair for pair in zip(sentences, readings, strict=True) if extract_kana(pair[1])]
+
+
 def _append_turn(
     session: Session, conversation: ConversationSession, turn: Turn, now: datetime
 ) -> None:
@@ -87,6 +107,5 @@ def _append_turn(
 def _create_line(
     session: Session, conversation: ConversationSession, spec: ClipSpec, meaning: str | None
 ) -> Line:
-    """Every clip is private, because the partner repeats what the learner said."""
     clip = register_private_clip(session, spec, user_id=conversation.user_id)
     return build_line(spec, clip, meaning=meaning)
