@@ -1,1 +1,7 @@
-export const talkScreens = {};
+import { ConversationScreen } from "@/components/conversation/ConversationScreen";
+import { HistoryScreen } from "@/components/talk/HistoryScreen";
+
+export const talkScreens = {
+  Conversation: ConversationScreen,
+  ConversationHistory: HistoryScreen,
+};

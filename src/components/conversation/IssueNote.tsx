@@ -1,0 +1,37 @@
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import type { Issue } from "@/data/generated";
+
+type Props = { issue: Issue };
+
+function describeIssue({ span, suggestion, note }: Issue): string {
+  if (span === "") return `Add ${suggestion}. ${note}`;
+  if (suggestion === "") return `Leave out ${span}. ${note}`;
+  return `Instead of ${span}, say ${suggestion}. ${note}`;
+}
+
+/** Drawn on the warning container. */
+export function IssueNote({ issue }: Props) {
+  const { span, suggestion, note } = issue;
+  return (
+    <View accessible role="group" aria-label={describeIssue(issue)} style={styles.note}>
+      <AppText tone="warning" style={styles.change}>
+        <AppText tone="warning" style={[styles.change, styles.mistake]}>
+          {span}
+        </AppText>
+        {span !== "" && suggestion !== "" && " → "}
+        {suggestion}
+      </AppText>
+      <AppText variant="caption" tone="warning">
+        {note}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { gap: 1 },
+  change: { fontSize: 17, lineHeight: 25 },
+  mistake: { textDecorationLine: "line-through" },
+});
