@@ -1,9 +1,12 @@
 import type { Page } from "@playwright/test";
 
+import { API_URL } from "./support/environment";
 import { signIn } from "./support/learner";
 import { expect, test } from "./support/test";
 
 const DAY_MILLISECONDS = 86_400_000;
+/** The query cache is written at most once a second. */
+const CACHE_WRITE_MILLISECONDS = 2000;
 const WATER = { word: "水", reading: "みず", meaning: "water" };
 
 async function reviewCard(page: Page, gradeName: string) {
@@ -35,4 +38,26 @@ test("acceptance 10: Good schedules a new card a day later, and Again then lapse
   await page.clock.fastForward(DAY_MILLISECONDS + 60_000);
   await reviewCard(page, "Again, 1 day");
   await expect.poll(getCard).toMatchObject({ intervalDays: 1, lapses: 1, ease: 2.3 });
+});
+
+test("a due card is graded after a restart without a connection, and syncs later", async ({
+  page,
+  learner,
+}) => {
+  await learner.callApi("PUT", `/review/cards/${crypto.randomUUID()}`, WATER);
+  await signIn(page, learner.email);
+  await page.getByRole("button", { name: "Review, 1 due" }).waitFor();
+  await page.waitForTimeout(CACHE_WRITE_MILLISECONDS);
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.reload();
+
+  await page.getByRole("tab", { name: "Study" }).click();
+  await reviewCard(page, "Easy, 4 days");
+  await expect(page.getByText("All caught up")).toBeVisible();
+  await page.unroute(`${API_URL}/**`);
+  await page.reload();
+
+  await expect
+    .poll(() => learner.callApi("GET", "/review/cards"))
+    .toMatchObject({ items: [{ intervalDays: 4, reps: 1 }] });
 });

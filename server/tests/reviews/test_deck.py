@@ -2,7 +2,10 @@ from uuid import uuid4
 
 import pytest
 
+from hanaseba.clock import get_current_time
+from hanaseba.dictionary.models import Kanji
 from hanaseba.reviews.schemas import DeckPage, DueCardsResponse
+from hanaseba.reviews.service import list_due_cards
 from tests.factories import PAID_LESSON_ID
 from tests.reviews.helpers import add_card, build_grade, complete_lesson, list_cards, sync_grades
 
@@ -118,3 +121,16 @@ def test_another_learner_cannot_see_or_remove_a_card(learner, subscriber):
 
 def test_kanji_of_a_locked_lesson_need_a_subscription(learner):
     assert learner.get(f"/lessons/{PAID_LESSON_ID}/kanji").status_code == 402
+
+
+def test_due_list_has_the_kanji_of_its_words(learner, session):
+    complete_lesson(learner)
+    session.merge(
+        Kanji(
+            character="雨", meanings=["rain"], on_readings=["ウ"], kun_readings=[], stroke_count=8
+        )
+    )
+    page = list_due_cards(
+        session, user_id=learner.user_id, now=get_current_time(), limit=1, offset=0
+    )
+    assert [(kanji.character, kanji.on_readings) for kanji in page["kanji"]] == [("雨", ["ウ"])]

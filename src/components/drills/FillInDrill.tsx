@@ -7,12 +7,12 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { JapaneseField } from "@/components/ui/JapaneseField";
 import { JapaneseText } from "@/components/ui/JapaneseText";
-import { Notice } from "@/components/ui/Notice";
 import { signalAnswer } from "@/services/haptics";
 import { GAP } from "@/theme/tokens";
 import { shuffleItems } from "@/utils/shuffle";
 
-import { createBlank, type Blank } from "./blanks";
+import { createBlank } from "./blanks";
+import { BlankVerdict, type Verdict } from "./BlankVerdict";
 import { DrillFrame } from "./DrillFrame";
 import { formatMeanings, scoreItems, type DrillProps } from "./drillItems";
 import { isAnswerCorrect } from "./typedAnswers";
@@ -20,19 +20,6 @@ import { useDrillAutoplay } from "./useDrillAutoplay";
 import { useDrillTimer } from "./useDrillTimer";
 
 const MAXIMUM_BLANKS = 10;
-
-const VERDICTS = {
-  correct: { tone: "success", icon: "check-circle", opening: "That’s it:" },
-  incorrect: { tone: "error", icon: "close-circle", opening: "Not quite. It’s" },
-  skipped: { tone: "warning", icon: "lightbulb-outline", opening: "It’s" },
-} as const;
-
-type Verdict = keyof typeof VERDICTS;
-
-function describeAnswer({ item, text, reading }: Blank): string {
-  const answer = text === reading ? text : `${text}（${reading}）`;
-  return item.word.includes(text) ? answer : `${answer}, from ${item.word}`;
-}
 
 export function FillInDrill({ source, onFinish }: DrillProps) {
   const [blanks] = useState(() =>
@@ -68,11 +55,7 @@ export function FillInDrill({ source, onFinish }: DrillProps) {
 
   const footer = verdict ? (
     <>
-      <Notice
-        tone={VERDICTS[verdict].tone}
-        icon={VERDICTS[verdict].icon}
-        message={`${VERDICTS[verdict].opening} ${describeAnswer(blank)}`}
-      />
+      <BlankVerdict verdict={verdict} blank={blank} />
       <Button label="Continue" onPress={advanceBlank} />
     </>
   ) : (

@@ -20,6 +20,11 @@ type Side = "word" | "meaning";
 /** Both sides are set only after a mismatch, which stays marked until the next tap. */
 type Selection = Partial<Record<Side, DrillItem>>;
 
+/** At the larger size, only five characters fit a tile on a 320-point screen. */
+function getTileTextSize({ reading }: DrillItem): number {
+  return reading.length > 5 ? 17 : 22;
+}
+
 export function MatchingBoard({ items, onAttempt, onComplete }: Props) {
   const [meaningItems] = useState(() => shuffleItems(items));
   const [selection, setSelection] = useState<Selection>({});
@@ -60,7 +65,7 @@ export function MatchingBoard({ items, onAttempt, onComplete }: Props) {
         return (
           <View key={item.id} style={styles.row}>
             <MatchingTile {...getTileProps("word", item)}>
-              <JapaneseText text={item.line} size={20} isCentred />
+              <JapaneseText text={item.line} size={getTileTextSize(item)} isCentred />
             </MatchingTile>
             <MatchingTile {...getTileProps("meaning", meaningItem)}>
               <AppText isCentred numberOfLines={4}>

@@ -223,7 +223,7 @@ describe("fill in the blank", () => {
   it("shows the word after a wrong answer", async () => {
     await submitAnswer("ほん");
 
-    await expectText("Not quite. It’s 水");
+    expect(screen.getByText("Not quite. The answer is").parent).toHaveTextContent(/is水$/);
   });
 });
 
