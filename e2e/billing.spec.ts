@@ -55,7 +55,7 @@ test("acceptance 4: a cancelled plan is open until it expires", async ({ page })
 
   await getButton(page, "Close").click();
   await page.clock.fastForward(TWO_DAYS_IN_MILLISECONDS);
-  await getButton(page, /^Next lesson.*(Subscribe to open|Try it free)$/).click();
+  await getButton(page, /^Next lesson.*Subscribe to open/).click();
   await expect(page.getByRole("radio")).toHaveCount(2);
 });
 

@@ -7,6 +7,7 @@ import type { Services } from "@/services/services";
 import type { TimePickerProps } from "@/services/TimePicker";
 
 import { createFakeBilling } from "../billing.fake";
+import { createTestPlaylist } from "./createTestPlaylist";
 
 function createMemoryFileStore(): FileStore & { files: Map<string, Blob> } {
   const files = new Map<string, Blob>();
@@ -85,6 +86,9 @@ export function createTestServices(fetch: Services["fetch"]) {
     player: {
       play: jest.fn<Promise<void>, Parameters<Services["player"]["play"]>>(async () => {}),
     },
+    createPlaylist: jest.fn(async (...parameters: Parameters<typeof createTestPlaylist>) =>
+      createTestPlaylist(...parameters),
+    ),
     reminders: {
       requestPermission: jest.fn(async () => true),
       schedule: jest.fn(async (_time: string) => {}),

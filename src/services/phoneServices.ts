@@ -5,6 +5,7 @@ import { AccessibilityInfo } from "react-native";
 import { createFileStore } from "./files";
 import { network } from "./network";
 import { createPlayer } from "./player";
+import { createPlaylist } from "./playlist";
 import { createRecorder } from "./recorder";
 import { reminders } from "./reminders";
 import type { Services } from "./services";
@@ -28,6 +29,7 @@ export function createPhoneServices(
     cache: createFileStore(() => Paths.cache),
     recorder: createRecorder(audioRecorder),
     player: createPlayer(),
+    createPlaylist,
     reminders,
     sharing,
     isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),

@@ -4,6 +4,7 @@ import type { BillingService } from "./billing";
 import type { FileStore } from "./files";
 import type { Network } from "./network";
 import type { Player } from "./player";
+import type { PlaylistFactory } from "./playlist";
 import type { Recorder } from "./recorder";
 import type { Reminders } from "./reminders";
 import type { Sharing } from "./sharing";
@@ -26,6 +27,7 @@ export type Services = {
   cache: FileStore;
   recorder: Recorder;
   player: Player;
+  createPlaylist: PlaylistFactory;
   reminders: Reminders;
   sharing: Sharing;
   isScreenReaderEnabled: () => Promise<boolean>;

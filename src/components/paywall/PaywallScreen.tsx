@@ -1,7 +1,8 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -27,6 +28,16 @@ import { useReturnAfterPurchase } from "./useReturnAfterPurchase";
 /** With `lessonId` a purchase opens that lesson; without it, the previous screen. */
 type Props = StaticScreenProps<{ lessonId?: string }>;
 
+// Measured in points at the default text size, with a title of two lines.
+const FULL_HEIGHT = 755;
+const NOTICE_HEIGHT = 80;
+
+function useContentHeight(): number {
+  const { height, fontScale } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  return (height - top - bottom) / fontScale;
+}
+
 export function PaywallScreen({ route }: Props) {
   const { lessonId } = route.params;
   const { colors } = useAppTheme();
@@ -38,6 +49,8 @@ export function PaywallScreen({ route }: Props) {
   const plan = plans.data?.find(({ id }) => id === selectedId) ?? plans.data?.[0];
   const action = useBillingAction();
   const runningType = action.isPending ? action.variables.type : null;
+  const hasNotice = action.isError || (action.isSuccess && action.data.status !== "active");
+  const hasRoomForCovers = useContentHeight() >= FULL_HEIGHT + (hasNotice ? NOTICE_HEIGHT : 0);
   useReturnAfterPurchase(location);
 
   const restoreButton = (
@@ -77,7 +90,6 @@ export function PaywallScreen({ route }: Props) {
       </View>
     </>
   );
-  const hasNotice = action.isError || (action.isSuccess && action.data.status !== "active");
   // On a short screen, pinned buttons would leave no room for the plans.
   const footer = (hasNotice || !isShortScreen) && (
     <>
@@ -93,14 +105,14 @@ export function PaywallScreen({ route }: Props) {
       footer={footer}
       contentStyle={!isShortScreen && styles.pinnedContent}
     >
-      {!isShortScreen && !hasNotice && <UnitCovers units={units} firstUnitId={location?.unit.id} />}
-      <AppText role="heading" variant="title" isCentred style={!isShortScreen && styles.title}>
-        Keep the conversation going
-      </AppText>
-      <Benefits />
-      <View style={styles.plans}>
-        <PlanPicker plans={plans} selectedId={plan?.id} onSelect={setSelectedId} />
+      <View style={styles.introduction}>
+        {hasRoomForCovers && <UnitCovers units={units} firstUnitId={location?.unit.id} />}
+        <AppText role="heading" variant="title" isCentred style={!isShortScreen && styles.title}>
+          Keep the conversation going
+        </AppText>
+        <Benefits />
       </View>
+      <PlanPicker plans={plans} selectedId={plan?.id} onSelect={setSelectedId} />
       {isShortScreen && offers}
     </Screen>
   );
@@ -108,8 +120,8 @@ export function PaywallScreen({ route }: Props) {
 
 const styles = StyleSheet.create({
   pinnedContent: { paddingBottom: 0 },
-  title: { fontSize: 27, lineHeight: 34 },
-  plans: { marginTop: "auto" },
+  introduction: { flexGrow: 1, justifyContent: "space-evenly", gap: 12 },
+  title: { fontSize: 26, lineHeight: 32 },
   // The links' touch area already supplies space below them.
   terms: { marginBottom: -12 },
 });

@@ -79,7 +79,7 @@ export function PlanPicker({ plans, selectedId, onSelect }: Props) {
       />
     );
   }
-  if (plans.error === null || plans.isFetching) return <Skeleton heights={[75, 75]} />;
+  if (plans.error === null || plans.isFetching) return <Skeleton heights={[75, 75, 52]} />;
   return (
     <NoPlans
       icon="alert-circle-outline"

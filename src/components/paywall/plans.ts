@@ -15,7 +15,7 @@ export function describeMonthlyPrice(plan: BillingPlan, plans: BillingPlan[]): s
   const highestAmount = Math.max(...plans.map(getMonthlyAmount));
   const savingPercent = Math.round(100 * (1 - getMonthlyAmount(plan) / highestAmount));
   const monthlyPrice = `${plan.displayMonthlyPrice} a month`;
-  return savingPercent > 0 ? `${monthlyPrice} · save ${savingPercent}%` : monthlyPrice;
+  return savingPercent > 0 ? `${monthlyPrice} · save\u00a0${savingPercent}%` : monthlyPrice;
 }
 
 export function describeRenewalTerms(plan: BillingPlan): string {
