@@ -1,5 +1,6 @@
 import type * as Api from "@/data/generated";
 
+import { createConversationRoutes } from "./conversations";
 import { ATTEMPT, FREE_UNIT, LESSON, PAID_UNIT, PROGRESS } from "./course";
 import { createDictionaryRoutes } from "./dictionary";
 import { ACCOUNT, FREE_ENTITLEMENT, PROFILE, SIGN_IN, TODAY, TOKENS } from "./fixtures";
@@ -11,6 +12,7 @@ import { createReviewRoutes } from "./reviews";
 export function createDefaultRoutes(): Route[] {
   const progressByLesson = new Map<string, Api.LessonProgressResponse>();
   return [
+    ...createConversationRoutes(),
     ...createDictionaryRoutes(),
     ...createPhraseRoutes(),
     ...createReviewRoutes(),

@@ -7,6 +7,8 @@ import {
   zListDueCardsResponse,
   zListLessonKanjiResponse,
   zListProgressResponse,
+  zListScenariosResponse,
+  zListSessionsResponse,
   zListUnitsResponse,
   zSavedPhraseResponse,
 } from "./generated/zod.gen";
@@ -18,11 +20,13 @@ export const CATALOGUE_SCHEMAS: Record<string, z.ZodType> = {
 };
 
 export const LEARNER_SCHEMAS: Record<string, z.ZodType> = {
+  activeSessions: zListSessionsResponse,
   dueCards: zListDueCardsResponse,
   entitlement: zGetEntitlementResponse,
   lessonKanji: zListLessonKanjiResponse,
   profile: zGetProfileResponse,
   progress: zListProgressResponse,
   savedPhrases: z.array(zSavedPhraseResponse),
+  scenarios: zListScenariosResponse,
   today: zGetTodayResponse,
 };

@@ -1,8 +1,14 @@
 import { loadUnreadAttempts } from "./attempts";
+import { loadConversationDrafts } from "./conversationDrafts";
 import { loadOutbox } from "./outbox/items";
 import { loadPreferences } from "./preferences";
 
 /** Loads every persisted store: at launch, and again after the storage is erased. */
 export async function loadLearnerStores(): Promise<void> {
-  await Promise.all([loadOutbox(), loadPreferences(), loadUnreadAttempts()]);
+  await Promise.all([
+    loadConversationDrafts(),
+    loadOutbox(),
+    loadPreferences(),
+    loadUnreadAttempts(),
+  ]);
 }

@@ -20,8 +20,10 @@ from hanaseba.errors import ErrorResponse
 from hanaseba.events.router import router as events_router
 from hanaseba.events.schemas import SOCKET_MESSAGE_MODELS
 from hanaseba.events.subscriber import EventSubscriber
+from hanaseba.grammar.checker import check_text
 from hanaseba.health.router import router as health_router
 from hanaseba.insights.router import router as insights_router
+from hanaseba.japanese.annotation import annotate_text
 from hanaseba.listening.router import router as listening_router
 from hanaseba.media.router import router as media_router
 from hanaseba.middleware import (
@@ -36,6 +38,7 @@ from hanaseba.reviews.router import router as reviews_router
 from hanaseba.services import Services
 
 MAX_JSON_BODY_BYTES = 1_000_000
+WARM_UP_TEXT = "きょうはいいてんきですね。"
 ROUTERS = [
     accounts_router,
     attempts_router,
@@ -56,7 +59,9 @@ ROUTERS = [
 
 
 @asynccontextmanager
-async def run_event_subscriber(app: FastAPI) -> AsyncIterator[None]:
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # The text engines load their dictionaries on first use, which would cost a learner 2 s.
+    annotate_text(check_text(WARM_UP_TEXT, None).correction)
     async with EventSubscriber(app.state.services.settings) as subscriber:
         app.state.event_subscriber = subscriber
         yield
@@ -67,7 +72,7 @@ def build_api() -> FastAPI:
     app = FastAPI(
         title="Hanaseba",
         version="1.0.0",
-        lifespan=run_event_subscriber,
+        lifespan=run_lifespan,
         generate_unique_id_function=lambda route: route.name,
         responses={
             "4XX": {"model": ErrorResponse, "description": "The request was refused."},

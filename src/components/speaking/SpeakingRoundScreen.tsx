@@ -17,13 +17,12 @@ import { SpeakView } from "./SpeakView";
 type Props = StaticScreenProps<{
   lines: Line[];
   lessonId?: string;
-  sessionId?: string;
   unitColour?: UnitColour;
 }>;
 
 /** Speaking practice outside a lesson's steps. The caller checks that the learner has access. */
 export function SpeakingRoundScreen({ route }: Props) {
-  const { lines, lessonId, sessionId, unitColour } = route.params;
+  const { lines, lessonId, unitColour } = route.params;
   const navigation = useNavigation();
   const [lineIndex, setLineIndex] = useState(0);
   const recordActivity = usePracticeTimer("speaking");
@@ -49,7 +48,6 @@ export function SpeakingRoundScreen({ route }: Props) {
             targetReading: line.reading,
             targetMeaning: line.meaning,
             lessonId,
-            sessionId,
           }}
           onContinue={advanceRound}
         />

@@ -95,7 +95,7 @@ export function JapaneseText({ text, size = 18, colour, isCentred, onWordPress, 
       <Pressable
         key={index}
         role="button"
-        aria-label={`Look up ${word.lemma}`}
+        accessibilityHint="Opens the dictionary"
         onPress={() => onWordPress(word)}
         style={({ pressed }) => [styles.word, pressed && styles.pressed]}
       >
