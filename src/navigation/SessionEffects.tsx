@@ -3,6 +3,7 @@ import { useEffect } from "react";
 
 import { savedPhrasesQuery } from "@/data/phrases";
 import { useDailyReminder } from "@/hooks/useDailyReminder";
+import { useDownloadSync } from "@/hooks/useDownloadSync";
 import { useEntitlementSync } from "@/hooks/useEntitlementSync";
 import { useProfile } from "@/hooks/useProfile";
 import { useSessionSync } from "@/hooks/useSessionSync";
@@ -18,6 +19,7 @@ function openToday(): void {
 export function SessionEffects() {
   useSessionSync();
   useDailyReminder(openToday);
+  useDownloadSync();
   useEntitlementSync();
   // Makes saved phrases readable offline, even if the phrasebook has never been opened.
   usePrefetchQuery(savedPhrasesQuery);

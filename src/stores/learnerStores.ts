@@ -1,5 +1,6 @@
 import { loadUnreadAttempts } from "./attempts";
 import { loadConversationDrafts } from "./conversationDrafts";
+import { loadDownloads } from "./downloads/records";
 import { loadOutbox } from "./outbox/items";
 import { loadPreferences } from "./preferences";
 
@@ -7,6 +8,7 @@ import { loadPreferences } from "./preferences";
 export async function loadLearnerStores(): Promise<void> {
   await Promise.all([
     loadConversationDrafts(),
+    loadDownloads(),
     loadOutbox(),
     loadPreferences(),
     loadUnreadAttempts(),

@@ -16,7 +16,7 @@ export type Clip = Omit<PlaybackOptions, "rate"> & {
 
 type Playback = { clip: Clip; isLoading: boolean };
 
-const PLAYBACK_RATES = { normal: 1, slow: 0.7 };
+export const PLAYBACK_RATES = { normal: 1, slow: 0.7 };
 
 /** One clip plays at a time in the whole app. */
 export const usePlaybackStore = create<{ playback: Playback | null }>(() => ({ playback: null }));

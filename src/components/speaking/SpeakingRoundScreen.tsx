@@ -15,7 +15,8 @@ import { PlayerHeader } from "./PlayerHeader";
 import { SpeakView } from "./SpeakView";
 
 type Props = StaticScreenProps<{
-  lines: Line[];
+  /** A line with a lessonId is scored as that lesson's, and is free if the lesson is. */
+  lines: (Line & { lessonId?: string | null })[];
   lessonId?: string;
   unitColour?: UnitColour;
 }>;
@@ -47,7 +48,7 @@ export function SpeakingRoundScreen({ route }: Props) {
             targetText: line.text,
             targetReading: line.reading,
             targetMeaning: line.meaning,
-            lessonId,
+            lessonId: line.lessonId ?? lessonId,
           }}
           onContinue={advanceRound}
         />
