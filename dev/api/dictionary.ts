@@ -39,12 +39,12 @@ export function createDictionaryRoutes(): Route[] {
   const results = { isImported: true, matches: [DICTIONARY_MATCH] };
   return [
     defineRoute<Api.SearchDictionaryData, Api.DictionaryResults>(
-      "GET",
+      "POST",
       "/dictionary/search",
       () => results,
     ),
     defineRoute<Api.LookUpWordData, Api.DictionaryResults>(
-      "GET",
+      "POST",
       "/dictionary/lookup",
       () => results,
     ),

@@ -54,10 +54,10 @@ export function createPhraseRoutes(savedPhrases: Api.SavedPhraseResponse[] = [])
   const savedById = new Map(savedPhrases.map((phrase) => [phrase.id, phrase]));
   return [
     defineRoute<Api.SearchPhrasesData, Api.CataloguePhrasePage>(
-      "GET",
-      "/catalogue/phrases",
-      ({ query }) => {
-        const items = PHRASES.filter(({ register }) => register === (query.register ?? register));
+      "POST",
+      "/catalogue/phrases/search",
+      ({ body }) => {
+        const items = PHRASES.filter(({ register }) => register === (body.register ?? register));
         return { items, totalCount: items.length };
       },
     ),

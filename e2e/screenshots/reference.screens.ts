@@ -2,7 +2,7 @@ import { captureScreen } from "../support/capture";
 import { signIn } from "../support/learner";
 import { expect, test } from "../support/test";
 
-const SEARCH_URL = "**/dictionary/search*";
+const SEARCH_URL = "**/dictionary/search";
 
 test.setTimeout(400_000);
 
@@ -60,15 +60,12 @@ test("phrasebook", async ({ page }) => {
     .nth(1)
     .click();
   await page
-    .getByRole("button", { name: /, Polite$/ })
+    .getByRole("button", { name: /Polite$/ })
     .first()
     .click();
-  await page.getByRole("radio", { name: /^Casual:/ }).waitFor();
+  await page.getByRole("radio", { name: /^Casual/ }).waitFor();
   await captureScreen(page, "phrasebook-phrase-locked");
-  await page
-    .getByRole("button", { name: /^Look up (?!a word)/ })
-    .first()
-    .click();
+  await page.getByRole("dialog").getByRole("group").getByRole("button").first().click();
   await page.getByRole("button", { name: "Add to deck" }).waitFor({ timeout: 240_000 });
   await captureScreen(page, "dictionary-lookup");
   await page.getByRole("button", { name: /^Close Dictionary/ }).click({ position: { x: 9, y: 9 } });

@@ -17,7 +17,7 @@ function getPollInterval({ state }: Pick<Query<DictionaryResults>, "state">): nu
 export function createDictionarySearchQuery(search: string) {
   return queryOptions({
     queryKey: ["dictionarySearch", search],
-    queryFn: ({ signal }) => searchDictionary({ query: { search }, signal }),
+    queryFn: ({ signal }) => searchDictionary({ body: { search }, signal }),
     placeholderData: keepPreviousData,
     refetchInterval: getPollInterval,
   });
@@ -25,10 +25,10 @@ export function createDictionarySearchQuery(search: string) {
 
 export function createLookupQuery({ lemma, segments }: TextWord) {
   const reading = segments.map(({ text, furigana }) => furigana ?? text).join("");
-  const query = { lemma: lemma ?? reading, reading };
+  const body = { lemma: lemma ?? reading, reading };
   return queryOptions({
-    queryKey: ["dictionaryLookup", query],
-    queryFn: ({ signal }) => lookUpWord({ query, signal }),
+    queryKey: ["dictionaryLookup", body],
+    queryFn: ({ signal }) => lookUpWord({ body, signal }),
     refetchInterval: getPollInterval,
   });
 }

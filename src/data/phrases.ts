@@ -40,7 +40,7 @@ export function createPhraseSearchQuery(filters: PhraseFilters) {
   return infiniteQueryOptions({
     queryKey: ["phraseSearch", filters],
     queryFn: ({ pageParam, signal }) =>
-      searchPhrases({ query: { ...filters, offset: pageParam }, signal }),
+      searchPhrases({ body: { ...filters, offset: pageParam }, signal }),
     initialPageParam: 0,
     getNextPageParam: ({ items, totalCount }, _, offset) =>
       offset + items.length < totalCount ? offset + items.length : null,

@@ -46,11 +46,13 @@ export function convertCataloguePhrase(phrase: CataloguePhrase): SavedPhrase {
   };
 }
 
-/** Saves a sentence from a lesson or a conversation, unless it is already saved. */
+/** Saves a sentence from a lesson or a conversation, without duplicating a synced one. */
 export async function addSavedPhrase(fields: PhraseFields): Promise<void> {
   const savedPhrases = queryClient.getQueryData(savedPhrasesQuery.queryKey) ?? [];
-  if (savedPhrases.some(({ jp }) => jp === fields.jp)) return;
-  await storeSavedPhrase(buildPersonalPhrase(fields));
+  // Storing it again, rather than doing nothing, also reverses a deletion that is still queued.
+  await storeSavedPhrase(
+    savedPhrases.find(({ jp }) => jp === fields.jp) ?? buildPersonalPhrase(fields),
+  );
 }
 
 export async function removeSavedPhrase(phrase: SavedPhrase): Promise<void> {

@@ -19,7 +19,7 @@ def import_dictionary(session, monkeypatch):
 
 def test_search_says_so_until_the_import_commits(learner, import_dictionary):
     import_dictionary()
-    results = learner.get("/dictionary/search", params={"search": "eat"}).json()
+    results = learner.post("/dictionary/search", json={"search": "eat"}).json()
     assert results == {"isImported": False, "matches": []}
 
 

@@ -10,7 +10,7 @@ def list_words(session, query):
 
 
 def get_entry(learner, query):
-    match = learner.get("/dictionary/search", params={"search": query}).json()["matches"][0]
+    match = learner.post("/dictionary/search", json={"search": query}).json()["matches"][0]
     return learner.get(f"/dictionary/entries/{match['id']}").json()
 
 
@@ -97,7 +97,7 @@ def test_sentence_lists_its_words_in_order(session):
 
 
 def test_match_names_its_inflections(learner):
-    results = learner.get("/dictionary/search", params={"search": "行っちゃった"}).json()
+    results = learner.post("/dictionary/search", json={"search": "行っちゃった"}).json()
     assert results["matches"][0]["inflections"] == ["end up", "past"]
 
 
@@ -107,17 +107,17 @@ def test_reading_decides_between_homographs(session):
 
 
 def test_tapped_particle_is_not_its_homophone(learner):
-    results = learner.get("/dictionary/lookup", params={"lemma": "は", "reading": "は"}).json()
+    results = learner.post("/dictionary/lookup", json={"lemma": "は", "reading": "は"}).json()
     assert results["matches"][0]["word"] == "は"
 
 
 def test_search_past_the_limit_is_refused(learner):
-    response = learner.get("/dictionary/search", params={"search": "あ" * 101})
+    response = learner.post("/dictionary/search", json={"search": "あ" * 101})
     assert response.json()["message"] == "The search can have at most 100 characters."
 
 
 def test_search_needs_a_signed_in_learner(client):
-    assert client.get("/dictionary/search", params={"search": "eat"}).status_code == 401
+    assert client.post("/dictionary/search", json={"search": "eat"}).status_code == 401
 
 
 def test_entry_has_its_pitch(learner):
@@ -158,3 +158,9 @@ def test_unknown_entry_is_not_found(learner):
 
 def test_word_that_is_usually_in_kana_has_its_kanji(learner):
     assert [item["character"] for item in get_entry(learner, "どなた")["kanji"]] == ["何", "方"]
+
+
+def test_lone_surrogate_is_refused(learner):
+    headers = {"Content-Type": "application/json"}
+    response = learner.post("/dictionary/search", content='{"search": "\\ud800"}', headers=headers)
+    assert response.status_code == 422

@@ -9,7 +9,8 @@ from hanaseba.phrases.matching import MatchQuality, PhraseMatcher, build_phrase_
 
 def list_texts(learner, **parameters):
     return [
-        item["jp"] for item in learner.get("/catalogue/phrases", params=parameters).json()["items"]
+        item["jp"]
+        for item in learner.post("/catalogue/phrases/search", json=parameters).json()["items"]
     ]
 
 
@@ -60,7 +61,7 @@ def test_theme_filters_the_catalogue(learner):
 
 
 def test_page_counts_every_match(learner):
-    page = learner.get("/catalogue/phrases", params={"limit": 1, "offset": 1}).json()
+    page = learner.post("/catalogue/phrases/search", json={"limit": 1, "offset": 1}).json()
     assert ([item["jp"] for item in page["items"]], page["totalCount"]) == (
         ["ありがとうございます。"],
         4,
@@ -68,7 +69,7 @@ def test_page_counts_every_match(learner):
 
 
 def test_only_phrases_of_paid_units_require_a_subscription(learner):
-    items = learner.get("/catalogue/phrases").json()["items"]
+    items = learner.post("/catalogue/phrases/search", json={}).json()["items"]
     assert [item["requiresSubscription"] for item in items] == [False, False, True, True]
 
 

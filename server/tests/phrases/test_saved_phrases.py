@@ -94,3 +94,9 @@ def test_reading_preview_refuses_a_reading_that_does_not_fit(learner):
 def test_reading_preview_stores_no_draft(learner, session):
     learner.post("/phrase-readings", json={"jp": "秘密"})
     assert session.scalars(select(AudioClip).filter_by(user_id=learner.user_id)).all() == []
+
+
+def test_filled_in_reading_can_be_sent_back(learner):
+    phrase = save_phrase(learner, jp="c++が好き").json()
+    edited = save_phrase(learner, phrase["id"], jp=phrase["jp"], reading=phrase["reading"]).json()
+    assert edited["line"] == phrase["line"]

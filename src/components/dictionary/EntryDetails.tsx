@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
   conjugation: {
     flexDirection: "row",
     flexWrap: "wrap",
+    alignItems: "baseline",
     justifyContent: "space-between",
     columnGap: GAP,
   },

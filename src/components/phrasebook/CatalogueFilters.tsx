@@ -41,7 +41,7 @@ export function CatalogueFilters({ filters, resultCount, onChange }: Props) {
         onChange={(theme) => onChange({ ...filters, theme })}
       />
       {resultCount !== undefined && (
-        <AppText variant="caption" tone="secondary" aria-live="polite" style={styles.count}>
+        <AppText variant="footnote" tone="secondary" aria-live="polite" style={styles.count}>
           {formatCount(resultCount, "phrase")}
         </AppText>
       )}

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Tag } from "@/components/ui/Tag";
@@ -10,6 +10,9 @@ import { GAP } from "@/theme/tokens";
 
 import { PhraseText } from "./PhraseText";
 import { PlayButton } from "./PlayButton";
+
+/** Below this width, in points at the default text size, the buttons share one column. */
+const NARROW_WIDTH = 360;
 
 type Props = {
   phrase: Pick<SavedPhrase, "jp" | "meaning" | "line">;
@@ -21,18 +24,19 @@ type Props = {
 
 export function PhraseRow({ phrase, tag, isLocked, trailing, onPress }: Props) {
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_WIDTH;
+  const playButton = (
+    <PlayButton
+      phrase={phrase}
+      isLocked={isLocked}
+      onUnlock={() => navigation.navigate("Paywall", {})}
+    />
+  );
   return (
-    <View style={styles.row}>
-      <PlayButton
-        phrase={phrase}
-        isLocked={isLocked}
-        onUnlock={() => navigation.navigate("Paywall", {})}
-      />
-      <Touchable
-        aria-label={[phrase.jp, phrase.meaning, tag].filter(Boolean).join(", ")}
-        onPress={onPress}
-        style={styles.text}
-      >
+    <View style={[styles.row, !isNarrow && styles.wideRow]}>
+      {!isNarrow && playButton}
+      <Touchable onPress={onPress} style={styles.text}>
         <PhraseText phrase={phrase} />
         <View style={styles.details}>
           <AppText variant="caption" tone="secondary" numberOfLines={3} style={styles.meaning}>
@@ -41,13 +45,18 @@ export function PhraseRow({ phrase, tag, isLocked, trailing, onPress }: Props) {
           {tag !== undefined && <Tag label={tag} />}
         </View>
       </Touchable>
-      {trailing}
+      <View style={styles.buttons}>
+        {isNarrow && playButton}
+        {trailing}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", paddingLeft: GAP, paddingRight: 4 },
+  row: { flexDirection: "row", alignItems: "center", paddingRight: 6 },
+  wideRow: { paddingLeft: GAP },
+  buttons: { paddingVertical: 6 },
   text: { flex: 1, gap: 4, paddingLeft: GAP, paddingVertical: GAP },
   details: {
     flexDirection: "row",

@@ -50,11 +50,7 @@ export function PhrasebookScreen({ route }: Props) {
         value={tab}
         onChange={(chosenTab) => navigation.dispatch(CommonActions.setParams({ tab: chosenTab }))}
       />
-      <SearchField
-        label="Search phrases"
-        placeholder="Japanese, romaji or English"
-        {...fieldProps}
-      />
+      <SearchField label="Search phrases" placeholder="駅, eki or station" {...fieldProps} />
     </>
   );
 

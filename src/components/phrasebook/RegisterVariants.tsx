@@ -51,7 +51,7 @@ export function RegisterVariants({ phraseId, selectedId, onSelect }: Props) {
             key={variant.id}
             role="radio"
             aria-checked={isSelected}
-            aria-label={`${name}: ${variant.jp}`}
+
             onPress={() => onSelect(variant)}
             style={[
               styles.variant,

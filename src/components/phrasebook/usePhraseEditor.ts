@@ -65,7 +65,7 @@ export function usePhraseEditor(original: SavedPhrase | undefined) {
       note: values.note.trim(),
     };
     setStatus("saving");
-    let foundErrors = validateDraft(draft);
+    let foundErrors = validateDraft({ ...draft, reading: edits.reading ?? "" });
     const needsServerCheck = isOnline && Boolean(edits.reading);
     if (Object.keys(foundErrors).length === 0 && needsServerCheck) {
       foundErrors = await checkReading(draft);

@@ -1,4 +1,6 @@
-from pydantic import Field
+from typing import Annotated
+
+from pydantic import Field, StringConstraints
 
 from hanaseba.japanese.annotated_text import PitchMora
 from hanaseba.japanese.conjugation import Form
@@ -6,6 +8,17 @@ from hanaseba.media.schemas import Line
 from hanaseba.schemas import ApiModel
 
 MAX_SEARCH_LENGTH = 100
+
+SearchText = Annotated[str, StringConstraints(max_length=MAX_SEARCH_LENGTH)]
+
+
+class DictionarySearchRequest(ApiModel):
+    search: SearchText = Field(description="Kanji, kana, romaji or English, in any inflection.")
+
+
+class LookupRequest(ApiModel):
+    lemma: SearchText
+    reading: SearchText = Field(description="Of the word as it is inflected in its text.")
 
 
 class KanjiResponse(ApiModel):

@@ -97,7 +97,7 @@ def _summarise_entry(entry: Entry, gloss_term: str) -> str:
             (position, gloss)
             for position, glosses in enumerate(gloss_lists)
             for gloss in glosses
-            if gloss_term[:3] in gloss.lower() and get_gloss_term(gloss) in terms
+            if gloss_term in gloss.lower() and get_gloss_term(gloss) in terms
         )
         if first_match := next(matching_glosses, None):
             position, gloss = first_match

@@ -8,9 +8,8 @@ from sqlalchemy.orm import Session
 
 from hanaseba.catalogue.models import Phrase, Publication, Unit
 from hanaseba.errors import NotFoundError
-from hanaseba.japanese.register import Register
 from hanaseba.phrases.matching import PhraseMatcher, PhraseTerms, build_phrase_terms
-from hanaseba.phrases.schemas import CataloguePhrase, CataloguePhrasePage
+from hanaseba.phrases.schemas import CataloguePhrase, CataloguePhrasePage, PhraseSearchRequest
 
 NOT_FOUND_MESSAGE = "We couldn't find that phrase."
 
@@ -25,26 +24,19 @@ class IndexedPhrase:
 _index_cache: dict[str | None, list[IndexedPhrase]] = {}
 
 
-def search_phrases(
-    session: Session,
-    *,
-    search: str,
-    register: Register | None,
-    theme: str | None,
-    limit: int,
-    offset: int,
-) -> CataloguePhrasePage:
-    matcher = PhraseMatcher(search)
+def search_phrases(session: Session, request: PhraseSearchRequest) -> CataloguePhrasePage:
+    matcher = PhraseMatcher(request.search)
     matches = [
         (quality, item.phrase)
         for item in _load_index(session)
-        if register in (None, item.phrase.speech_register)
-        and theme in (None, item.phrase.theme)
+        if request.speech_register in (None, item.phrase.speech_register)
+        and request.theme in (None, item.phrase.theme)
         and (quality := matcher.rate_match(item.terms))
     ]
     matches.sort(key=lambda match: -match[0])
     return CataloguePhrasePage(
-        items=[phrase for _, phrase in matches[offset : offset + limit]], total_count=len(matches)
+        items=[phrase for _, phrase in matches[request.offset :][: request.limit]],
+        total_count=len(matches),
     )
 
 

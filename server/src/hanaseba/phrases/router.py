@@ -5,13 +5,13 @@ from fastapi import APIRouter, Depends, Query
 
 from hanaseba.accounts.dependencies import CurrentUserId, get_user_id
 from hanaseba.dependencies import DatabaseSession
-from hanaseba.dictionary.schemas import MAX_SEARCH_LENGTH
 from hanaseba.fields import MAX_BATCH_SIZE
-from hanaseba.japanese.register import Register
 from hanaseba.phrases import catalogue, service
 from hanaseba.phrases.schemas import (
+    MAX_OFFSET,
     CataloguePhrase,
     CataloguePhrasePage,
+    PhraseSearchRequest,
     ReadingRequest,
     ReadingResponse,
     SavedPhrasePage,
@@ -19,25 +19,13 @@ from hanaseba.phrases.schemas import (
     SavedPhraseResponse,
 )
 
-PageLimit = Annotated[int, Query(ge=1, le=MAX_BATCH_SIZE)]
-PageOffset = Annotated[int, Query(ge=0, le=1_000_000)]
-
 router = APIRouter(tags=["phrases"], dependencies=[Depends(get_user_id)])
 
 
-@router.get("/catalogue/phrases")
-def search_phrases(
-    session: DatabaseSession,
-    search: Annotated[str, Query(max_length=MAX_SEARCH_LENGTH)] = "",
-    speech_register: Annotated[Register | None, Query(alias="register")] = None,
-    theme: Annotated[str | None, Query(max_length=100)] = None,
-    limit: PageLimit = 30,
-    offset: PageOffset = 0,
-) -> CataloguePhrasePage:
-    """search is Japanese, romaji or English. Without it, every phrase is listed."""
-    return catalogue.search_phrases(
-        session, search=search, register=speech_register, theme=theme, limit=limit, offset=offset
-    )
+@router.post("/catalogue/phrases/search")
+def search_phrases(body: PhraseSearchRequest, session: DatabaseSession) -> CataloguePhrasePage:
+    """Without search text or filters, every phrase is listed."""
+    return catalogue.search_phrases(session, body)
 
 
 @router.get("/catalogue/phrases/{phrase_id}/variants")
@@ -48,7 +36,10 @@ def list_phrase_variants(phrase_id: UUID, session: DatabaseSession) -> list[Cata
 
 @router.get("/saved-phrases")
 def list_saved_phrases(
-    user_id: CurrentUserId, session: DatabaseSession, limit: PageLimit = 100, offset: PageOffset = 0
+    user_id: CurrentUserId,
+    session: DatabaseSession,
+    limit: Annotated[int, Query(ge=1, le=MAX_BATCH_SIZE)] = 100,
+    offset: Annotated[int, Query(ge=0, le=MAX_OFFSET)] = 0,
 ) -> SavedPhrasePage:
     return service.list_saved_phrases(session, user_id=user_id, limit=limit, offset=offset)
 

@@ -4,10 +4,21 @@ from uuid import UUID
 from pydantic import Field
 
 from hanaseba.clock import get_current_time
-from hanaseba.fields import ClientTimestamp, OptionalPhraseText, PhraseText
+from hanaseba.dictionary.schemas import SearchText
+from hanaseba.fields import MAX_BATCH_SIZE, ClientTimestamp, OptionalPhraseText, PhraseText
 from hanaseba.japanese.register import Register
 from hanaseba.media.schemas import Line
 from hanaseba.schemas import ApiModel
+
+MAX_OFFSET = 1_000_000
+
+
+class PhraseSearchRequest(ApiModel):
+    search: SearchText = Field(default="", description="Japanese, romaji or English.")
+    speech_register: Register | None = Field(default=None, alias="register")
+    theme: str | None = Field(default=None, max_length=100)
+    limit: int = Field(default=30, ge=1, le=MAX_BATCH_SIZE)
+    offset: int = Field(default=0, ge=0, le=MAX_OFFSET)
 
 
 class CataloguePhrase(ApiModel):

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 from hanaseba.accounts.users import lock_user
 from hanaseba.catalogue.models import Phrase, Unit
 from hanaseba.errors import NotFoundError
+from hanaseba.japanese.utterance import build_utterance
 from hanaseba.media.private_lines import create_private_line
 from hanaseba.media.schemas import Line
 from hanaseba.phrases.catalogue import NOT_FOUND_MESSAGE
@@ -64,9 +65,7 @@ def delete_saved_phrase(session: Session, *, user_id: UUID, saved_phrase_id: UUI
 def preview_reading(session: Session, *, user_id: UUID, request: ReadingRequest) -> str:
     """Validate as save_phrase does, but keep no audio clip for a draft."""
     with session.begin_nested() as savepoint:
-        line = create_private_line(
-            session, user_id=user_id, text=request.jp, reading=request.reading, meaning=None
-        )
+        line = _create_personal_line(session, user_id, request.jp, request.reading, meaning=None)
         savepoint.rollback()
     return line.reading
 
@@ -80,14 +79,18 @@ def _select_responses() -> Select[*tuple[object, ...]]:
 def _get_line(session: Session, user_id: UUID, request: SavedPhraseRequest) -> Line:
     """A catalogue phrase keeps the catalogue's text and audio."""
     if request.phrase_id is None:
-        return create_private_line(
-            session,
-            user_id=user_id,
-            text=request.jp,
-            reading=request.reading,
-            meaning=request.meaning,
-        )
+        return _create_personal_line(session, user_id, request.jp, request.reading, request.meaning)
     phrase = session.get(Phrase, request.phrase_id)
     if phrase is None:
         raise NotFoundError(NOT_FOUND_MESSAGE)
     return phrase.line
+
+
+def _create_personal_line(
+    session: Session, user_id: UUID, text: str, reading: str | None, meaning: str | None
+) -> Line:
+    # An edit or an undo sends a filled-in reading back, and that can keep letters such as c++.
+    own_reading = None if reading == build_utterance(text).reading else reading
+    return create_private_line(
+        session, user_id=user_id, text=text, reading=own_reading, meaning=meaning
+    )

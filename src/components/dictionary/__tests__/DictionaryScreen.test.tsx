@@ -24,14 +24,14 @@ it("adds an entry to the deck", async () => {
 });
 
 it("says that the dictionary is not imported yet", async () => {
-  await openDictionary(defineRoute("GET", SEARCH_URL, () => ({ isImported: false, matches: [] })));
+  await openDictionary(defineRoute("POST", SEARCH_URL, () => ({ isImported: false, matches: [] })));
 
   expect(await screen.findByText("The dictionary is getting ready")).toBeOnTheScreen();
 });
 
 it("offers Retry when the search fails", async () => {
   await openDictionary(
-    defineRoute("GET", SEARCH_URL, () => createErrorResponse(500, "internal", "Oops.")),
+    defineRoute("POST", SEARCH_URL, () => createErrorResponse(500, "internal", "Oops.")),
   );
 
   expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
