@@ -1,10 +1,69 @@
-import type { StaticScreenProps } from "@react-navigation/native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
+import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
-import { StackHeader } from "@/components/ui/StackHeader";
+import { StatusMessage } from "@/components/ui/StatusMessage";
+import { TabHeader } from "@/components/ui/TabHeader";
+import type { CourseUnit } from "@/data/course";
+import { useCourse } from "@/hooks/useCourse";
+import { ColourScope } from "@/theme/ColourScope";
+import { SCREEN_MARGIN } from "@/theme/tokens";
+import { capitaliseText } from "@/utils/text";
 
-type Props = StaticScreenProps<undefined>;
+import { UnitTile } from "./UnitTile";
 
-export function CourseScreen(_props: Props) {
-  return <Screen header={<StackHeader title="Course" />}>{null}</Screen>;
+const TILE_GAP = 14;
+/** At normal text size; a narrower tile breaks the longest word of a title. */
+const MINIMUM_TILE_WIDTH = 125;
+
+function UnitGrid({ units }: { units: CourseUnit[] }) {
+  const { width, fontScale } = useWindowDimensions();
+  const gridWidth = width - 2 * SCREEN_MARGIN;
+  const halfWidth = Math.floor((gridWidth - TILE_GAP) / 2);
+  const tileWidth = halfWidth >= MINIMUM_TILE_WIDTH * fontScale ? halfWidth : gridWidth;
+  const levels = [...new Set(units.map(({ level }) => level))];
+  return levels.map((level) => (
+    <View key={level} style={styles.section}>
+      <AppText role="heading" variant="overline" tone="secondary">
+        {capitaliseText(level)}
+      </AppText>
+      <View style={styles.grid}>
+        {units
+          .filter((unit) => unit.level === level)
+          .map((unit) => (
+            <ColourScope key={unit.id} unitColour={unit.colour}>
+              <UnitTile unit={unit} width={tileWidth} />
+            </ColourScope>
+          ))}
+      </View>
+    </View>
+  ));
 }
+
+export function CourseScreen() {
+  const course = useCourse();
+  return (
+    <Screen header={<TabHeader title="Course" />}>
+      <QueryView query={course} skeletonHeights={[16, 186, 186, 186]}>
+        {({ units }) =>
+          units.length > 0 ? (
+            <UnitGrid units={units} />
+          ) : (
+            <StatusMessage
+              icon="view-grid-outline"
+              title="No lessons yet"
+              message="The course hasn’t been published. Please check again soon."
+              action={{ label: "Check again", onPress: course.refetch }}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 12, paddingBottom: 4 },
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: TILE_GAP },
+});

@@ -1,0 +1,65 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { PitchLine } from "@/components/ui/PitchLine";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import type { CourseUnit } from "@/data/course";
+import { useAppTheme } from "@/theme/theme";
+import { GAP } from "@/theme/tokens";
+import { formatCount } from "@/utils/text";
+
+import { CoverKanji } from "./CoverKanji";
+
+type Props = { unit: CourseUnit; width: number };
+
+function describeProgress(completedCount: number, lessonCount: number): string {
+  if (completedCount === lessonCount) return "Completed";
+  const total = formatCount(lessonCount, "lesson");
+  return completedCount === 0 ? total : `${completedCount} of ${total}`;
+}
+
+/** Rendered inside the unit's colour scope. */
+export function UnitTile({ unit, width }: Props) {
+  const { colors } = useAppTheme();
+  const navigation = useNavigation();
+  const completedCount = unit.lessons.filter(({ progress }) => progress?.isCompleted).length;
+  const isLocked = unit.lessons.some(({ status }) => status === "locked");
+  const progress = describeProgress(completedCount, unit.lessons.length);
+  return (
+    <Card
+      accessibilityLabel={`${unit.title}, ${progress}${isLocked ? ", needs a subscription" : ""}`}
+      style={[styles.tile, { width, backgroundColor: colors.primaryContainer }]}
+      onPress={() => navigation.navigate("Unit", { unitId: unit.id })}
+    >
+      {isLocked && (
+        <View style={styles.lock}>
+          <Icon name="lock" size={16} colour={colors.primary} />
+        </View>
+      )}
+      <View style={styles.cover}>
+        <PitchLine morae={unit.themeWord.pitch} spacing={19} isKanaHidden />
+        <CoverKanji kanji={unit.coverKanji} size={58} />
+        <AppText variant="heading" isCentred>
+          {unit.title}
+        </AppText>
+        <AppText variant="caption" isCentred>
+          {progress}
+        </AppText>
+      </View>
+      <ProgressBar
+        label={`Progress in ${unit.title}`}
+        fraction={completedCount / unit.lessons.length}
+        trackColour={colors.surface}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { gap: 8, paddingHorizontal: GAP, paddingTop: 18, paddingBottom: 14 },
+  cover: { flexGrow: 1 },
+  lock: { position: "absolute", top: 8, right: 8 },
+});

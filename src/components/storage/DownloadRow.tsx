@@ -1,0 +1,35 @@
+import prettyBytes from "pretty-bytes";
+
+import { CoverKanji } from "@/components/course/CoverKanji";
+import { IconButton } from "@/components/ui/IconButton";
+import { ListRow } from "@/components/ui/ListRow";
+import type { LessonLocation } from "@/data/course";
+import { isDownloaded, type DownloadRecord } from "@/stores/downloads/records";
+import { useTransfersStore } from "@/stores/downloads/transfers";
+import { ColourScope } from "@/theme/ColourScope";
+
+type Props = LessonLocation & { record: DownloadRecord; onRemove: () => void };
+
+export function DownloadRow({ unit, lesson, record, onRemove }: Props) {
+  const isActive = useTransfersStore((transfers) => transfers[lesson.id] !== undefined);
+  const incompleteStatus = isActive ? "Downloading…" : "Interrupted";
+  const details = [
+    unit.title,
+    isDownloaded(record) ? prettyBytes(record.byteCount) : incompleteStatus,
+    ...(lesson.status === "locked" ? ["Needs a subscription"] : []),
+  ];
+  return (
+    <ListRow
+      title={lesson.title}
+      description={details.join(" · ")}
+      leading={
+        <ColourScope unitColour={unit.colour}>
+          <CoverKanji kanji={unit.coverKanji} size={28} />
+        </ColourScope>
+      }
+      trailing={
+        <IconButton icon="trash-can-outline" label={`Remove ${lesson.title}`} onPress={onRemove} />
+      }
+    />
+  );
+}

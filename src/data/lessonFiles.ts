@@ -1,0 +1,48 @@
+import { getServices } from "@/services/services";
+import { parseJson } from "@/storage/storedValue";
+
+import { fetchAudioBytes, getAudioPath } from "./audio";
+import type { LessonResponse } from "./generated";
+import { zLessonResponse } from "./generated/zod.gen";
+
+function getLessonPath(lessonId: string): string {
+  return `lessons/${lessonId}.json`;
+}
+
+/** Resolves to null if the lesson is not downloaded, or if its file fails validation. */
+export async function readLessonFile(lessonId: string): Promise<LessonResponse | null> {
+  const file = await getServices().documents.findFile(getLessonPath(lessonId));
+  return file && parseJson(await file.blob.text(), zLessonResponse);
+}
+
+/** Resolves to the size of the file in bytes. */
+export async function writeLessonFile(lesson: LessonResponse): Promise<number> {
+  const bytes = new TextEncoder().encode(JSON.stringify(lesson));
+  await getServices().documents.writeFile(getLessonPath(lesson.id), bytes);
+  return bytes.byteLength;
+}
+
+export function removeLessonFile(lessonId: string): Promise<void> {
+  return getServices().documents.removeFile(getLessonPath(lessonId));
+}
+
+/** Fetches the clip only if the phone has no copy. Resolves to its size in bytes. */
+export async function downloadClip(audioKey: string, signal: AbortSignal): Promise<number> {
+  const { documents, cache } = getServices();
+  const path = getAudioPath(audioKey);
+  const downloadedFile = await documents.findFile(path);
+  if (downloadedFile) return downloadedFile.blob.size;
+  const cachedFile = await cache.findFile(path);
+  // A copy, not a move, because a player may hold the cached file's URI.
+  const bytes = cachedFile
+    ? new Uint8Array(await cachedFile.blob.arrayBuffer())
+    : await fetchAudioBytes(audioKey, signal);
+  await documents.writeFile(path, bytes);
+  return bytes.byteLength;
+}
+
+export async function removeClip(audioKey: string): Promise<void> {
+  const { documents, cache } = getServices();
+  const path = getAudioPath(audioKey);
+  await Promise.all([documents.removeFile(path), cache.removeFile(path)]);
+}
