@@ -20,7 +20,7 @@ test("acceptance 10: Good schedules a new card a day later, and Again then lapse
   page,
   learner,
 }) => {
-  const getCard = async () => (await learner.callApi("GET", "/review/cards")).items[0];
+  const getCard = async () => (await learner.callApi("POST", "/review/cards/search", {})).items[0];
   await learner.callApi("PUT", `/review/cards/${crypto.randomUUID()}`, WATER);
   await page.clock.install();
   await signIn(page, learner.email);
@@ -58,6 +58,6 @@ test("a due card is graded after a restart without a connection, and syncs later
   await page.reload();
 
   await expect
-    .poll(() => learner.callApi("GET", "/review/cards"))
+    .poll(() => learner.callApi("POST", "/review/cards/search", {}))
     .toMatchObject({ items: [{ intervalDays: 4, reps: 1 }] });
 });

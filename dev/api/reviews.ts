@@ -71,16 +71,16 @@ export function createReviewRoutes(initialCards: Api.ReviewCardResponse[] = []):
       body.grades.forEach(applyGrade);
       return body.grades.flatMap(({ cardId }) => cardsById.get(cardId) ?? []);
     }),
-    defineRoute<Api.SearchCardsData, Api.DeckPage>("GET", "/review/cards", ({ query }) => {
+    defineRoute<Api.SearchCardsData, Api.DeckPage>("POST", "/review/cards/search", ({ body }) => {
       const items = listCards().filter(({ word, meanings }) =>
-        [word, ...meanings].some((text) => text.includes(query.search ?? "")),
+        [word, ...meanings].some((text) => text.includes(body.search ?? "")),
       );
       return { items, totalCount: items.length };
     }),
     defineRoute<Api.FindCardIdData, Api.FindCardIdResponse>(
-      "GET",
-      "/review/card-id",
-      ({ query }) => listCards().find(({ word }) => word === query.word)?.id ?? null,
+      "POST",
+      "/review/cards/lookup",
+      ({ body }) => listCards().find(({ word }) => word === body.word)?.id ?? null,
     ),
     defineRoute<Api.AddCustomCardData, void>("PUT", "/review/cards/{card_id}", ({ path, body }) => {
       cardsById.set(path.card_id, createCard(0, body, { id: path.card_id }));

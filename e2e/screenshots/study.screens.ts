@@ -15,10 +15,10 @@ test("study with an empty deck", async ({ page, learner }) => {
   await captureScreen(page, "study-empty");
   await pressButtons(page, "Practise lesson words");
   await captureScreen(page, "lesson-words-empty");
-  await page.route("**/review/cards?*", () => {});
+  await page.route("**/review/cards/search", () => {});
   await pressButtons(page, /^Back$/, "My deck");
   await captureScreen(page, "deck-loading");
-  await page.route("**/review/cards?*", (route) => route.abort());
+  await page.route("**/review/cards/search", (route) => route.abort());
   await page.getByLabel("Search your deck").fill("water");
   await page.getByText("That didn’t load").waitFor();
   await captureScreen(page, "deck-error");
@@ -47,7 +47,8 @@ test.describe("with a finished lesson", () => {
     await pressButtons(page, "Show answer");
     const summary = page.getByText("Worth another look");
     for (let index = 0; !(await summary.isVisible()); index++) {
-      if (index === 1) await captureScreen(page, "flashcard-back");
+      if (await page.getByText("name", { exact: true }).isVisible())
+        await captureScreen(page, "flashcard-back");
       await pressButtons(page, ["Again", "Good", "Easy", "Good"][index % 4]!);
       const revealButton = page.getByRole("button", { name: "Show answer" });
       await summary.or(revealButton).waitFor();

@@ -41,7 +41,7 @@ export function createDeckQuery(search: string) {
   return infiniteQueryOptions({
     queryKey: [...DECK_QUERY_KEY, "search", search],
     queryFn: ({ pageParam, signal }) =>
-      searchCards({ query: { search, offset: pageParam }, signal }),
+      searchCards({ body: { search, offset: pageParam }, signal }),
     initialPageParam: 0,
     getNextPageParam: ({ items, totalCount }, _pages, offset) =>
       offset + items.length < totalCount ? offset + items.length : undefined,
@@ -52,7 +52,7 @@ export function createDeckQuery(search: string) {
 export function createCardIdQuery({ word, reading }: Headword) {
   return queryOptions({
     queryKey: [...DECK_QUERY_KEY, "cardId", word, reading],
-    queryFn: ({ signal }) => findCardId({ query: { word, reading }, signal }),
+    queryFn: ({ signal }) => findCardId({ body: { word, reading }, signal }),
   });
 }
 

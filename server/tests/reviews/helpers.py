@@ -28,5 +28,5 @@ def sync_grades(learner, *grades):
     return learner.post("/review/sync", json={"grades": grades})
 
 
-def list_cards(learner, **parameters):
-    return learner.get("/review/cards", params=parameters).json()["items"]
+def list_cards(learner, **fields):
+    return learner.post("/review/cards/search", json=fields).json()["items"]

@@ -81,12 +81,13 @@ def test_due_list_page_counts_the_due_cards_after_it(learner, offset, expected):
 
 
 @pytest.mark.parametrize(
-    ("path", "model"), [("/review/due", DueCardsResponse), ("/review/cards", DeckPage)]
+    ("method", "path", "model"),
+    [("GET", "/review/due", DueCardsResponse), ("POST", "/review/cards/search", DeckPage)],
 )
-def test_passed_through_json_equals_the_declared_model(learner, path, model):
+def test_passed_through_json_equals_the_declared_model(learner, method, path, model):
     add_card(learner)
     complete_lesson(learner)
-    body = learner.get(path).json()
+    body = learner.request(method, path, json={}).json()
     assert model.model_validate(body).model_dump(mode="json") == body
 
 
@@ -108,7 +109,7 @@ def test_search_treats_wildcards_and_voicing_as_text(learner, search):
 def test_card_id_is_found_only_for_the_same_reading(learner):
     card_id = add_card(learner, "辛い", "からい", "spicy")
     found_ids = [
-        learner.get("/review/card-id", params={"word": "辛い", "reading": reading}).json()
+        learner.post("/review/cards/lookup", json={"word": "辛い", "reading": reading}).json()
         for reading in ("からい", "つらい")
     ]
     assert found_ids == [card_id, None]

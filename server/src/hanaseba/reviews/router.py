@@ -13,29 +13,26 @@ from hanaseba.dictionary.schemas import KanjiResponse
 from hanaseba.media.scopes import get_lesson_scope
 from hanaseba.reviews import deck, grading, service
 from hanaseba.reviews.schemas import (
-    MAX_WORD_LENGTH,
+    MAX_PAGE_LENGTH,
+    MAX_PAGE_OFFSET,
     CardSchedule,
+    CardWordRequest,
     CustomCardRequest,
     DeckPage,
+    DeckSearchRequest,
     DueCardsResponse,
     GradeBatch,
 )
 
-MAX_PAGE_LENGTH = 100
-
 router = APIRouter(tags=["reviews"])
-
-WordParameter = Annotated[str, Query(max_length=MAX_WORD_LENGTH)]
-PageLimit = Annotated[int, Query(ge=1, le=MAX_PAGE_LENGTH)]
-PageOffset = Annotated[int, Query(ge=0, le=1_000_000)]
 
 
 @router.get("/review/due", response_model=DueCardsResponse)
 def list_due_cards(
     user_id: CurrentUserId,
     session: DatabaseSession,
-    limit: PageLimit = MAX_PAGE_LENGTH,
-    offset: PageOffset = 0,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_LENGTH)] = MAX_PAGE_LENGTH,
+    offset: Annotated[int, Query(ge=0, le=MAX_PAGE_OFFSET)] = 0,
 ) -> Response:
     page = service.list_due_cards(
         session, user_id=user_id, now=get_current_time(), limit=limit, offset=offset
@@ -51,25 +48,24 @@ def sync_grades(
     return grading.sync_grades(session, user_id=user_id, grades=body.grades)
 
 
-@router.get("/review/cards", response_model=DeckPage)
+# Learners' text goes in a POST body, because proxies log URLs.
+@router.post("/review/cards/search", response_model=DeckPage)
 def search_cards(
-    user_id: CurrentUserId,
-    session: DatabaseSession,
-    search: WordParameter = "",
-    limit: PageLimit = 50,
-    offset: PageOffset = 0,
+    body: DeckSearchRequest, user_id: CurrentUserId, session: DatabaseSession
 ) -> Response:
     """Matches Japanese, romaji or English. The earliest dueAt comes first."""
-    page = service.search_cards(session, user_id=user_id, search=search, limit=limit, offset=offset)
+    page = service.search_cards(
+        session, user_id=user_id, search=body.search, limit=body.limit, offset=body.offset
+    )
     return Response(to_json(page), media_type="application/json")
 
 
-@router.get("/review/card-id")
+@router.post("/review/cards/lookup")
 def find_card_id(
-    word: WordParameter, reading: WordParameter, user_id: CurrentUserId, session: DatabaseSession
+    body: CardWordRequest, user_id: CurrentUserId, session: DatabaseSession
 ) -> UUID | None:
     """Null if the word is not in the deck."""
-    return service.find_card_id(session, user_id=user_id, word=word, reading=reading)
+    return service.find_card_id(session, user_id=user_id, word=body.word, reading=body.reading)
 
 
 @router.put("/review/cards/{card_id}", status_code=204)

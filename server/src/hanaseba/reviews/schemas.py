@@ -12,6 +12,9 @@ from hanaseba.reviews.scheduling import Grade
 from hanaseba.schemas import ApiModel
 
 MAX_WORD_LENGTH = 100
+MAX_SEARCH_LENGTH = 100
+MAX_PAGE_LENGTH = 100
+MAX_PAGE_OFFSET = 1_000_000
 
 WordText = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_WORD_LENGTH)
@@ -60,14 +63,23 @@ class DueCardsResponse(ApiModel):
     card_count: int = Field(description="The size of the whole deck.")
 
 
+class DeckSearchRequest(ApiModel):
+    search: str = Field(default="", max_length=MAX_SEARCH_LENGTH)
+    limit: int = Field(default=50, ge=1, le=MAX_PAGE_LENGTH)
+    offset: int = Field(default=0, ge=0, le=MAX_PAGE_OFFSET)
+
+
 class DeckPage(ApiModel):
     items: list[ReviewCardResponse]
     total_count: int
 
 
-class CustomCardRequest(ApiModel):
+class CardWordRequest(ApiModel):
     word: WordText
     reading: WordText
+
+
+class CustomCardRequest(CardWordRequest):
     meaning: PhraseText
 
 

@@ -1,5 +1,6 @@
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
+import { searchCards } from "@/data/generated";
 import { gradeCard } from "@/stores/deck";
 import { retryDelivery, startDelivery, stopDelivery } from "@/stores/outbox/delivery";
 import { loadOutbox, useOutboxStore } from "@/stores/outbox/items";
@@ -149,7 +150,7 @@ describe("flashcards", () => {
       syncRoute.handle(request);
       throw new TypeError("fetch failed");
     });
-    const { api } = await createTestContext({
+    await createTestContext({
       routes: [...routes, { ...syncRoute, handle: handleSync }],
     });
     await loadOutbox();
@@ -164,7 +165,7 @@ describe("flashcards", () => {
     await waitFor(() => expect(useOutboxStore.getState().items).toEqual([]));
     stopDelivery();
 
-    const { items } = await (await api.fetch("http://api.test/review/cards")).json();
+    const { items } = await searchCards({ body: {} });
     expect(handleSync).toHaveBeenCalledTimes(2);
     expect(items.map(({ reps }) => reps)).toEqual(Array(300).fill(1));
   });
