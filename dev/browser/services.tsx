@@ -18,7 +18,11 @@ export function getBrowserApiUrl(port: string): string {
   return hanasebaApiUrl ?? `http://${location.hostname}:${port}`;
 }
 
-const getConnection = () => ({ isOnline: navigator.onLine, isWifi: navigator.onLine });
+const getConnection = () => ({
+  isOnline: navigator.onLine,
+  // Automated runs skip the automatic download, whose synthesis would compete with the test.
+  isWifi: navigator.onLine && !navigator.webdriver,
+});
 
 const network: Network = {
   getConnection: async () => getConnection(),

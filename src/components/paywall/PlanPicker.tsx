@@ -55,7 +55,7 @@ export function PlanPicker({ plans, selectedId, onSelect }: Props) {
       <NoPlans
         icon="cellphone-off"
         title="Purchases aren’t available on this device"
-        message="Subscribe in Hanaseba on an iPhone, and the full course opens here too: it follows your account."
+        message="A subscription follows your account, so one bought on another device opens the full course here too."
       />
     );
   }

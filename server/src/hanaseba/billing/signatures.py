@@ -7,6 +7,7 @@ from typing import Any
 import jwt
 from cryptography import x509
 from cryptography.exceptions import InvalidSignature, UnsupportedAlgorithm
+from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePublicKey
 from cryptography.hazmat.primitives.hashes import SHA256
 from pydantic import AwareDatetime, BaseModel
 
@@ -37,8 +38,7 @@ def decode_signed_payload(signed_payload: str, *, root_fingerprint: str) -> dict
         header = _Header.model_validate(jwt.get_unverified_header(signed_payload))
         chain = [x509.load_der_x509_certificate(base64.b64decode(text)) for text in header.x5c]
         _verify_chain(chain, root_fingerprint)
-        key = jwt.Key.load(chain[0].public_key(), ALGORITHM)
-        payload = jwt.decode(signed_payload, key, [ALGORITHM])
+        payload = jwt.decode(signed_payload, _load_key(chain[0]), [ALGORITHM])
         _verify_validity(chain, _SignedPayload.model_validate(payload).signed_date)
     except (
         jwt.PyJWTError,
@@ -62,6 +62,13 @@ def _verify_chain(chain: list[x509.Certificate], root_fingerprint: str) -> None:
     intermediate.extensions.get_extension_for_oid(INTERMEDIATE_OID)
     leaf.verify_directly_issued_by(intermediate)
     leaf.extensions.get_extension_for_oid(LEAF_OID)
+
+
+def _load_key(leaf: x509.Certificate) -> jwt.Key:
+    public_key = leaf.public_key()
+    if not isinstance(public_key, EllipticCurvePublicKey):
+        raise InvalidProofError("the leaf certificate has no elliptic curve key")
+    return jwt.Key.load(public_key, ALGORITHM)
 
 
 def _verify_validity(chain: list[x509.Certificate], signed_at: datetime) -> None:
