@@ -39,15 +39,23 @@ _DEVOICED_TARGETS = [
 ]
 
 
+class AcousticModelError(ValueError):
+    """The model file is missing or is not an ONNX model."""
+
+
 class AcousticModel:
     def __init__(self, model_path: Path) -> None:
         options = onnxruntime.SessionOptions()
         # A deployment scales by worker processes, one for each core.
         options.intra_op_num_threads = 1
         options.inter_op_num_threads = 1
-        self._session = onnxruntime.InferenceSession(
-            model_path, options, providers=["CPUExecutionProvider"]
-        )
+        try:
+            self._session = onnxruntime.InferenceSession(
+                model_path, options, providers=["CPUExecutionProvider"]
+            )
+        # onnxruntime's exceptions have no base class of their own.
+        except Exception as error:
+            raise AcousticModelError(f"{model_path} is not the acoustic model: {error}") from error
 
     def compute_log_probabilities(self, samples: Samples) -> LogProbabilities:
         """Returns one row a frame, with PADDING_FRAMES more at each end."""

@@ -7,7 +7,7 @@ from itertools import groupby, pairwise
 import numpy as np
 from numpy.typing import NDArray
 
-from hanaseba.japanese.pronunciation import LONG_VOWEL, convert_to_phones
+from hanaseba.japanese.pronunciation import convert_to_phones
 from hanaseba.japanese.utterance import Mora, Utterance
 from hanaseba.speech.phones import PAUSE, TRANSITION_COLUMNS
 from hanaseba.speech.search import (
@@ -21,9 +21,9 @@ from hanaseba.speech.search import (
 )
 from hanaseba.speech.word_matching import WordMatch
 
-# Careful speakers say these as they are spelled: せんせい with its い, and を with a w.
-_SPELLING_PHONES: dict[str, Phones] = {"い": ("i",), "う": ("u",), "を": ("w", "o")}
-_SPELLING_PENALTY = 0.5
+_DIPHTHONGS = {("e", "い"): "ei", ("o", "う"): "ou"}
+_VARIANT_PENALTY = 0.5
+_TRANSITION_FRAMES = 2
 
 
 @dataclass(frozen=True)
@@ -38,6 +38,12 @@ class Segment:
     @property
     def frame_count(self) -> float:
         return self.end_frame - self.start_frame
+
+    @property
+    def inner_frames(self) -> tuple[int, int]:
+        """The start and end without the transitions into and out of the segment."""
+        start = int(self.start_frame) + _TRANSITION_FRAMES
+        return start, max(int(self.end_frame) - _TRANSITION_FRAMES, start)
 
 
 @dataclass(frozen=True)
@@ -69,7 +75,8 @@ def align_morae(trellis: Trellis, match: WordMatch) -> Alignment:
     morae = match.utterance.morae
     phones = convert_to_phones([mora.pronunciation for mora in morae])
     indices = [index for index in match.spoken_mora_indices if phones[index]]
-    lattice = build_lattice(trellis, [_build_slot(morae[i], phones[i]) for i in indices])
+    slots = [_build_slot(morae[i], phones[i], phones[i - 1] if i else ()) for i in indices]
+    lattice = build_lattice(trellis, slots)
     chosen = [lattice.choose_option(position).phones for position in range(len(indices))]
     segments, mismatch = _trace_segments(lattice, chosen)
     spans = _list_mora_spans(segments)
@@ -80,11 +87,17 @@ def align_morae(trellis: Trellis, match: WordMatch) -> Alignment:
     return Alignment(match.utterance, aligned, segments, lattice, mismatch)
 
 
-def _build_slot(mora: Mora, phones: Phones) -> Slot:
-    spelled = _SPELLING_PHONES.get(mora.kana, phones)
-    if spelled == phones or (mora.pronunciation != LONG_VOWEL and mora.kana != "を"):
-        return [Option(phones)]
-    return [Option(phones), Option(spelled, _SPELLING_PENALTY)]
+def _build_slot(mora: Mora, phones: Phones, previous_phones: Phones) -> Slot:
+    """Returns phones and the other ways in which natives say the mora."""
+    variants = set()
+    # せい and こう are heard both as long vowels and as they are spelled.
+    if previous_phones and (vowels := _DIPHTHONGS.get((previous_phones[-1], mora.kana))):
+        variants = {(vowel,) for vowel in vowels}
+    elif mora.kana == "を":
+        variants = {("w", "o")}
+    elif phones[0] == "v":
+        variants = {("b", phones[-1])}
+    return [Option(phones), *(Option(it, _VARIANT_PENALTY) for it in variants - {phones})]
 
 
 def _trace_segments(

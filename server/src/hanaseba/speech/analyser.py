@@ -9,10 +9,10 @@ from hanaseba.speech.analysis import AnalysisOutcome, SpeechAnalysis, SpeechTarg
 from hanaseba.speech.audio import SAMPLE_RATE, Samples
 from hanaseba.speech.feedback import build_feedback
 from hanaseba.speech.front_end import compute_frames
-from hanaseba.speech.scoring import MIN_MATCH, compute_match, compute_score
+from hanaseba.speech.scoring import compute_score, measure_match
 from hanaseba.speech.search import build_trellis
 from hanaseba.speech.transcription.transcriber import Transcriber
-from hanaseba.speech.voice_activity import has_speech_dynamics
+from hanaseba.speech.voice_activity import has_speech_dynamics, has_voice
 from hanaseba.speech.word_matching import match_words
 
 
@@ -32,35 +32,49 @@ class SpeechAnalyser:
 
         Raises ValueError for a target that has nothing to pronounce or whose overrides do not fit.
         """
-        no_speech = SpeechAnalysis(
-            outcome=AnalysisOutcome.NO_SPEECH,
-            transcript="",
-            score=0,
-            issues=[],
-            target_index=None,
-            morae=[],
-            audio_seconds=len(samples) / SAMPLE_RATE,
-        )
         if not has_speech_dynamics(samples):
-            return no_speech
+            return _build_plain_analysis(samples, AnalysisOutcome.NO_SPEECH)
         frames = compute_frames(self._model, samples)
-        changes: dict[str, object] = {"outcome": AnalysisOutcome.FREE_SPEECH}
+        outcome, score, target_index = AnalysisOutcome.FREE_SPEECH, 0, None
         if targets:
             trellis = build_trellis(frames.log_probabilities)
-            matches = [match_words(trellis, target) for target in targets]
-            index = max(range(len(matches)), key=lambda index: matches[index].search_score)
-            match = 0.0
-            if matches[index].spoken_mora_indices:
-                alignment = align_morae(trellis, matches[index])
-                match = compute_match(frames, alignment)
-                if match >= MIN_MATCH:
-                    return build_feedback(samples, frames, alignment, index)
-            changes = {
-                "outcome": AnalysisOutcome.UNMATCHED,
-                "score": compute_score(match, []),
-                "target_index": index,
-            }
-        transcript = self._transcriber.transcribe(frames.log_probabilities, expected_replies)
+            choices = [match_words(trellis, target) for target in targets]
+            closest = max(choices, key=lambda choice: choice.search_score)
+            outcome, target_index = AnalysisOutcome.UNMATCHED, choices.index(closest)
+            if closest.spoken_mora_indices:
+                alignment = align_morae(trellis, closest)
+                match = measure_match(frames, alignment)
+                if match.is_recognisable:
+                    analysis = build_feedback(samples, frames, alignment, match, target_index)
+                    if _has_pitch(analysis) or has_voice(samples):
+                        return analysis
+                score = compute_score(match)
+        transcript = has_voice(samples) and self._transcriber.transcribe(
+            frames.log_probabilities, expected_replies
+        )
         if not transcript:
-            return no_speech
-        return no_speech.model_copy(update=changes | {"transcript": transcript})
+            return _build_plain_analysis(samples, AnalysisOutcome.NO_SPEECH)
+        return _build_plain_analysis(samples, outcome, transcript, score, target_index)
+
+
+def _has_pitch(analysis: SpeechAnalysis) -> bool:
+    """Saves has_voice from tracking the pitch a second time."""
+    return any(value is not None for mora in analysis.morae for value in mora.semitones)
+
+
+def _build_plain_analysis(
+    samples: Samples,
+    outcome: AnalysisOutcome,
+    transcript: str = "",
+    score: int = 0,
+    target_index: int | None = None,
+) -> SpeechAnalysis:
+    return SpeechAnalysis(
+        outcome=outcome,
+        transcript=transcript,
+        score=score,
+        issues=[],
+        target_index=target_index,
+        morae=[],
+        audio_seconds=len(samples) / SAMPLE_RATE,
+    )

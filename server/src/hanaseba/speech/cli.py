@@ -9,6 +9,7 @@ from typing import Annotated
 import typer
 from tqdm import tqdm
 
+from hanaseba.speech.acoustic_model import AcousticModelError
 from hanaseba.speech.analyser import SpeechAnalyser
 from hanaseba.speech.audio import decode_audio
 from hanaseba.speech.manifest import ManifestError, ManifestRow, read_manifest
@@ -38,10 +39,10 @@ def analyse_manifest(
     """
     try:
         rows = read_manifest(manifest_path)
-    except ManifestError as error:
+        analyser = SpeechAnalyser(model_path)
+    except (ManifestError, AcousticModelError) as error:
         typer.echo(f"Error: {error}", err=True)
         raise typer.Exit(1) from error
-    analyser = SpeechAnalyser(model_path)
     for row in tqdm(rows, unit="clip", file=sys.stderr):
         result = {"audioPath": row.audio_path, **_analyse_row(analyser, row, manifest_path.parent)}
         tqdm.write(json.dumps(result, ensure_ascii=False), file=sys.stdout)

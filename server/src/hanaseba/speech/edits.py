@@ -113,7 +113,7 @@ def is_phrase_end(alignment: Alignment, position: int) -> bool:
     )
 
 
-def _is_paused_after(alignment: Alignment, position: int) -> bool:
+def is_paused_after(alignment: Alignment, position: int) -> bool:
     """The start and the end of the recording count as pauses."""
     morae = alignment.morae
     is_inside = 0 <= position < len(morae) - 1
@@ -141,7 +141,7 @@ def _list_replacements(alignment: Alignment, position: int) -> Iterator[Edit]:
     previous_phone = alignment.morae[position - 1].phones[-1] if position > 0 else None
     if pronunciation == GEMINATE_MORA:
         # A pause here is a small っ that was held for a long time.
-        if not _is_paused_after(alignment, position - 1) and not _is_paused_after(
+        if not is_paused_after(alignment, position - 1) and not is_paused_after(
             alignment, position
         ):
             yield Edit(EditKind.DROPPED_GEMINATE, position, end, ())

@@ -7,7 +7,7 @@ from hanaseba.speech.fluency import find_fluency_issues
 from hanaseba.speech.front_end import Frames
 from hanaseba.speech.mora_feedback import SpokenMora, list_spoken_morae
 from hanaseba.speech.pitch.feedback import analyse_pitch
-from hanaseba.speech.scoring import compute_match, compute_score
+from hanaseba.speech.scoring import Match, compute_score
 from hanaseba.speech.slip_detection import find_suspects
 from hanaseba.speech.timeline import Timeline
 from hanaseba.speech.word_feedback import (
@@ -19,7 +19,7 @@ from hanaseba.speech.word_feedback import (
 
 
 def build_feedback(
-    samples: Samples, frames: Frames, alignment: Alignment, target_index: int
+    samples: Samples, frames: Frames, alignment: Alignment, match: Match, target_index: int
 ) -> SpeechAnalysis:
     timeline = frames.timeline
     suspects = find_suspects(frames, alignment)
@@ -52,7 +52,7 @@ def build_feedback(
     return SpeechAnalysis(
         outcome=AnalysisOutcome.MATCHED,
         transcript=write_transcript(words),
-        score=compute_score(compute_match(frames, alignment), suspects),
+        score=compute_score(match, suspects),
         issues=[*corrections, *pitch_hints, *find_fluency_issues(frames, alignment, words)],
         target_index=target_index,
         morae=morae,

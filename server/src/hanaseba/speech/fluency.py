@@ -6,7 +6,7 @@ from itertools import groupby, pairwise
 
 from hanaseba.issues import Issue, IssueType
 from hanaseba.japanese.grouping import is_phrase_start
-from hanaseba.speech.alignment import AlignedMora, Alignment
+from hanaseba.speech.alignment import AlignedMora, Alignment, Segment
 from hanaseba.speech.front_end import Frames
 from hanaseba.speech.phones import BLANK_COLUMN, GEMINATE, PAUSE, TRANSITIONS
 from hanaseba.speech.word_feedback import SpokenWord, build_issue
@@ -24,11 +24,9 @@ _RESTART_NOTE = "You started this part again. Say it once in your head, then go 
 _SLOW_NOTE = "Good and careful. Now try it a little faster, keeping every beat the same length."
 
 
-def list_extra_phones(frames: Frames, start_frame: float, end_frame: float) -> list[str]:
-    """Returns the phones that the model heard between the frames, whatever the target."""
-    tokens = frames.log_probabilities[int(start_frame) + 2 : max(int(end_frame) - 2, 0)].argmax(
-        axis=1
-    )
+def list_extra_phones(frames: Frames, pause: Segment) -> list[str]:
+    """Returns the phones that the model heard in a pause of the target."""
+    tokens = frames.log_probabilities[slice(*pause.inner_frames)].argmax(axis=1)
     phones = (TRANSITIONS[token][1] for token in tokens if token != BLANK_COLUMN)
     return [phone for phone, _ in groupby(phones) if phone not in (PAUSE, GEMINATE)]
 
@@ -46,34 +44,28 @@ def find_fluency_issues(
         return build_issue(IssueType.FLUENCY, code, note, covered, frames.timeline)
 
     morae = alignment.morae
-    issues = [
-        describe("restart", _RESTART_NOTE, aligned, aligned)
-        for position, aligned in enumerate(morae)
-        if _is_restart(frames, morae, position)
-    ]
-    issues += [
-        describe("pause", _PAUSE_NOTE, before, after)
-        for position, (before, after) in enumerate(pairwise(morae), start=1)
-        if _is_inside_phrase(alignment, before, after)
-        and frames.timeline.measure_seconds(before.end_frame, after.start_frame)
-        > _MIN_PAUSE_SECONDS
-        and not _is_restart(frames, morae, position)
-    ]
+    issues = []
+    for pause, following in pairwise(alignment.segments):
+        if pause.phone != PAUSE:
+            continue
+        position = following.positions[0]
+        before, after = morae[max(position - 1, 0)], morae[position]
+        seconds = frames.timeline.measure_seconds(pause.start_frame, pause.end_frame)
+        if _is_restart(list_extra_phones(frames, pause), morae, position):
+            issues.append(describe("restart", _RESTART_NOTE, after, after))
+        elif seconds > _MIN_PAUSE_SECONDS and _is_inside_phrase(alignment, before, after):
+            issues.append(describe("pause", _PAUSE_NOTE, before, after))
     seconds = sum(frames.timeline.measure_seconds(it.start_frame, it.end_frame) for it in morae)
     if len(morae) >= _MIN_MORAE_FOR_RATE and len(morae) < _MIN_MORAE_PER_SECOND * seconds:
         issues.append(describe("slow_speech", _SLOW_NOTE, morae[0], morae[-1]))
     return issues
 
 
-def _is_restart(frames: Frames, morae: Sequence[AlignedMora], position: int) -> bool:
-    """Returns whether the speech in the pause before position repeats the morae around it."""
-    start_frame = morae[position - 1].end_frame if position > 0 else 0
-    extra = list_extra_phones(frames, start_frame, morae[position].start_frame)
-    if len(extra) < _MIN_RESTART_PHONES:
-        return False
-    nearby = morae[max(position - len(extra), 0) : position + len(extra)]
+def _is_restart(extra_phones: list[str], morae: Sequence[AlignedMora], position: int) -> bool:
+    """Returns whether the phones in the pause before position repeat the morae around it."""
+    nearby = morae[max(position - len(extra_phones), 0) : position + len(extra_phones)]
     phones = [phone for aligned in nearby for phone in aligned.phones]
-    repeated_count = SequenceMatcher(None, extra, phones).find_longest_match().size
+    repeated_count = SequenceMatcher(None, extra_phones, phones).find_longest_match().size
     return repeated_count >= _MIN_RESTART_PHONES
 
 

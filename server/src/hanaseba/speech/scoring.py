@@ -1,28 +1,57 @@
-"""Turns an alignment and its suspected slips into a score from 0 to 100."""
+"""Scores how closely a recording matches its target, from 0 to 100."""
 
 import math
 from collections.abc import Sequence
+from dataclasses import dataclass
 
 from hanaseba.speech.alignment import Alignment
+from hanaseba.speech.fluency import list_extra_phones
 from hanaseba.speech.front_end import Frames
+from hanaseba.speech.phones import PAUSE
 from hanaseba.speech.slip_detection import Suspect
 
-MIN_MATCH = 0.35
+# On the fit split the mismatch per mora is below 3 for 92% of correct sentences, which these
+# values score at 87, and around 10 for unrelated text.
 _HALF_SCORE_MISMATCH = 11.0
-_MISMATCH_EXPONENT = 4
-_SLIP_COST = 0.22
+_MISMATCH_EXPONENT = 1.5
+# Without these, one slip in a word of two morae would look like unrelated speech.
+_PRIOR_MORA_COUNT = 2
+# A complete target may come with this many other phones, as えーと has, and with a false start.
+_FILLER_PHONE_COUNT = 5
+_MIN_RECOGNISABILITY = 0.35
+# The share of the score that a certain slip costs. A doubtful one costs part of it.
+_SLIP_COST = 0.2
 
 
-def compute_match(frames: Frames, alignment: Alignment) -> float:
-    """Returns how much of the target the recording resembles, from 0 to 1."""
-    morae = alignment.morae
-    mismatch = alignment.sum_mismatch(morae[0].start_frame - 2, morae[-1].end_frame + 2)
-    similarity = 1 / (
-        1 + (mismatch / (len(morae) + 1) / _HALF_SCORE_MISMATCH) ** _MISMATCH_EXPONENT
+@dataclass(frozen=True)
+class Match:
+    """Both values run from 0 to 1."""
+
+    similarity: float  # How much of what was said is the target.
+    coverage: float  # How much of the target was said.
+
+    @property
+    def is_recognisable(self) -> bool:
+        """Whether this is an attempt at the target, which may be unfinished."""
+        return self.similarity * math.sqrt(self.coverage) >= _MIN_RECOGNISABILITY
+
+
+def measure_match(frames: Frames, alignment: Alignment) -> Match:
+    pauses = [segment for segment in alignment.segments if segment.phone == PAUSE]
+    coverage = len(alignment.morae) / len(alignment.utterance.morae)
+
+    mismatch = float(alignment.mismatch.sum()) - sum(
+        alignment.sum_mismatch(*pause.inner_frames) for pause in pauses
     )
-    return similarity * len(morae) / len(alignment.utterance.morae)
+    mora_mismatch = max(mismatch, 0) / (len(alignment.morae) + _PRIOR_MORA_COUNT)
+    fit = 1 / (1 + (mora_mismatch / _HALF_SCORE_MISMATCH) ** _MISMATCH_EXPONENT)
+
+    phone_count = len(alignment.segments) - len(pauses)
+    extra_count = sum(len(list_extra_phones(frames, pause)) for pause in pauses)
+    excess_count = max(extra_count - (_FILLER_PHONE_COUNT + phone_count) * coverage**3, 0)
+    return Match(fit * phone_count / (phone_count + excess_count), coverage)
 
 
-def compute_score(match: float, suspects: Sequence[Suspect]) -> int:
-    factors = (1 - _SLIP_COST / (1 + math.exp(-2 * suspect.confidence)) for suspect in suspects)
-    return round(100 * match * math.prod(factors))
+def compute_score(match: Match, suspects: Sequence[Suspect] = ()) -> int:
+    factors = (1 - _SLIP_COST * (1 + math.tanh(it.confidence)) / 2 for it in suspects)
+    return round(100 * match.similarity * match.coverage * math.prod(factors))

@@ -3,11 +3,14 @@
 from dataclasses import dataclass
 
 from hanaseba.speech.alignment import Alignment
-from hanaseba.speech.edits import Edit, EditKind, compute_margin, list_edits
+from hanaseba.speech.candidates import Candidate, Family, get_family, list_candidates
+from hanaseba.speech.classifier import load_classifier
+from hanaseba.speech.edits import Edit
+from hanaseba.speech.features import extract_features
 from hanaseba.speech.front_end import Frames
 
-_MARGIN_THRESHOLD = 20.0
-_LENGTH_KINDS = (EditKind.SHORTENED_VOWEL, EditKind.LENGTHENED_VOWEL)
+# Below this confidence an edit would not change the score by a point.
+_MIN_CONFIDENCE = -3.0
 
 
 @dataclass(frozen=True)
@@ -19,19 +22,33 @@ class Suspect:
 
 def find_suspects(frames: Frames, alignment: Alignment) -> list[Suspect]:
     """Returns the likeliest edit of each neighbourhood, most confident first."""
-    candidates = [
-        Suspect(edit, (compute_margin(alignment, edit) - _MARGIN_THRESHOLD) / 3)
-        for position in range(len(alignment.morae))
-        for edit in list_edits(alignment, position)
-        if edit.kind not in _LENGTH_KINDS
-    ]
-    suspects: list[Suspect] = []
-    for candidate in sorted(candidates, key=lambda suspect: -suspect.confidence):
-        if not any(_are_adjacent(candidate.edit, suspect.edit) for suspect in suspects):
-            suspects.append(candidate)
+    candidates = list_candidates(alignment, range(len(alignment.morae)))
+    features = extract_features(frames, alignment, candidates)
+    remaining: list[tuple[float, Candidate]] = []
+    for family in Family:
+        indices = [i for i, it in enumerate(candidates) if get_family(it.edit) == family]
+        confidences = load_classifier(family).compute_confidences([features[i] for i in indices])
+        remaining += [
+            (float(it), candidates[i]) for i, it in zip(indices, confidences, strict=True)
+        ]
+
+    suspects = []
+    remaining.sort(key=lambda item: -item[0])
+    while remaining and remaining[0][0] > _MIN_CONFIDENCE:
+        confidence, best = remaining[0]
+        rivals = [it for _, it in remaining if it.edit.is_adjacent(best.edit)]
+        edit = _name_edit(best, rivals)
+        suspects.append(Suspect(edit, confidence))
+        remaining = [
+            (other_confidence, it)
+            for other_confidence, it in remaining[1:]
+            if it not in rivals and not it.edit.is_adjacent(edit)
+        ]
     return suspects
 
 
-def _are_adjacent(first: Edit, second: Edit) -> bool:
-    """Adjacent edits share a transition, so one slip is evidence for both."""
-    return first.start <= second.end and second.start <= first.end
+def _name_edit(best: Candidate, rivals: list[Candidate]) -> Edit:
+    """The classifier says that a sound was wrong, and the acoustic model says which was made."""
+    if get_family(best.edit) != Family.SOUND:
+        return best.edit
+    return max(rivals, key=lambda it: it.margin).edit

@@ -1,10 +1,11 @@
-"""Tells speech from silence and steady noise by the course of its energy."""
+"""Tells speech from silence and steady noise by its energy and voicing."""
 
 import numpy as np
 from numpy.typing import NDArray
 
-from hanaseba.speech.acoustic_model import FRAME_SAMPLES
+from hanaseba.speech.acoustic_model import FRAME_SAMPLES, FRAME_SECONDS
 from hanaseba.speech.audio import Samples
+from hanaseba.speech.pitch.contour import track_pitch
 
 _SMOOTHING_FRAMES = 5
 _SILENCE_DECIBELS = -100.0
@@ -15,6 +16,8 @@ _NOISE_PERCENTILE = 10
 _THRESHOLD_DEPTH_DECIBELS = (40.0, 20.0)
 # Kept on each side of a sound: enough for a devoiced す, and for both halves of a slow っ.
 _KEPT_SILENCE_FRAMES = 25
+_VOICE_SEARCH_SECONDS = 3.0
+_MIN_VOICED_FRAMES = 3
 
 
 def compute_levels(samples: Samples) -> NDArray[np.float64]:
@@ -31,6 +34,15 @@ def has_speech_dynamics(samples: Samples) -> bool:
     levels = compute_levels(samples)
     dynamic_range = levels.max() - np.percentile(levels, _NOISE_PERCENTILE)
     return bool(levels.max() > _MIN_SPEECH_DECIBELS and dynamic_range > _MIN_DYNAMIC_RANGE_DECIBELS)
+
+
+def has_voice(samples: Samples) -> bool:
+    """Returns whether the loudest part has a pitch. The model hears たた in bursts of noise."""
+    loudest_seconds = int(compute_levels(samples).argmax()) * FRAME_SECONDS
+    voiced_seconds, _ = track_pitch(
+        samples, loudest_seconds - _VOICE_SEARCH_SECONDS, loudest_seconds + _VOICE_SEARCH_SECONDS
+    )
+    return len(voiced_seconds) >= _MIN_VOICED_FRAMES
 
 
 def find_active_frames(samples: Samples) -> NDArray[np.intp]:

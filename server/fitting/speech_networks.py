@@ -1,0 +1,145 @@
+"""Fits one family's classifier, and sets its threshold by cross-validation."""
+
+import warnings
+import zlib
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+
+import numpy as np
+from numpy.typing import NDArray
+from sklearn.exceptions import ConvergenceWarning
+from sklearn.feature_extraction import DictVectorizer
+from sklearn.linear_model import LogisticRegression
+from sklearn.neural_network import MLPClassifier
+
+from fitting.speech_examples import Example, Trial
+from hanaseba.speech.candidates import Family
+from hanaseba.speech.classifier import Classifier
+
+# The share of correct sentences that each family may flag. Together they stay under 8%, and the
+# slips of timing, which learners make most, get half.
+_FALSE_ALARM_RATES = {
+    Family.SOUND: 0.036,
+    Family.DROPPED_GEMINATE: 0.005,
+    Family.ADDED_GEMINATE: 0.010,
+    Family.SHORTENED_VOWEL: 0.016,
+    Family.LENGTHENED_VOWEL: 0.015,
+}
+# Few correct words or clean sentences are ever flagged, so weighting them less lowers the
+# threshold for short and clear recordings. Timing is more regular in them than sound is.
+_SOUND_DOMAIN_WEIGHTS = {"word": 0.3, "synthetic": 0.15, "synthetic_word": 0.3}
+_TIMING_DOMAIN_WEIGHTS = {"word": 0.1, "synthetic": 0.01, "synthetic_word": 0.1}
+_SPOKEN_SLIP_WEIGHT = 4.0
+_MAX_REFERENCE_CHARACTERS = 20
+_FOLD_COUNT = 3
+_NETWORK_COUNT = 3
+_HIDDEN_UNIT_COUNT = 16
+_UPDATE_COUNT = 800
+_BATCH_SIZE = 256
+# Too sparse to help with timing.
+_SOUND_ONLY_FEATURES = ("pair", "spoken", "expected onset")
+
+
+@dataclass(frozen=True)
+class FittedFamily:
+    classifier: Classifier
+    # For each trial, its highest confidence from a classifier that did not see its group.
+    trial_confidences: NDArray[np.float64]
+
+
+def fit_family(family: Family, trials: Sequence[Trial]) -> FittedFamily:
+    rows = [
+        (index, example)
+        for index, trial in enumerate(trials)
+        for example in trial.examples
+        if example.family == family
+    ]
+    vectorizer = DictVectorizer(sparse=False, dtype=np.float32)
+    inputs = vectorizer.fit_transform([example.features for _, example in rows])
+    names = np.array(vectorizer.feature_names_)
+    is_kept = [
+        family == Family.SOUND or not name.startswith(_SOUND_ONLY_FEATURES) for name in names
+    ]
+    inputs, names = inputs[:, is_kept], names[is_kept]
+    labels = np.array([example.is_slip for _, example in rows])
+    weights = np.array([_weigh_example(trials[index], example) for index, example in rows])
+    trial_indices = np.array([index for index, _ in rows])
+    folds = np.array([zlib.crc32(it.clip.group.encode()) % _FOLD_COUNT for it in trials])
+
+    def fit_rows(is_selected: NDArray[np.bool_]) -> Classifier:
+        return _fit_ensemble(names, inputs[is_selected], labels[is_selected], weights[is_selected])
+
+    confidences = np.full(len(trials), -np.inf)
+    for fold in range(_FOLD_COUNT):
+        is_held_out = folds[trial_indices] == fold
+        outputs = fit_rows(~is_held_out & (weights > 0)).compute_outputs(inputs[is_held_out])
+        np.maximum.at(confidences, trial_indices[is_held_out], outputs)
+    reference = confidences[[is_reference(trial) for trial in trials]]
+    threshold = float(np.quantile(reference, 1 - _FALSE_ALARM_RATES[family], method="higher"))
+    classifier = fit_rows(weights > 0)
+    return FittedFamily(
+        replace(classifier, output_bias=classifier.output_bias - threshold), confidences - threshold
+    )
+
+
+def is_reference(trial: Trial) -> bool:
+    """Returns whether trial is a real, correct sentence of everyday length, at either speed."""
+    clip = trial.clip
+    is_short = clip.domain == "general" and len(clip.spoken.text) <= _MAX_REFERENCE_CHARACTERS
+    is_sentence = clip.domain == "everyday" or is_short
+    return is_sentence and clip.condition != "noisy" and not trial.slip_kind
+
+
+def _weigh_example(trial: Trial, example: Example) -> float:
+    if example.is_slip:
+        return _SPOKEN_SLIP_WEIGHT if trial.is_slip_spoken else 1.0
+    if trial.slip_kind:
+        # Next to a real slip, another edit is neither right nor a false alarm.
+        return 0.0
+    weights = _SOUND_DOMAIN_WEIGHTS if example.family == Family.SOUND else _TIMING_DOMAIN_WEIGHTS
+    return weights.get(trial.clip.domain, 1.0)
+
+
+def _fit_ensemble(
+    names: NDArray[np.str_],
+    inputs: NDArray[np.float32],
+    labels: NDArray[np.bool_],
+    weights: NDArray[np.float64],
+) -> Classifier:
+    """Returns the mean of a logistic regression and of several networks, as one network."""
+    is_indicator = np.isin(inputs, (0, 1)).all(axis=0)
+    means = inputs.mean(axis=0)
+    scales = np.where(is_indicator, 1, np.maximum(inputs.std(axis=0), 1e-3))
+    scaled = (inputs - means) / scales
+
+    linear = LogisticRegression(C=0.3, solver="newton-cholesky", tol=1e-3)
+    linear.fit(scaled, labels, sample_weight=weights)
+    # A linear function z is max(z, 0) - max(-z, 0).
+    signs = np.array([1, -1])
+    hidden_weights, hidden_biases = [linear.coef_.T * signs], [linear.intercept_ * signs]
+    output_weights, output_bias = [signs / 2], 0.0
+    for seed in range(_NETWORK_COUNT):
+        network = MLPClassifier(
+            (_HIDDEN_UNIT_COUNT,),
+            alpha=0.1,
+            batch_size=_BATCH_SIZE,
+            learning_rate_init=5e-3,
+            max_iter=max(8, _UPDATE_COUNT * _BATCH_SIZE // len(labels)),
+            random_state=seed,
+        )
+        # Stopping after a fixed number of updates is the regularisation.
+        with warnings.catch_warnings(action="ignore", category=ConvergenceWarning):
+            network.fit(scaled, labels, sample_weight=weights)
+        hidden_weights.append(network.coefs_[0])
+        hidden_biases.append(network.intercepts_[0])
+        output_weights.append(network.coefs_[1][:, 0] / (2 * _NETWORK_COUNT))
+        output_bias += float(network.intercepts_[1][0]) / (2 * _NETWORK_COUNT)
+
+    unscaled_weights = np.hstack(hidden_weights) / scales[:, np.newaxis]
+    return Classifier(
+        feature_names=names,
+        hidden_weights=unscaled_weights.astype(np.float32),
+        hidden_biases=(np.concatenate(hidden_biases) - means @ unscaled_weights).astype(np.float32),
+        output_weights=np.concatenate(output_weights).astype(np.float32),
+        output_bias=output_bias,
+    )
