@@ -23,10 +23,10 @@ from hanaseba.speech.pitch.contour import Contour
 from hanaseba.speech.pitch.features import compute_features
 
 FOLD_COUNT = 4
-# Cross-validated: logistic regression finds 86% of wrong accents on words, and this finds 93%.
+# In cross-validation this finds 7 points more wrong accents on words than logistic regression.
 HIDDEN_UNIT_COUNT = 16
 L2_PENALTY = 5.0
-# The shares of correct recordings that may get a hint, with a margin under the targets of 5% and 10%.
+# The shares of correct recordings that may get a hint, under the targets of 5% and 10%.
 WORD_FALSE_ALARM_RATE = 0.03
 SENTENCE_FALSE_ALARM_RATE = 0.05
 

@@ -4,9 +4,9 @@ from pathlib import Path
 
 import pytest
 
-from hanaseba.catalogue.content.checks import check_course
+from hanaseba.catalogue.content.checks import check_course, check_units
 from hanaseba.catalogue.content.faults import ContentError
-from hanaseba.catalogue.content.loader import load_course
+from hanaseba.catalogue.content.loader import load_course, read_course_files
 
 CONTENT_DIRECTORY = Path(__file__).parents[3] / "content"
 UNIT_FILE = "units/1-cafe/unit.yaml"
@@ -68,13 +68,19 @@ passage:
 
 @pytest.fixture
 def content_directory(tmp_path):
-    shutil.copytree(
-        CONTENT_DIRECTORY, tmp_path, ignore=shutil.ignore_patterns("units"), dirs_exist_ok=True
-    )
     for name, text in FILES.items():
         (tmp_path / name).parent.mkdir(parents=True, exist_ok=True)
         (tmp_path / name).write_text(text, encoding="utf-8")
     return tmp_path
+
+
+def copy_dialogue_content(content_directory):
+    for name in ("dialogue", "topics"):
+        shutil.copytree(CONTENT_DIRECTORY / name, content_directory / name)
+
+
+def list_faults(content_directory):
+    return check_units(read_course_files(content_directory))
 
 
 def edit_file(content_directory, name, old, new):
@@ -83,13 +89,16 @@ def edit_file(content_directory, name, old, new):
 
 
 def test_valid_course_is_counted(content_directory):
+    copy_dialogue_content(content_directory)
+
     report = check_course(content_directory)
 
-    assert report.model_dump(exclude={"scenario_count"}) == {
+    assert report.model_dump() == {
         "unitCount": 1,
         "lessonCount": 1,
         "phraseCount": 2,
         "vocabItemCount": 1,
+        "scenarioCount": 0,
         "errors": [],
     }
 
@@ -103,6 +112,7 @@ def test_shipped_course_has_no_faults():
     [
         ("      en: Water, please.\n", "", "steps[0].target.en", "required"),
         ("title: Ordering", "title: Ordering\ntitel: x", "titel", "not permitted"),
+        ("title: Ordering", "title:", "title", "is empty"),
         ("type: quiz", "type: game", "steps[2]", "type must be listen"),
         ("[Beer, Tea]", "[Beer, No]", "steps[2].choices[1]", "quotation marks"),
         ("[Beer, Tea]", "[Beer, Beer]", "steps[2].choices", "duplicate choice"),
@@ -130,7 +140,7 @@ def test_shipped_course_has_no_faults():
 def test_lesson_fault_names_its_file_field_and_cause(content_directory, old, new, field, cause):
     edit_file(content_directory, LESSON_FILE, old, new)
 
-    [fault] = check_course(content_directory).errors
+    [fault] = list_faults(content_directory)
 
     assert (fault.file, fault.field) == (LESSON_FILE, field)
     assert cause in fault.message
@@ -139,7 +149,7 @@ def test_lesson_fault_names_its_file_field_and_cause(content_directory, old, new
 def test_polite_ending_in_a_casual_phrase_is_a_fault(content_directory):
     edit_file(content_directory, PHRASES_FILE, "ありがとう。", "たすかりました。")
 
-    [fault] = check_course(content_directory).errors
+    [fault] = list_faults(content_directory)
 
     assert (fault.file, fault.field) == (PHRASES_FILE, "[0].casual.jp")
 
@@ -148,13 +158,24 @@ def test_duplicates_across_files_are_reported_in_the_later_file(content_director
     copy_file = "units/1-cafe/lessons/3-copy.yaml"
     shutil.copy(content_directory / LESSON_FILE, content_directory / copy_file)
 
-    faults = check_course(content_directory).errors
+    faults = list_faults(content_directory)
 
     assert [(fault.file, fault.field) for fault in faults] == [
         (copy_file, "slug"),
         (copy_file, "vocabulary[0].slug"),
         (copy_file, "vocabulary[0].word"),
     ]
+
+
+def test_scenario_of_an_unknown_unit_is_a_fault(content_directory):
+    copy_dialogue_content(content_directory)
+    scenario_path = min((CONTENT_DIRECTORY / "scenarios").glob("*.yaml"))
+    (content_directory / "scenarios").mkdir()
+    shutil.copy(scenario_path, content_directory / "scenarios/1-scenario.yaml")
+
+    [fault] = check_course(content_directory).errors
+
+    assert (fault.file, fault.field) == ("scenarios/1-scenario.yaml", "unit")
 
 
 def test_lessons_are_ordered_by_number_rather_than_by_name(content_directory):

@@ -5,7 +5,7 @@ from pathlib import Path
 from hanaseba.catalogue.content.duplicate_checks import check_duplicates
 from hanaseba.catalogue.content.faults import ContentFault
 from hanaseba.catalogue.content.line_checks import check_examples, check_readings, check_registers
-from hanaseba.catalogue.content.loader import read_course_files
+from hanaseba.catalogue.content.loader import CourseFiles, read_course_files
 from hanaseba.catalogue.content.traversal import format_field_path
 from hanaseba.dialogue.checks import check_dialogue_content
 from hanaseba.schemas import ApiModel
@@ -25,14 +25,7 @@ class CourseReport(ApiModel):
 def check_course(content_directory: Path) -> CourseReport:
     files = read_course_files(content_directory)
     faults = [
-        *files.faults,
-        *(
-            ContentFault(file=file, field=format_field_path(path), message=message)
-            for file, content in files.contents_by_file.items()
-            for check in (check_readings, check_registers, check_examples)
-            for path, message in check(content)
-        ),
-        *check_duplicates(files.contents_by_file),
+        *check_units(files),
         *check_dialogue_content(content_directory, [unit.slug for unit in files.units]),
     ]
     lessons = [lesson for unit in files.units for lesson in unit.lessons]
@@ -45,3 +38,16 @@ def check_course(content_directory: Path) -> CourseReport:
         scenario_count=len(list((content_directory / "scenarios").glob("*.yaml"))),
         errors=sorted(faults, key=lambda fault: fault.file),
     )
+
+
+def check_units(files: CourseFiles) -> list[ContentFault]:
+    return [
+        *files.faults,
+        *(
+            ContentFault(file=file, field=format_field_path(path), message=message)
+            for file, content in files.contents_by_file.items()
+            for check in (check_readings, check_registers, check_examples)
+            for path, message in check(content)
+        ),
+        *check_duplicates(files.contents_by_file),
+    ]

@@ -45,7 +45,7 @@ def read_yaml_file(content_directory: Path, path: Path, adapter: TypeAdapter[Con
         ]
     # PyYAML raises ValueError for an impossible date, such as 2025-13-45.
     except (yaml.YAMLError, ValueError) as error:
-        faults = _find_full_width_syntax(text) or [("", " ".join(str(error).split()))]
+        faults = _find_full_width_syntax(text) or [("", _describe_syntax_error(error))]
     raise ContentError(
         [ContentFault(file=file, field=field, message=message) for field, message in faults]
     )
@@ -60,10 +60,16 @@ def _find_full_width_syntax(text: str) -> list[tuple[str, str]]:
     ]
 
 
+def _describe_syntax_error(error: Exception) -> str:
+    return " ".join(str(error).replace('in "<unicode string>",', "at").split())
+
+
 def _describe_validation_error(details: ErrorDetails) -> tuple[str, str]:
     # pydantic puts the tag of a step's model in the location, where the file has no such key.
     path = tuple(part for part in details["loc"] if not str(part).endswith("Step"))
     message = details["msg"].removeprefix("Value error, ")
-    if details["type"] == "string_type":
+    if details["input"] is None:
+        message = "is empty"
+    elif details["type"] == "string_type":
         message += f", not {details['input']!r}; put the value in quotation marks"
     return format_field_path(path), message

@@ -2,7 +2,6 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass
-from itertools import takewhile
 
 import numpy as np
 
@@ -13,7 +12,7 @@ from hanaseba.speech.pitch.contour import Contour
 from hanaseba.speech.pitch.features import compute_features
 
 _FUNCTION_PARTS_OF_SPEECH = frozenset({"助詞", "助動詞"})
-_NOMINAL_PARTS_OF_SPEECH = frozenset({"名詞", "代名詞", "接頭辞", "接尾辞"})
+_NOUN_PARTS_OF_SPEECH = frozenset({"名詞", "代名詞"})
 
 
 @dataclass(frozen=True)
@@ -51,16 +50,17 @@ def check_accents(
                 probabilities[position - 1] += probabilities[position]
                 probabilities[position] = 0
                 expected = position - 1 if expected == position else expected
-        yield AccentCheck(
-            words, expected, int(np.argmax(probabilities)), float(probabilities[expected])
-        )
+        # In running speech, a native speaker's fall often comes a mora early or late.
+        tolerance = 0 if expected == 0 or is_isolated_word(utterance) else 1
+        accepted = probabilities[max(expected - tolerance, tolerance) : expected + tolerance + 1]
+        yield AccentCheck(words, expected, int(np.argmax(probabilities)), float(accepted.sum()))
 
 
 def _select_words(utterance: Utterance, phrase: AccentPhrase) -> list[Word]:
     """Return the words at the start of phrase whose accent is judged, if any.
 
-    In a sentence these are nouns. Native speakers depart so often from the predicted accents of
-    numbers, verbs and adjectives that a hint there would usually be wrong.
+    In a sentence this is one noun. Native speakers depart so often from the predicted accents of
+    compounds, numbers, verbs and adjectives that a hint there would often be wrong.
     """
     words = [
         word
@@ -72,9 +72,11 @@ def _select_words(utterance: Utterance, phrase: AccentPhrase) -> list[Word]:
         return []
     if is_isolated_word(utterance):
         return words
-    stem = list(takewhile(lambda word: word.part_of_speech not in _FUNCTION_PARTS_OF_SPEECH, words))
-    is_noun = all(
-        word.part_of_speech in _NOMINAL_PARTS_OF_SPEECH and word.part_of_speech_details[0] != "数詞"
-        for word in stem
+    noun, *following_words = words
+    is_plain_noun = (
+        noun.part_of_speech in _NOUN_PARTS_OF_SPEECH
+        and noun.part_of_speech_details[0] != "数詞"
+        and noun.end_mora_index - noun.start_mora_index > 1
+        and all(word.part_of_speech in _FUNCTION_PARTS_OF_SPEECH for word in following_words[:1])
     )
-    return stem if is_noun and sum(len(word.reading) for word in stem) > 1 else []
+    return [noun] if is_plain_noun else []
