@@ -31,6 +31,8 @@ ROMAJI_PENALTY = 70
 # Larger than any score, so that the words of a sentence keep their order.
 SENTENCE_POSITION_PENALTY = 1000
 
+# A whole gloss scores above this, and a stray word of the query rarely does.
+MIN_ENGLISH_PHRASE_SCORE = 50
 MAX_INFLECTED_HOMOPHONE_COUNT = 15
 _TRAILING_CONSONANTS_PATTERN = re.compile("[b-df-hj-np-tv-z]+$")
 
@@ -60,6 +62,9 @@ def search_entries(session: Session, query: str) -> list[Match]:
     if kana := convert_romaji_to_kana(query):
         candidates += _find_romaji(session, kana)
     if matches := _rank_candidates(session, candidates):
+        # Part of a romaji sentence can be a gloss, as the e of "gakkō e" is.
+        if kana and " " in kana and matches[0].score < MIN_ENGLISH_PHRASE_SCORE:
+            return _search_sentence(session, kana) or matches
         return matches
     # Romaji that is still being typed, such as tabem.
     if kana_prefix := convert_romaji_to_kana(_TRAILING_CONSONANTS_PATTERN.sub("", query.lower())):
