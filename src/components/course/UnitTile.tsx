@@ -15,6 +15,9 @@ import { CoverKanji } from "./CoverKanji";
 
 type Props = { unit: CourseUnit; width: number };
 
+/** Keeps a long theme word's line clear of the lock on the narrowest tile. */
+const MAXIMUM_PITCH_WIDTH = 84;
+
 function describeProgress(completedCount: number, lessonCount: number): string {
   if (completedCount === lessonCount) return "Completed";
   const total = formatCount(lessonCount, "lesson");
@@ -27,20 +30,21 @@ export function UnitTile({ unit, width }: Props) {
   const navigation = useNavigation();
   const completedCount = unit.lessons.filter(({ progress }) => progress?.isCompleted).length;
   const isLocked = unit.lessons.some(({ status }) => status === "locked");
+  const { pitch } = unit.themeWord;
   const progress = describeProgress(completedCount, unit.lessons.length);
   return (
     <Card
-      accessibilityLabel={`${unit.title}, ${progress}${isLocked ? ", needs a subscription" : ""}`}
       style={[styles.tile, { width, backgroundColor: colors.primaryContainer }]}
       onPress={() => navigation.navigate("Unit", { unitId: unit.id })}
     >
-      {isLocked && (
-        <View style={styles.lock}>
-          <Icon name="lock" size={16} colour={colors.primary} />
-        </View>
-      )}
       <View style={styles.cover}>
-        <PitchLine morae={unit.themeWord.pitch} spacing={19} isKanaHidden />
+        <View aria-hidden>
+          <PitchLine
+            morae={pitch}
+            spacing={Math.min(19, MAXIMUM_PITCH_WIDTH / pitch.length)}
+            isKanaHidden
+          />
+        </View>
         <CoverKanji kanji={unit.coverKanji} size={58} />
         <AppText variant="heading" isCentred>
           {unit.title}
@@ -49,11 +53,18 @@ export function UnitTile({ unit, width }: Props) {
           {progress}
         </AppText>
       </View>
-      <ProgressBar
-        label={`Progress in ${unit.title}`}
-        fraction={completedCount / unit.lessons.length}
-        trackColour={colors.surface}
-      />
+      <View aria-hidden>
+        <ProgressBar
+          label={`Progress in ${unit.title}`}
+          fraction={completedCount / unit.lessons.length}
+          trackColour={colors.surface}
+        />
+      </View>
+      {isLocked && (
+        <View role="img" aria-label="Needs a subscription" style={styles.lock}>
+          <Icon name="lock" size={16} colour={colors.primary} />
+        </View>
+      )}
     </Card>
   );
 }

@@ -18,7 +18,7 @@ function describeLesson({ status, progress, order, register, canTryFree }: Cours
   const score = progress?.score ?? null;
   if (status === "completed") return score === null ? "Completed" : `Completed · ${score}`;
   const description = {
-    locked: canTryFree ? "Try it free" : "Subscribe to open",
+    locked: canTryFree ? "Try it free" : "Full course",
     not_reached: `After lesson ${order - 1}`,
     available: "Ready to start",
     in_progress: "In progress",

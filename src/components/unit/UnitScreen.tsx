@@ -48,7 +48,7 @@ function UnitDetails({ unit }: { unit: CourseUnit }) {
       <ListGroup>
         <ListRow
           title="Listen hands-free"
-          description={isFullyLocked ? "Subscribe to open" : "Hear it, say it, hear it again"}
+          description={isFullyLocked ? "Part of the full course" : "Hear it, say it, hear it again"}
           leading={<IconBadge name="headphones" size={36} />}
           onPress={isFullyLocked ? openPaywall : openHandsFree}
         />
