@@ -30,6 +30,9 @@ _FALSE_ALARM_RATES = {
 _SOUND_DOMAIN_WEIGHTS = {"word": 0.3, "synthetic": 0.15, "synthetic_word": 0.3}
 _TIMING_DOMAIN_WEIGHTS = {"word": 0.1, "synthetic": 0.01, "synthetic_word": 0.1}
 _SPOKEN_SLIP_WEIGHT = 4.0
+# Above this the volunteer often did misread, and such labels flatten the weight of the margin.
+# They still count as false alarms when the threshold is set.
+_MAX_CORRECT_MARGIN = 26.0
 _MAX_REFERENCE_CHARACTERS = 20
 _FOLD_COUNT = 3
 _NETWORK_COUNT = 3
@@ -95,6 +98,8 @@ def _weigh_example(trial: Trial, example: Example) -> float:
         return _SPOKEN_SLIP_WEIGHT if trial.is_slip_spoken else 1.0
     if trial.slip_kind:
         # Next to a real slip, another edit is neither right nor a false alarm.
+        return 0.0
+    if example.features["margin linear"] > _MAX_CORRECT_MARGIN:
         return 0.0
     weights = _SOUND_DOMAIN_WEIGHTS if example.family == Family.SOUND else _TIMING_DOMAIN_WEIGHTS
     return weights.get(trial.clip.domain, 1.0)

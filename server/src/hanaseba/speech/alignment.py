@@ -95,6 +95,9 @@ def _build_slot(mora: Mora, phones: Phones, previous_phones: Phones) -> Slot:
         variants = {(vowel,) for vowel in vowels}
     elif mora.kana == "を":
         variants = {("w", "o")}
+    elif phones[0] == "h" and previous_phones and previous_phones[-1] != phones[-1]:
+        # After another sound h is voiced and barely audible, as in おはよう.
+        variants = {phones[1:]}
     elif phones[0] == "v":
         variants = {("b", phones[-1])}
     return [Option(phones), *(Option(it, _VARIANT_PENALTY) for it in variants - {phones})]

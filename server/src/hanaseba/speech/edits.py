@@ -121,7 +121,7 @@ def is_paused_after(alignment: Alignment, position: int) -> bool:
 
 
 def _may_draw_out(alignment: Alignment, position: int) -> bool:
-    """Speakers hold the end of a phrase at will, as in そうですねー, but not that of a lone noun."""
+    """Speakers hold the end of a phrase at will, as in そうですねー, but not a lone noun's."""
     words = [word for word in alignment.utterance.words if word.reading]
     is_lone_word = len(alignment.utterance.phrases) == 1 and (
         words[-1].part_of_speech not in ("助詞", "助動詞", "感動詞")

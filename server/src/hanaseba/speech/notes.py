@@ -104,7 +104,7 @@ def write_note(edit: Edit, morae: Sequence[AlignedMora]) -> str:
 
 
 def _advise_sound(edit: Edit, expected: AlignedMora) -> str:
-    first_phone = expected.phones[0]
+    first_phone = _get_phones(expected)[0]
     if (expected.mora.kana, expected.mora.pronunciation) in (("は", "ワ"), ("へ", "エ")):
         return f"Here {expected.mora.kana} is said “{''.join(expected.phones)}”."
     if first_phone in ("N", "cl"):
@@ -123,7 +123,12 @@ def _explain_particle(morae: Sequence[AlignedMora]) -> str:
 
 def _name_morae(morae: Sequence[AlignedMora]) -> str:
     kana = "".join(aligned.mora.kana for aligned in morae)
-    return _name_sound(kana, [phone for aligned in morae for phone in aligned.phones])
+    return _name_sound(kana, [phone for aligned in morae for phone in _get_phones(aligned)])
+
+
+def _get_phones(aligned: AlignedMora) -> tuple[str, ...]:
+    """Returns the standard phones, even where a native variant was aligned."""
+    return MORA_PHONES.get(aligned.mora.pronunciation, aligned.phones)
 
 
 def _name_sound(kana: str, phones: Sequence[str]) -> str:
