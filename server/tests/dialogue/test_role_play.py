@@ -1,3 +1,5 @@
+import pytest
+
 from hanaseba.dialogue.partner import HistoryTurn, PartnerRequest, SessionSettings, TurnRole
 from hanaseba.japanese.level import Level
 from hanaseba.japanese.register import Register
@@ -12,6 +14,14 @@ def test_each_unit_has_a_scenario(library):
 def test_order_is_confirmed_with_its_count(play_scenario):
     reply = play_scenario("cafe-order", "こーひーをふたつください")[-1]
     assert reply.jp == "コーヒー2つですね。店内ですか、お持ち帰りですか。"
+
+
+@pytest.mark.parametrize(
+    ("name", "reading"), [("Sam", "サム"), ("Ben", "ベン"), ("Kate", "ケイト"), ("John", "じょん")]
+)
+def test_name_in_latin_letters_is_not_spelled_out(play_scenario, name, reading):
+    reply = play_scenario("first-meeting", f"{name}です。")[-1]
+    assert reply.reading.startswith(f"{reading}さんですね。")
 
 
 def test_reply_has_a_reading_and_a_translation(play_scenario):

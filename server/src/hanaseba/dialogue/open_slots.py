@@ -8,6 +8,7 @@ from hanaseba.dialogue.glossary import find_gloss
 from hanaseba.dialogue.keywords import Span
 from hanaseba.dialogue.lines import Line
 from hanaseba.dialogue.message import Message, Morpheme
+from hanaseba.dialogue.name_readings import approximate_reading
 from hanaseba.japanese.kana import contains_kanji, is_kana, to_hiragana, to_katakana
 from hanaseba.japanese.tokenizer import tokenize_text
 
@@ -34,7 +35,7 @@ def find_name(message: Message) -> Line | None:
         name = match["name"]
         if match["cue"] or _resembles_name(name):
             written_name = to_katakana(name)
-            return Line(written_name, written_name, name)
+            return Line(written_name, approximate_reading(written_name), name)
     return None
 
 
