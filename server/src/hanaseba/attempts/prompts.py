@@ -1,5 +1,6 @@
 """What an attempt answers: a lesson step, a sentence to practise, or nothing (free speech)."""
 
+from itertools import chain
 from uuid import NAMESPACE_OID, uuid5
 
 from sqlalchemy.orm import Session
@@ -9,6 +10,7 @@ from hanaseba.billing.access import Access
 from hanaseba.catalogue.models import Lesson
 from hanaseba.catalogue.schemas import SpeakStep
 from hanaseba.catalogue.service import get_lesson
+from hanaseba.catalogue.step_lines import list_step_lines
 from hanaseba.conversations.queries import (
     get_conversation,
     list_correction_scopes,
@@ -28,7 +30,7 @@ def resolve_prompt(session: Session, *, access: Access, request: AttemptRequest)
         return _build_step_prompt(lesson, request)
     if request.target_text is None:
         return _build_free_speech_prompt(session, access, request)
-    if lesson and (line := _find_vocabulary_line(lesson, request.target_text)):
+    if lesson and (line := _find_lesson_line(lesson, request.target_text)):
         return _build_practice_prompt(session, line, get_lesson_scope(lesson.id), request)
     line = create_private_line(
         session,
@@ -68,8 +70,9 @@ def _build_step_prompt(lesson: Lesson, request: AttemptRequest) -> Prompt:
     )
 
 
-def _find_vocabulary_line(lesson: Lesson, text: str) -> Line | None:
-    lines = (line for item in lesson.vocabulary for line in (item.line, item.example))
+def _find_lesson_line(lesson: Lesson, text: str) -> Line | None:
+    vocabulary_lines = (line for item in lesson.vocabulary for line in (item.line, item.example))
+    lines = chain(vocabulary_lines, list_step_lines(lesson.steps))
     return next((line for line in lines if line.text == text), None)
 
 

@@ -56,7 +56,7 @@ class AttemptRequest(ApiModel):
     audio_key: MediaKey | None = None
     typed_text: TypedText | None = None
     lesson_id: UUID | None = Field(
-        default=None, description="With targetText: practice of this lesson's vocabulary."
+        default=None, description="With targetText: practice of a line of this lesson."
     )
     step_id: UUID | None = None
     target_text: OptionalPhraseText = None
