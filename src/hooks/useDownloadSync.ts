@@ -1,7 +1,11 @@
 import { useEffect } from "react";
 
 import { useConnectionStore } from "@/stores/connection";
-import { removeRetiredDownloads, startAutomaticDownloads } from "@/stores/downloads/automatic";
+import {
+  removeRetiredDownloads,
+  startAutomaticDownloads,
+  verifyDownload,
+} from "@/stores/downloads/automatic";
 import { useDownloadsStore } from "@/stores/downloads/records";
 import { stopTransfers } from "@/stores/downloads/transfers";
 
@@ -18,6 +22,12 @@ export function useDownloadSync(): void {
     removeRetiredDownloads(course.units);
     if (isOnWifi) startAutomaticDownloads(course.units, course.nextLesson?.lesson);
   }, [course, isOnWifi, isAutomaticEnabled]);
+
+  // Validating every download would slow the launch; this is the one that is opened next.
+  const nextLessonId = course?.nextLesson?.lesson.id;
+  useEffect(() => {
+    if (nextLessonId) void verifyDownload(nextLessonId);
+  }, [nextLessonId]);
 
   useEffect(() => stopTransfers, []);
 }

@@ -18,6 +18,7 @@ export type Playlist = {
   pause(): void;
   skipTo(trackIndex: number): void;
   setRate(rate: number): void;
+  /** The first call also shows the lock-screen controls. */
   setMetadata(metadata: LockScreenMetadata): void;
   release(): void;
 };
@@ -28,6 +29,12 @@ export type PlaylistFactory = (
 ) => Promise<Playlist>;
 
 const STATUS_INTERVAL_MILLISECONDS = 250;
+const LOCK_SCREEN_OPTIONS = {
+  showNextTrack: true,
+  showPreviousTrack: true,
+  // Hides the scrub bar, which would restart with every track.
+  isLiveStream: true,
+};
 
 export const createPlaylist: PlaylistFactory = async (uris, onStatus) => {
   await applyAudioMode({ shouldPlayInBackground: true });
@@ -43,18 +50,17 @@ export const createPlaylist: PlaylistFactory = async (uris, onStatus) => {
       didJustFinish: status.didJustFinish,
     }),
   );
-  playlist.setActiveForLockScreen(true, undefined, {
-    showNextTrack: true,
-    showPreviousTrack: true,
-    // Hides the scrub bar, which would restart with every track.
-    isLiveStream: true,
-  });
+  let isOnLockScreen = false;
   return {
     play: () => playlist.play(),
     pause: () => playlist.pause(),
     skipTo: (trackIndex) => playlist.skipTo(trackIndex),
     setRate: (rate) => void (playlist.playbackRate = rate),
-    setMetadata: (metadata) => playlist.updateLockScreenMetadata(metadata),
+    setMetadata(metadata) {
+      if (isOnLockScreen) playlist.updateLockScreenMetadata(metadata);
+      else playlist.setActiveForLockScreen(true, metadata, LOCK_SCREEN_OPTIONS);
+      isOnLockScreen = true;
+    },
     release() {
       subscription.remove();
       playlist.pause();

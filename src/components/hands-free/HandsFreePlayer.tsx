@@ -13,7 +13,6 @@ import { StatusMessage } from "@/components/ui/StatusMessage";
 import type { CourseUnit } from "@/data/course";
 import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { GAP } from "@/theme/tokens";
-import { formatCount } from "@/utils/text";
 
 import { LessonPicker } from "./LessonPicker";
 import { PhaseIndicator } from "./PhaseIndicator";
@@ -96,7 +95,7 @@ export function HandsFreePlayer({ unit, items }: Props) {
         <StatusMessage
           icon="check"
           title="お疲れさま！"
-          message={`Well done. You practised ${formatCount(items.length, "line")}, and the time counts towards today’s goal.`}
+          message="That was the last line. Your listening time counts towards today’s goal."
         />
       ) : (
         <>
@@ -109,6 +108,11 @@ export function HandsFreePlayer({ unit, items }: Props) {
               </AppText>
             )}
           </View>
+          {line.isSynthetic && (
+            <AppText variant="footnote" tone="secondary" isCentred>
+              Synthetic voice
+            </AppText>
+          )}
         </>
       )}
       {openSheet === "options" && (

@@ -14,7 +14,11 @@ import { entitlementQuery } from "@/data/learner";
 import { queryClient } from "@/data/queryClient";
 
 import { useConnectionStore } from "../connection";
-import { removeRetiredDownloads, startAutomaticDownloads } from "../downloads/automatic";
+import {
+  removeRetiredDownloads,
+  startAutomaticDownloads,
+  verifyDownload,
+} from "../downloads/automatic";
 import { getRecord, isDownloaded, loadDownloads, updateDownloads } from "../downloads/records";
 import {
   cancelDownloads,
@@ -225,6 +229,15 @@ describe("automatic downloads", () => {
 
     expect((await loadLesson(LESSON.id, signal)).contentVersion).toBe("1");
     expect(listClipPaths()).toEqual(["audio/a.m4a", "audio/b.m4a"]);
+  });
+
+  it("unmarks a download whose lesson file is unreadable", async () => {
+    await downloadLesson(LESSON.id);
+    await services.documents.writeFile(`lessons/${LESSON.id}.json`, "{");
+
+    await verifyDownload(LESSON.id);
+
+    expect(isDownloaded(getRecord(LESSON.id))).toBe(false);
   });
 
   it("removes a lesson that has left the catalogue", async () => {

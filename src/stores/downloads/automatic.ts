@@ -1,6 +1,14 @@
 import type { CourseLesson, CourseUnit } from "@/data/course";
+import { readLessonFile } from "@/data/lessonFiles";
 
-import { isCurrent, updateDownloads, useDownloadsStore } from "./records";
+import {
+  getRecord,
+  isCurrent,
+  isDownloaded,
+  saveRecord,
+  updateDownloads,
+  useDownloadsStore,
+} from "./records";
 import { downloadLesson, removeDownloads } from "./transfers";
 
 /** Fetches the next lesson, resumes interrupted downloads and refreshes changed ones. */
@@ -20,6 +28,13 @@ export function startAutomaticDownloads(
     if (lesson.status !== "locked" && !isCurrent(records[lesson.id], lesson))
       void downloadLesson(lesson.id, { isAutomatic: true });
   }
+}
+
+/** Marks a download as interrupted if its lesson file is missing or fails validation. */
+export async function verifyDownload(lessonId: string): Promise<void> {
+  const record = getRecord(lessonId);
+  if (!isDownloaded(record) || (await readLessonFile(lessonId))) return;
+  if (getRecord(lessonId) === record) await saveRecord(lessonId, { contentVersion: null });
 }
 
 /** A lesson that has left the catalogue has no row from which the learner could remove it. */
