@@ -19,7 +19,7 @@ const FREE_SCENARIO: Api.ScenarioResponse = {
   requiresSubscription: false,
 };
 
-export const SCENARIO_CATALOGUE: Api.ScenarioCatalogue = {
+const SCENARIO_CATALOGUE: Api.ScenarioCatalogue = {
   isScripted: true,
   freeChat: {
     partnerName: "Yui",
@@ -39,7 +39,7 @@ export const SCENARIO_CATALOGUE: Api.ScenarioCatalogue = {
   ],
 };
 
-export const PAST_TENSE_ISSUE: Api.Issue = {
+const PAST_TENSE_ISSUE: Api.Issue = {
   type: "grammar",
   issueCode: "adjective_past",
   span: "楽しいでした",
@@ -62,7 +62,7 @@ export function createTurn(index: number, jp: string): Api.TurnResponse {
     reading: jp,
     en: null,
     text: createAnnotatedText(jp),
-    audioKeys: isPartner ? [`turn-${index}.m4a`] : [],
+    audioKeys: isPartner ? ["reply.m4a"] : [],
     isChecked: !isPartner,
     issues: hasIssue ? [PAST_TENSE_ISSUE] : [],
     correction: hasIssue ? PAST_TENSE_ISSUE.suggestion : null,

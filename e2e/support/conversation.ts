@@ -7,7 +7,7 @@ import { getButton } from "./lesson";
 /** From any tab. The partner asks for the learner's name. */
 export async function startFirstScenario(page: Page) {
   await page.getByRole("tab", { name: "Talk" }).click();
-  await getButton(page, /^Nice to meet you, Polite/).click();
+  await getButton(page, /^Nice to meet you/).click();
   await getButton(page, "Start talking").click();
   await page.getByText("Polite · 1 of 40 turns").last().waitFor();
 }

@@ -21,7 +21,7 @@ const draftSchema = z.object({
 });
 
 export type UnsentTurn = z.infer<typeof unsentTurnSchema>;
-export type Draft = z.infer<typeof draftSchema>;
+type Draft = z.infer<typeof draftSchema>;
 
 const EMPTY_DRAFT: Draft = { text: "", attemptId: null, unsentTurn: null };
 const storedDrafts = createStoredValue("conversationDrafts", z.record(z.string(), draftSchema));

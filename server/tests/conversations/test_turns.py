@@ -1,6 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
-from threading import Barrier
+from threading import Barrier, Semaphore
 from unittest.mock import Mock
 from uuid import UUID, uuid4
 
@@ -154,6 +154,11 @@ def test_partner_failure_stores_nothing(learner, model_partner, error, status, m
     response = post_turn(learner, session_id)
     assert (response.status_code, response.json()["message"]) == (status, message)
     assert get_turn_count(learner, session_id) == 1
+
+
+def test_model_call_past_the_concurrency_limit_is_refused(learner, model_partner, monkeypatch):
+    monkeypatch.setattr("hanaseba.conversations.replies._model_call_semaphore", Semaphore(0))
+    assert post_session(learner).json()["code"] == "feedback_busy"
 
 
 def test_turns_are_rate_limited(learner, settings):

@@ -1,24 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
-import { prefetchAudio } from "@/data/audio";
 import type { SessionResponse } from "@/data/generated";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useAutoplay } from "@/hooks/useAutoplay";
 import { useHasSubscription } from "@/hooks/useHasSubscription";
 import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { useProfile } from "@/hooks/useProfile";
-import { appendToDraft, useDraft } from "@/stores/conversationDrafts";
-import { usePreferencesStore } from "@/stores/preferences";
+import { appendToDraft, useDraft, usePendingRecordingId } from "@/stores/conversationDrafts";
 import { useAppTheme } from "@/theme/theme";
 
 import { Composer } from "./Composer";
 import { ConversationHeader } from "./ConversationHeader";
 import { HintList } from "./HintList";
 import { OutgoingTurn } from "./OutgoingTurn";
+import { ReplyAutoplay } from "./ReplyAutoplay";
 import { TurnList } from "./TurnList";
 import { useTurnSender } from "./useTurnSender";
 
@@ -29,21 +26,12 @@ type Props = {
   onShowSummary: () => void;
 };
 
-function useLatestReply(session: SessionResponse, isSilent: boolean): void {
-  const isAutoplayEnabled = usePreferencesStore((state) => state.isAutoplayEnabled);
-  const reply = isSilent ? undefined : session.turns.findLast(({ role }) => role === "ai");
-  const audioKeys = reply?.audioKeys;
-  useAutoplay(audioKeys ?? []);
-  // The later sentences are synthesised while the first one plays.
-  useEffect(() => prefetchAudio(audioKeys ?? []), [audioKeys]);
-  useAnnouncement(reply && !isAutoplayEnabled ? reply.jp : null);
-}
-
 export function Chat({ session, isRereading, onShowSummary }: Props) {
   const { colors } = useAppTheme();
   const navigation = useNavigation();
   const sender = useTurnSender(session);
   const draft = useDraft(session.id);
+  const recordingId = usePendingRecordingId(session.id);
   const level = useProfile()?.level;
   const isShortScreen = useIsShortScreen();
   const isLocked = !useHasSubscription() && session.requiresSubscription;
@@ -52,8 +40,8 @@ export function Chat({ session, isRereading, onShowSummary }: Props) {
   const [areHintsShown, setAreHintsShown] = useState(
     !isShortScreen && (level === "beginner" || level === "elementary"),
   );
-  const isWaiting = canReply && sender.unsentTurn === null && draft.text === "";
-  useLatestReply(session, isRereading);
+  const isWaiting = canReply && !sender.unsentTurn && !recordingId && draft.text === "";
+  const reply = session.turns.findLast(({ role }) => role === "ai");
 
   function renderFooter() {
     if (session.state === "ended") return <Button label="See summary" onPress={onShowSummary} />;
@@ -85,6 +73,7 @@ export function Chat({ session, isRereading, onShowSummary }: Props) {
       footerColour={colors.surface}
       isScrollable={false}
     >
+      {reply && !isRereading && <ReplyAutoplay key={reply.id} reply={reply} />}
       <TurnList
         session={session}
         scrollKey={[session.turnCount, sender.unsentTurn?.id, areHintsShown].join()}

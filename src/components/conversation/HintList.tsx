@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { AudioButton } from "@/components/ui/AudioButton";
@@ -6,22 +6,36 @@ import { JapaneseText } from "@/components/ui/JapaneseText";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Line } from "@/data/generated";
 import { useAppTheme } from "@/theme/theme";
-import { MINIMUM_TARGET } from "@/theme/tokens";
+import { MINIMUM_TARGET, SCREEN_MARGIN } from "@/theme/tokens";
 
 type Props = { hints: Line[]; onSelect: (hint: Line) => void };
 
+/** Leaves the edge of the next hint in view. */
+const MAXIMUM_WIDTH_RATIO = 0.8;
+
+/** One scrolling row, so that the last correction and reply stay on the screen. */
 export function HintList({ hints, onSelect }: Props) {
   const { colors } = useAppTheme();
+  const maxWidth = useWindowDimensions().width * MAXIMUM_WIDTH_RATIO;
   return (
     <View style={styles.section}>
       <AppText role="heading" variant="overline" tone="secondary">
         You could say
       </AppText>
-      <View style={styles.hints}>
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.hints}
+      >
         {hints.map((hint) => (
-          <View key={hint.audioKey} style={[styles.hint, { backgroundColor: colors.surface }]}>
+          <View
+            key={hint.audioKey}
+            style={[styles.hint, { maxWidth, backgroundColor: colors.surface }]}
+          >
             <Touchable
-              aria-label={`${hint.text} ${hint.meaning}`}
               accessibilityHint="Puts this in your reply"
               style={styles.text}
               onPress={() => onSelect(hint)}
@@ -39,18 +53,18 @@ export function HintList({ hints, onSelect }: Props) {
             />
           </View>
         ))}
-      </View>
+      </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { marginTop: "auto", paddingTop: 8, gap: 8 },
-  hints: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  section: { marginTop: "auto", gap: 8 },
+  scroller: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
+  hints: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
   hint: {
     flexDirection: "row",
     alignItems: "center",
-    maxWidth: "100%",
     paddingRight: 4,
     borderRadius: 18,
     overflow: "hidden",

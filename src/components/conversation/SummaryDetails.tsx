@@ -25,7 +25,7 @@ export function SummaryDetails({ session, summary }: Props) {
   const statistics = [
     { count: replyCount, label: replyCount === 1 ? "reply" : "replies" },
     { count: spokenCount, label: "spoken" },
-    { count: cleanCount, label: "with no slips" },
+    { count: cleanCount, label: "slip-free" },
   ];
 
   // No sessionId is passed: it marks a spoken turn. The server finds the correction by its text.
@@ -96,7 +96,7 @@ export function SummaryDetails({ session, summary }: Props) {
 
 const styles = StyleSheet.create({
   statistics: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
-  statistic: { flexGrow: 1, minWidth: 76, gap: 0, padding: GAP },
+  statistic: { flexGrow: 1, flexBasis: 80, gap: 0, padding: GAP },
   heading: { marginTop: 6, marginBottom: -4 },
   issues: { gap: 8, padding: GAP, borderRadius: 8 },
   phrase: { paddingHorizontal: 16, paddingVertical: GAP },

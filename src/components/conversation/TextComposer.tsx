@@ -54,7 +54,7 @@ export function TextComposer({ value, isTranscript, onChange, onSend, ...props }
             label="Your reply"
             isLabelHidden
             isJapanese
-            placeholder="Japanese or romaji"
+            placeholder="Kana or romaji"
             multiline
             submitBehavior="submit"
             returnKeyType="send"

@@ -23,18 +23,19 @@ const FOLLOW_DISTANCE = 60;
 /** Not virtualised, because a session has at most 40 turns. */
 export function TurnList({ session, scrollKey, children }: Props) {
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
-  const scroll = useRef({ isFollowing: true, offset: 0 });
+  const scroll = useRef({ isFollowing: true, endOffset: 0 });
 
   function followEnd() {
     if (scroll.current.isFollowing) scrollView.current?.scrollToEnd({ animated: false });
   }
 
   function trackScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
-    const distance = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    // Growing content also moves the end away, so only a scroll upwards counts as leaving it.
-    if (distance < FOLLOW_DISTANCE) scroll.current.isFollowing = true;
-    else if (contentOffset.y < scroll.current.offset) scroll.current.isFollowing = false;
-    scroll.current.offset = contentOffset.y;
+    const endOffset = contentSize.height - layoutMeasurement.height;
+    // A change of size also fires scroll events, which are not the learner's.
+    if (endOffset === scroll.current.endOffset) {
+      scroll.current.isFollowing = endOffset - contentOffset.y < FOLLOW_DISTANCE;
+    }
+    scroll.current.endOffset = endOffset;
   }
 
   useEffect(() => {

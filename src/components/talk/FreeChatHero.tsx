@@ -12,6 +12,7 @@ import { FREE_CHAT_SLUG } from "@/data/conversations";
 import { describeError } from "@/data/errors";
 import type { FreeChatResponse } from "@/data/generated";
 import { useHasSubscription } from "@/hooks/useHasSubscription";
+import { ColourScope } from "@/theme/ColourScope";
 import { useAppTheme } from "@/theme/theme";
 import { capitaliseText } from "@/utils/text";
 
@@ -70,12 +71,14 @@ export function FreeChatHero({ freeChat, hasActiveChat }: Props) {
         />
       )}
       {isSheetOpen && (
-        <TopicSheet
-          topics={topics}
-          choice={choice}
-          onChange={(newChanges) => setChanges({ ...changes, ...newChanges })}
-          onClose={() => setIsSheetOpen(false)}
-        />
+        <ColourScope>
+          <TopicSheet
+            topics={topics}
+            choice={choice}
+            onChange={(newChanges) => setChanges({ ...changes, ...newChanges })}
+            onClose={() => setIsSheetOpen(false)}
+          />
+        </ColourScope>
       )}
     </Card>
   );

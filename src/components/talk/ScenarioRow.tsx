@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Icon, type IconName } from "@/components/ui/Icon";
+import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import type { ScenarioResponse } from "@/data/generated";
 import { useAppTheme } from "@/theme/theme";
@@ -18,15 +18,9 @@ export function ScenarioRow({ scenario, isLocked, onPress }: Props) {
   const isCompleted = bestGoalCount >= goalLabels.length;
   const details = [capitaliseText(register)];
   if (bestGoalCount > 0) details.push(`${bestGoalCount} of ${goalLabels.length} goals`);
-  let icon: IconName = isCompleted ? "check-circle" : "chevron-right";
-  if (isLocked) icon = "lock-outline";
 
   return (
-    <Touchable
-      aria-label={[title, ...details, ...(isLocked ? ["Locked"] : [])].join(", ")}
-      style={styles.row}
-      onPress={onPress}
-    >
+    <Touchable style={styles.row} onPress={onPress}>
       <CoverBadge kanji={scenario.coverKanji} colour={scenario.colour} />
       <View style={styles.text}>
         <AppText variant="heading">{title}</AppText>
@@ -34,11 +28,17 @@ export function ScenarioRow({ scenario, isLocked, onPress }: Props) {
           {details.join(" · ")}
         </AppText>
       </View>
-      <Icon
-        name={icon}
-        size={22}
-        colour={icon === "check-circle" ? colors.success : colors.onSurfaceVariant}
-      />
+      {isLocked ? (
+        <View role="img" aria-label="Locked">
+          <Icon name="lock-outline" size={22} colour={colors.onSurfaceVariant} />
+        </View>
+      ) : (
+        <Icon
+          name={isCompleted ? "check-circle" : "chevron-right"}
+          size={22}
+          colour={isCompleted ? colors.success : colors.onSurfaceVariant}
+        />
+      )}
     </Touchable>
   );
 }

@@ -66,7 +66,7 @@ it.each([
 describe("the Talk tab", () => {
   it("starts a free scenario", async () => {
     await renderTalkTab();
-    await pressButton("Nice to meet you, Polite");
+    await pressButton(/Nice to meet you/);
 
     await pressButton("Start talking");
 
@@ -76,7 +76,7 @@ describe("the Talk tab", () => {
   it("offers a subscription instead of starting a locked scenario", async () => {
     await renderTalkTab();
 
-    await pressButton("Weekend plans, Casual, Locked");
+    await pressButton(/Weekend plans/);
 
     expect(screen.getByRole("button", { name: "Unlock with a subscription" })).toBeOnTheScreen();
   });
@@ -103,7 +103,28 @@ it("plays the partner's turn automatically", async () => {
 
   await waitFor(() => expect(services.player.play).toHaveBeenCalledTimes(1));
 
-  expect(services.player.play.mock.calls[0][0]).toBe("file:///audio/turn-0.m4a");
+  expect(services.player.play.mock.calls[0][0]).toBe("file:///audio/reply.m4a");
+});
+
+it("plays a reply that has the same audio as the previous one", async () => {
+  const { services } = await renderConversation();
+  await typeReply("もう一度");
+
+  await pressButton("Send");
+
+  await waitFor(() => expect(services.player.play).toHaveBeenCalledTimes(2));
+});
+
+it("stays silent when autoplay is off", async () => {
+  const { services } = await renderConversation({
+    prepare: () => AsyncStorage.setItem("preferences", '{"isAutoplayEnabled":false}'),
+  });
+  await typeReply("はい");
+
+  await pressButton("Send");
+
+  await screen.findByText("いいですね。");
+  expect(services.player.play).not.toHaveBeenCalled();
 });
 
 it("requests the translation when it is first shown", async () => {
@@ -112,6 +133,15 @@ it("requests the translation when it is first shown", async () => {
   await pressButton("Show translation");
 
   expect(await screen.findByText("What's your name?")).toBeOnTheScreen();
+});
+
+it("puts a tapped hint in the reply", async () => {
+  await renderConversation();
+  await pressButton("Show hints");
+
+  await userEvent.press(screen.getByText("I'm Sam."));
+
+  expect(screen.getByLabelText("Your reply")).toHaveDisplayValue("サムです。");
 });
 
 it("shows a correction under the learner's turn", async () => {
