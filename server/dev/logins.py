@@ -2,8 +2,10 @@
 
 from datetime import timedelta
 
+from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
+from dev.history import add_history
 from hanaseba.accounts.hashing import hash_secret
 from hanaseba.accounts.models import Profile, User
 from hanaseba.accounts.schemas import RegisterPreference
@@ -12,6 +14,7 @@ from hanaseba.billing.schemas import Plan
 from hanaseba.billing.service import grant_entitlement
 from hanaseba.clock import get_current_time
 from hanaseba.japanese.level import Level
+from hanaseba.progress.models import PracticeEvent
 
 FREE_EMAIL = "free@example.com"
 SUBSCRIBED_EMAIL = "subscribed@example.com"
@@ -19,7 +22,7 @@ PASSWORD = "hanaseba-dev"
 
 
 def create_test_logins(session: Session) -> None:
-    """Create the logins that are missing, and renew the subscription."""
+    """Create the logins that are missing, renew the subscription and give it a history once."""
     _find_or_create_user(session, FREE_EMAIL, "Sam")
     subscriber = _find_or_create_user(session, SUBSCRIBED_EMAIL, "Alex")
     expires_at = get_current_time() + timedelta(days=90)
@@ -30,6 +33,8 @@ def create_test_logins(session: Session) -> None:
         expires_at=expires_at,
         will_renew=True,
     )
+    if not session.scalar(select(exists().where(PracticeEvent.user_id == subscriber.id))):
+        add_history(session, user_id=subscriber.id)
 
 
 def _find_or_create_user(session: Session, email: str, display_name: str) -> User:

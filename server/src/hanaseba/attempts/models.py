@@ -1,12 +1,13 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, String
+from sqlalchemy import ForeignKey, Index, String, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hanaseba.attempts.schemas import AttemptResult, AttemptStatus, FailureReason, Prompt
 from hanaseba.database import TABLE_OPTIONS, Base, PydanticJson, UserId
-from hanaseba.media.schemas import MEDIA_KEY_LENGTH
+from hanaseba.issues import Issue
+from hanaseba.media.schemas import MEDIA_KEY_LENGTH, Line
 
 
 class SpeechAttempt(Base):
@@ -15,6 +16,7 @@ class SpeechAttempt(Base):
     __tablename__ = "speech_attempts"
     __table_args__ = (
         Index(None, "user_id", "lesson_id", "step_id", "score"),
+        Index(None, "user_id", "lesson_id", "speaking_score"),
         Index(None, "user_id", "prompt_id", "created_at"),
         Index(None, "user_id", "created_at"),
         Index(None, "status", "requeue_at"),
@@ -30,9 +32,15 @@ class SpeechAttempt(Base):
     # Copied from the lesson, so that the feedback survives later edits of the course.
     prompt: Mapped[Prompt] = mapped_column(PydanticJson(Prompt))
     result: Mapped[AttemptResult] = mapped_column(PydanticJson(AttemptResult))
-    # prompt.id and result.score again, as columns that SQL can filter and aggregate.
+    # Parts of prompt and result again, so that queries over many attempts parse neither.
     prompt_id: Mapped[UUID | None]
     score: Mapped[int | None]
+    # Null for a typed answer, which does not count in speaking averages.
+    speaking_score: Mapped[int | None]
+    target_text: Mapped[str | None] = mapped_column(Text)
+    transcript: Mapped[str] = mapped_column(Text, default="")
+    issues: Mapped[list[Issue]] = mapped_column(PydanticJson(list[Issue]), default=list)
+
     previous_score: Mapped[int | None]
     created_at: Mapped[datetime]
 
@@ -42,10 +50,20 @@ class SpeechAttempt(Base):
     # While status is analysing: when the task counts as lost and is sent again.
     requeue_at: Mapped[datetime | None]
 
+    @property
+    def target(self) -> Line | None:
+        """The closest accepted answer; None for free speech."""
+        answers = self.prompt.answers
+        return answers[self.result.target_index or 0] if answers else None
+
     def finish(self, result: AttemptResult) -> None:
         self.status = AttemptStatus.DONE
         self.result = result
         self.score = result.score
+        self.speaking_score = result.score if self.audio_key else None
+        self.target_text = self.target.text if self.target else None
+        self.transcript = result.transcript
+        self.issues = result.issues
         self.requeue_at = None
 
     def fail(self, reason: FailureReason) -> None:

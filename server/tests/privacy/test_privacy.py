@@ -1,0 +1,147 @@
+import shutil
+from unittest.mock import Mock
+
+from sqlalchemy import select
+
+from hanaseba.accounts.models import OneTimeCode
+from tests.factories import (
+    FREE_LESSON_ID,
+    PROFILE,
+    QUIZ_STEP_ID,
+    RESPOND_STEP,
+    post_attempt,
+    post_recording,
+    upload_audio,
+)
+from tests.privacy.helpers import PASSWORD, delete_account, set_password
+
+
+def list_files(services):
+    return [path for path in services.settings.media_directory.rglob("*") if path.is_file()]
+
+
+def play_private_clip(subscriber):
+    attempt = post_attempt(subscriber, typedText="雨です。", targetText="雨です。").json()
+    return subscriber.get(f"/media/{attempt['target']['audioKey']}")
+
+
+def test_export_formats_values_as_the_api_does(learner):
+    answer = {"stepId": QUIZ_STEP_ID, "choiceIndex": 0, "answeredAt": "2026-03-01T09:00:00+09:00"}
+    progress = {"lessonId": FREE_LESSON_ID, "state": "in_progress", "stepIndex": 3}
+    learner.put("/progress", json={**progress, "quizAnswers": [answer]})
+
+    assert learner.get("/account/export").json()["quizAnswers"] == [
+        {
+            "stepId": QUIZ_STEP_ID,
+            "lessonId": FREE_LESSON_ID,
+            "isCorrect": False,
+            "answeredAt": "2026-03-01T00:00:00.000000Z",
+        }
+    ]
+
+
+def test_export_has_an_attempts_text_score_and_issues(learner):
+    issues = post_attempt(learner, typedText="私は友達を会います。", **RESPOND_STEP).json()[
+        "issues"
+    ]
+
+    [attempt] = learner.get("/account/export").json()["speechAttempts"]
+
+    assert (attempt["transcript"], attempt["score"]) == ("私は友達を会います。", 75)
+    assert (attempt["targetText"], attempt["issues"]) == ("私は友達に会います。", issues)
+
+
+def test_export_keeps_special_characters(learner):
+    name = '"𠮟\\%s\n🙂'
+    learner.put("/profile", json={**PROFILE, "displayName": name})
+
+    assert learner.get("/account/export").json()["profiles"][0]["displayName"] == name
+
+
+def test_export_has_the_address_but_no_password_hash(learner):
+    set_password(learner)
+
+    text = learner.get("/account/export").text
+
+    assert learner.email in text
+    assert "argon2" not in text
+
+
+def test_deletion_needs_confirmation(learner):
+    response = learner.delete("/account")
+
+    assert (response.status_code, response.json()["code"]) == (403, "confirmation_required")
+
+
+def test_wrong_password_deletes_nothing(learner, services):
+    upload_audio(learner, b"audio")
+
+    assert delete_account(learner, "wrong horse").status_code == 403
+    assert learner.get("/account").status_code == 200
+    assert len(list_files(services)) == 1
+
+
+def test_deletion_ends_tokens_at_once(learner):
+    assert delete_account(learner).status_code == 204
+
+    body = {"refreshToken": learner.tokens.refresh_token}
+    assert learner.get("/account").status_code == 401
+    assert learner.post("/auth/refresh", json=body).status_code == 401
+
+
+def test_deletion_removes_recordings_and_private_clips(subscriber, services):
+    upload_audio(subscriber, b"audio")
+    play_private_clip(subscriber)
+    assert len(list_files(services)) == 2
+
+    delete_account(subscriber)
+
+    assert list_files(services) == []
+
+
+def test_deletion_removes_the_pending_code(learner, session):
+    learner.post("/auth/code/request", json={"email": learner.email}).raise_for_status()
+
+    delete_account(learner)
+
+    assert session.scalars(select(OneTimeCode)).all() == []
+
+
+def test_account_remains_if_its_files_cannot_be_removed(learner, monkeypatch):
+    upload_audio(learner, b"audio")
+    with monkeypatch.context() as patch:
+        patch.setattr(shutil, "rmtree", Mock(side_effect=PermissionError))
+
+        assert delete_account(learner).status_code == 503
+
+    assert learner.get("/account").status_code == 200
+
+
+def test_address_of_a_deleted_account_starts_afresh(client, learner):
+    learner.put("/profile", json=PROFILE)
+    delete_account(learner)
+
+    response = client.post("/auth/signup", json={"email": learner.email, "password": PASSWORD})
+
+    assert response.json()["hasProfile"] is False
+
+
+def test_deleting_recordings_keeps_the_attempt(learner, services):
+    attempt = post_recording(learner, **RESPOND_STEP).json()
+
+    assert learner.delete("/account/recordings").status_code == 204
+
+    assert list_files(services) == []
+    assert learner.get(f"/media/{attempt['audioKey']}").status_code == 404
+    assert learner.get(f"/attempts/{attempt['id']}").status_code == 200
+
+
+def test_deleting_recordings_keeps_private_clips_and_other_learners_files(
+    subscriber, learner, services
+):
+    play_private_clip(subscriber)
+    upload_audio(learner, b"audio")
+
+    subscriber.delete("/account/recordings")
+
+    assert len(list_files(services)) == 2
