@@ -33,7 +33,7 @@ export function convertTurnText(input: string): string {
       pendingText += part;
       continue;
     }
-    const textAfter = parts.slice(index + 1).join("");
+    const textAfter = parts.slice(index + 1, index + 3).join("");
     if (!hasJapanese && !isName(part, convertedText + pendingText, textAfter)) return text;
     convertedText += convertRomajiToKana(pendingText) + part;
     pendingText = "";
