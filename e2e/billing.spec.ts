@@ -1,4 +1,5 @@
 import { configureStore, signInAtPaidUnit, tapNextLesson } from "./support/billing";
+import { signIn } from "./support/learner";
 import { getButton } from "./support/lesson";
 import { expect, test } from "./support/test";
 
@@ -20,10 +21,16 @@ async function reopenLesson(page) {
   await tapNextLesson(page);
 }
 
-test("acceptance 2: a lesson in a paid unit opens the Paywall with two plans", async ({ page }) => {
-  await signInAtPaidUnit(page);
+test("acceptance 2: a lesson in a paid unit opens the Paywall with two plans", async ({
+  page,
+  learner,
+}) => {
+  const [, paidUnit] = await learner.callApi("GET", "/catalogue/units");
+  await signIn(page, learner.email);
+  await page.getByRole("tab", { name: "Course" }).click();
+  await page.getByRole("button", { name: paidUnit.title }).click();
 
-  await tapNextLesson(page);
+  await page.getByRole("button", { name: paidUnit.lessons[1].title }).click();
 
   await expect(page.getByRole("radio")).toHaveText([/6 months.*\$49\.99/, /3 months.*\$29\.99/]);
 });

@@ -42,3 +42,15 @@ test("the Paywall without plans", async ({ page, context }) => {
   await tapNextLesson(page);
   await captureScreen(page, "paywall-loading");
 });
+
+test("the subscription in Settings", async ({ page }) => {
+  await signInAtPaidUnit(page);
+  await getButton(page, "Settings").click();
+  await getButton(page, "Restore purchases").click();
+  await page.getByText(/didn’t find an active subscription/).scrollIntoViewIfNeeded();
+  await captureScreen(page, "subscription-free");
+  await page.getByRole("button", { name: "See plans" }).click();
+  await getButton(page, /^Subscribe for/).click();
+  await page.getByText(/^Renews on/).scrollIntoViewIfNeeded();
+  await captureScreen(page, "subscription-active");
+});

@@ -25,6 +25,12 @@ export function SubscriptionSection() {
   const hasSubscription = useHasSubscription();
   const action = useBillingAction();
 
+  function openPaywall() {
+    // The outcome of an earlier Restore would be out of date after a purchase.
+    action.reset();
+    navigation.navigate("Paywall", {});
+  }
+
   function restorePurchases() {
     action.mutate(
       { type: "restore" },
@@ -43,17 +49,23 @@ export function SubscriptionSection() {
             <ListGroup>
               <ListRow leading={<IconBadge name={icon} tone={tone} />} {...text} />
               {!hasSubscription && (
-                <ListRow title="See plans" onPress={() => navigation.navigate("Paywall", {})} />
+                <ListRow
+                  title="See plans"
+                  leading={<IconBadge name="star-four-points-outline" />}
+                  onPress={openPaywall}
+                />
               )}
               {entitlement.plan !== null && (
                 <ListRow
                   title="Manage subscription"
+                  leading={<IconBadge name="open-in-new" />}
                   description="Change or cancel it in the App Store."
                   onPress={() => openLink(MANAGE_SUBSCRIPTION_URL)}
                 />
               )}
               <ListRow
                 title="Restore purchases"
+                leading={<IconBadge name="restore" />}
                 onPress={action.isPending ? undefined : restorePurchases}
                 trailing={
                   action.isPending && (

@@ -190,6 +190,27 @@ describe("restore", () => {
   });
 });
 
+describe("Settings", () => {
+  it("opens the store's page for a subscriber", async () => {
+    const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue();
+    await renderApp({ route: ["Settings"], routes: [SUBSCRIBED_ROUTE] });
+
+    await pressButton(/Manage subscription/);
+
+    expect(openUrl).toHaveBeenCalledWith("https://apps.apple.com/account/subscriptions");
+  });
+
+  it("shows the plan after Restore", async () => {
+    const { services } = await renderApp({ route: ["Settings"], routes: createBillingRoutes() });
+    await screen.findByText("Free plan");
+    await services.billing.purchase("three_month");
+
+    await pressButton(/Restore purchases/);
+
+    expect(await screen.findByText("Full course · 3-month plan")).toBeOnTheScreen();
+  });
+});
+
 it.each([
   [{}, true, "Renews on 5 April 2027."],
   [{ willRenew: false }, true, "Open until 5 April 2027. It won’t renew."],
