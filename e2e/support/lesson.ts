@@ -25,7 +25,7 @@ export async function readScore(page: Page) {
 }
 
 /** Answers one step correctly. A speak step is typed, so typing must already be chosen. */
-export async function completeStep(page: Page, step) {
+async function completeStep(page: Page, step) {
   if (step.type === "quiz") await getButton(page, step.choices[step.answerIndex]).click();
   if (step.type !== "speak") return getButton(page, "Continue").click();
   await page.getByLabel("Your answer").fill(step.answers[0].romaji);

@@ -7,7 +7,6 @@ from hanaseba.catalogue import models as catalogue
 from hanaseba.conversations import models as conversations
 from hanaseba.database import Base
 from hanaseba.dictionary import models as dictionary
-from hanaseba.listening import models as listening
 from hanaseba.media import models as media
 from hanaseba.phrases import models as phrases
 from hanaseba.progress import models as progress
@@ -21,7 +20,6 @@ __all__ = [
     "catalogue",
     "conversations",
     "dictionary",
-    "listening",
     "media",
     "phrases",
     "progress",
