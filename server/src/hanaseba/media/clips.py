@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 
 from hanaseba.database import insert_missing_rows
 from hanaseba.japanese.annotation import annotate_text
+from hanaseba.japanese.kana import normalise_text, to_hiragana
 from hanaseba.media.models import AudioClip, AudioClipScope, NativeRecording
 from hanaseba.media.schemas import MEDIA_KEY_DIGIT_COUNT, MEDIA_KEY_SUFFIX, Line
 from hanaseba.media.scopes import AccessScope
@@ -29,7 +30,8 @@ class ClipSpec:
     @property
     def line_digest(self) -> str:
         """Identifies the words alone, whichever voice says them."""
-        return compute_digest(self.text, self.reading or self.text)
+        reading = to_hiragana(normalise_text(self.reading or self.text))
+        return compute_digest(normalise_text(self.text), reading)
 
 
 @dataclass(frozen=True)
@@ -47,11 +49,11 @@ def convert_digest_to_key(digest: str) -> str:
 
 
 def register_clips(
-    session: Session, specs: Sequence[ClipSpec], *, scope: AccessScope
+    session: Session, specs: Sequence[ClipSpec], *, scope: AccessScope, allow_native: bool = True
 ) -> dict[ClipSpec, ClipReference]:
     """Register shared clips for whoever can open scope, in three statements for any number.
 
-    An editor's recording of the same text and reading is used at normal speed.
+    An editor's recording of the same text and reading is used at normal speed, if allow_native.
     """
     native_query = select(NativeRecording).where(
         NativeRecording.line_digest.in_({spec.line_digest for spec in specs})
@@ -60,7 +62,7 @@ def register_clips(
     references: dict[ClipSpec, ClipReference] = {}
     clip_rows: dict[str, dict[str, object]] = {}
     for spec in specs:
-        if spec.speed == 1 and spec.line_digest in native_keys:
+        if allow_native and spec.speed == 1 and spec.line_digest in native_keys:
             references[spec] = ClipReference(native_keys[spec.line_digest], is_synthetic=False)
             continue
         digest = compute_digest(*astuple(spec))
