@@ -1,5 +1,6 @@
 import type * as Api from "@/data/generated";
 
+import { createAccountRoutes } from "./account";
 import { createConversationRoutes } from "./conversations";
 import { ATTEMPT, FREE_UNIT, LESSON, PAID_UNIT, PROGRESS } from "./course";
 import { createDictionaryRoutes } from "./dictionary";
@@ -12,6 +13,7 @@ import { createReviewRoutes } from "./reviews";
 export function createDefaultRoutes(): Route[] {
   const progressByLesson = new Map<string, Api.LessonProgressResponse>();
   return [
+    ...createAccountRoutes(),
     ...createConversationRoutes(),
     ...createDictionaryRoutes(),
     ...createPhraseRoutes(),

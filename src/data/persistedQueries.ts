@@ -2,6 +2,8 @@ import { z } from "zod";
 
 import {
   zGetEntitlementResponse,
+  zGetInsightsResponse,
+  zGetKanaChartResponse,
   zGetProfileResponse,
   zGetTodayResponse,
   zListDueCardsResponse,
@@ -16,6 +18,7 @@ import {
 // The queries that survive a restart, by the first element of their key, with their data's schema.
 
 export const CATALOGUE_SCHEMAS: Record<string, z.ZodType> = {
+  kanaChart: zGetKanaChartResponse,
   units: zListUnitsResponse,
 };
 
@@ -23,6 +26,7 @@ export const LEARNER_SCHEMAS: Record<string, z.ZodType> = {
   activeSessions: zListSessionsResponse,
   dueCards: zListDueCardsResponse,
   entitlement: zGetEntitlementResponse,
+  insights: zGetInsightsResponse,
   lessonKanji: zListLessonKanjiResponse,
   profile: zGetProfileResponse,
   progress: zListProgressResponse,
