@@ -1,5 +1,6 @@
 """Fits one family's classifier, and sets its threshold by cross-validation."""
 
+import math
 import warnings
 import zlib
 from collections.abc import Sequence
@@ -15,6 +16,7 @@ from sklearn.neural_network import MLPClassifier
 from fitting.speech_examples import Example, Trial
 from hanaseba.speech.candidates import Family
 from hanaseba.speech.classifier import Classifier
+from hanaseba.speech.edits import EditKind
 
 # The share of correct sentences that each family may flag. Together they stay under 8%, and the
 # slips of timing, which learners make most, get half.
@@ -25,11 +27,17 @@ _FALSE_ALARM_RATES = {
     Family.SHORTENED_VOWEL: 0.016,
     Family.LENGTHENED_VOWEL: 0.015,
 }
-# Few correct words or clean sentences are ever flagged, so weighting them less lowers the
-# threshold for short and clear recordings. Timing is more regular in them than sound is.
-_SOUND_DOMAIN_WEIGHTS = {"word": 0.3, "synthetic": 0.15, "synthetic_word": 0.3}
-_TIMING_DOMAIN_WEIGHTS = {"word": 0.1, "synthetic": 0.01, "synthetic_word": 0.1}
-_SPOKEN_SLIP_WEIGHT = 4.0
+# False alarms are budgeted by the recording, so a short one can afford a lower threshold, and
+# weighting its correct morae less gives it one.
+_TYPICAL_MORA_COUNT = 20
+_MIN_WEIGHTED_MORA_COUNT = 7
+# Synthetic voices show how slips sound, but not how people vary. The word weights flag about 3%
+# of correct words in cross-validation, which leaves room for a new speaker under the 5% limit.
+_SOUND_DOMAIN_WEIGHTS = {"word": 1.6, "synthetic": 0.15, "synthetic_word": 0.8}
+_TIMING_DOMAIN_WEIGHTS = {"word": 0.45, "synthetic": 0.02, "synthetic_word": 0.3}
+_SPOKEN_SLIP_WEIGHT = 8.0
+# びよ for びょ is common among English speakers, but few recordings have a びよ to simulate it on.
+_SPLIT_GLIDE_WEIGHT = 5.0
 # Above this the volunteer often did misread, and such labels flatten the weight of the margin.
 # They still count as false alarms when the threshold is set.
 _MAX_CORRECT_MARGIN = 26.0
@@ -95,14 +103,18 @@ def is_reference(trial: Trial) -> bool:
 
 def _weigh_example(trial: Trial, example: Example) -> float:
     if example.is_slip:
-        return _SPOKEN_SLIP_WEIGHT if trial.is_slip_spoken else 1.0
+        weight = _SPOKEN_SLIP_WEIGHT if trial.is_slip_spoken else 1.0
+        is_split_glide = f"kind {EditKind.SPLIT_GLIDE}" in example.features
+        return weight * _SPLIT_GLIDE_WEIGHT if is_split_glide else weight
     if trial.slip_kind:
         # Next to a real slip, another edit is neither right nor a false alarm.
         return 0.0
     if example.features["margin linear"] > _MAX_CORRECT_MARGIN:
         return 0.0
     weights = _SOUND_DOMAIN_WEIGHTS if example.family == Family.SOUND else _TIMING_DOMAIN_WEIGHTS
-    return weights.get(trial.clip.domain, 1.0)
+    mora_count = math.exp(example.features["recording mora_count"])
+    length_weight = (max(mora_count, _MIN_WEIGHTED_MORA_COUNT) / _TYPICAL_MORA_COUNT) ** 1.3
+    return weights.get(trial.clip.domain, 1.0) * length_weight
 
 
 def _fit_ensemble(

@@ -67,11 +67,13 @@ class TestDroppedGeminate:
     ("clip", "text", "expected"),
     [
         ("chotto-matte-kudasai", "ちょっと待てください。", ("geminate", "まって", "まて")),
-        ("koohii-o-onegai-shimasu", "コヒーをお願いします。", ("long_vowel", "コーヒー", "コヒー")),
+        ("ohayo-gozaimasu", "おはようございます。", ("long_vowel", "おはよ", "おはよう")),
         ("futari-desu", "フターリです。", ("long_vowel", "フタリ", "フターリ")),
+        ("obaasan-desu", "叔母さんです。", ("long_vowel", "おばー", "おば")),
         ("ii-tenki-desu-ne", "いい敵ですね。", ("moraic_nasal", "てんき", "てき")),
-        ("eiga-ga-suki-desu", "沿岸が好きです。", ("moraic_nasal", "えんが", "えんがん")),
-        ("ii-tenki-desu-ne", "いい電気ですね。", ("consonant", "てんき", "でんき")),
+        ("ame-accented", "アメンが好きです。", ("moraic_nasal", "アメ", "アメン")),
+        ("biyouin-desu", "病院です。", ("contracted_sound", "びよういん", "びょういん")),
+        ("ame-accented", "汗が好きです。", ("consonant", "あめ", "あせ")),
         ("ame-accented", "海女が好きです。", ("vowel", "あめ", "あま")),
         ("ame-accented", "雨も好きです。", ("particle", "が", "も")),
         ("eiga-ga-suki-desu", "映画がとても好きです。", ("skipped_word", "", "とても")),
@@ -79,7 +81,7 @@ class TestDroppedGeminate:
     ],
 )
 def test_difference_from_the_target_is_named(analyse, clip, text, expected):
-    assert expected in list_issues(analyse(load_clip(clip), text))
+    assert list_issues(analyse(load_clip(clip), text)) == [expected]
 
 
 def test_wrong_particle_is_a_grammar_issue(analyse):
@@ -133,7 +135,7 @@ def test_word_shorter_than_a_second_is_heard(analyse):
 
 
 def create_bursts(samples):
-    return samples * (np.arange(len(samples)) // 6000 % 2) + create_noise(
+    return samples * (np.arange(len(samples)) // 6000 % 2 == 1) + create_noise(
         len(samples) / SAMPLE_RATE
     )
 
@@ -217,3 +219,8 @@ def test_slip_at_the_end_of_a_long_recording_is_found(analyse):
     analysis = analyse(join_with_pauses(clips), "映画が好きです。" * 12 + WAIT)
 
     assert list_issues(analysis) == [("geminate", "まて", "まって")]
+
+
+def test_target_past_the_length_limit_is_refused(analyse):
+    with pytest.raises(ValueError, match="600 characters"):
+        analyse(load_clip("hai"), "はい。" * 201)

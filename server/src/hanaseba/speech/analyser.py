@@ -39,8 +39,8 @@ class SpeechAnalyser:
         if targets:
             trellis = build_trellis(frames.log_probabilities)
             choices = [match_words(trellis, target) for target in targets]
-            closest = max(choices, key=lambda choice: choice.search_score)
-            outcome, target_index = AnalysisOutcome.UNMATCHED, choices.index(closest)
+            target_index, closest = max(enumerate(choices), key=lambda it: it[1].search_score)
+            outcome = AnalysisOutcome.UNMATCHED
             if closest.spoken_mora_indices:
                 alignment = align_morae(trellis, closest)
                 match = measure_match(frames, alignment)
@@ -58,8 +58,8 @@ class SpeechAnalyser:
 
 
 def _has_pitch(analysis: SpeechAnalysis) -> bool:
-    """Saves has_voice from tracking the pitch a second time."""
-    return any(value is not None for mora in analysis.morae for value in mora.semitones)
+    """Two voiced morae save has_voice from tracking the pitch a second time."""
+    return sum(bool(mora.semitones) and None not in mora.semitones for mora in analysis.morae) > 1
 
 
 def _build_plain_analysis(

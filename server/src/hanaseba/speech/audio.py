@@ -28,17 +28,17 @@ class AudioTooLongError(ValueError):
     """The decoded audio is longer than MAX_AUDIO_SECONDS."""
 
 
-def decode_audio(file: BinaryIO) -> Samples:
-    """Returns mono samples at SAMPLE_RATE from AAC, WebM, Ogg, WAV, MP3 or FLAC.
+def decode_audio(file: BinaryIO, sample_rate: int = SAMPLE_RATE) -> Samples:
+    """Returns mono samples at sample_rate from AAC, WebM, Ogg, WAV, MP3 or FLAC.
 
     Samples are counted while decoding, because a container's stated duration can be missing or
     wrong, so an over-long file is refused without being decoded to its end.
     """
     blocks = []
     sample_count = 0
-    for block in _decode_blocks(file):
+    for block in _decode_blocks(file, sample_rate):
         sample_count += len(block)
-        if sample_count > MAX_AUDIO_SECONDS * SAMPLE_RATE:
+        if sample_count > MAX_AUDIO_SECONDS * sample_rate:
             raise AudioTooLongError(f"The audio is longer than {MAX_AUDIO_SECONDS} seconds.")
         blocks.append(block)
     if sample_count == 0:
@@ -49,8 +49,8 @@ def decode_audio(file: BinaryIO) -> Samples:
     return samples
 
 
-def _decode_blocks(file: BinaryIO) -> Iterator[Samples]:
-    resampler = av.AudioResampler(format="flt", layout="mono", rate=SAMPLE_RATE)
+def _decode_blocks(file: BinaryIO, sample_rate: int) -> Iterator[Samples]:
+    resampler = av.AudioResampler(format="flt", layout="mono", rate=sample_rate)
     try:
         with av.open(file, "r", options=_CONTAINER_OPTIONS) as container:
             for frame in container.decode(audio=0):

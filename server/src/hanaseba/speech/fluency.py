@@ -9,7 +9,7 @@ from hanaseba.japanese.grouping import is_phrase_start
 from hanaseba.speech.alignment import AlignedMora, Alignment, Segment
 from hanaseba.speech.front_end import Frames
 from hanaseba.speech.phones import BLANK_COLUMN, GEMINATE, PAUSE, TRANSITIONS
-from hanaseba.speech.word_feedback import SpokenWord, build_issue
+from hanaseba.speech.word_feedback import SpokenWord, build_issue, find_word
 
 # Longer than any consonant of careful speech, so that only a hesitation is reported.
 _MIN_PAUSE_SECONDS = 0.6
@@ -35,12 +35,7 @@ def find_fluency_issues(
     frames: Frames, alignment: Alignment, words: Sequence[SpokenWord]
 ) -> list[Issue]:
     def describe(code: str, note: str, first: AlignedMora, last: AlignedMora) -> Issue:
-        start, end = (alignment.utterance.words[it.mora.word_index] for it in (first, last))
-        covered = [
-            word
-            for word in words
-            if word.end_offset > start.start_offset and word.start_offset < end.end_offset
-        ]
+        covered = words[find_word(words, first.mora) : find_word(words, last.mora) + 1]
         return build_issue(IssueType.FLUENCY, code, note, covered, frames.timeline)
 
     morae = alignment.morae

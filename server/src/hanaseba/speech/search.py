@@ -70,14 +70,12 @@ class Lattice:
 
     def choose_option(self, index: int) -> Option:
         """Returns the option of slot index that lies on the best path."""
-        if len(self.slots[index]) == 1:
-            return self.slots[index][0]
-        return max(
-            self.slots[index],
-            key=lambda option: (
-                self.score_replacement(index, index + 1, option.phones) - option.penalty
-            ),
-        )
+        *options, last = self.slots[index]
+        for option in options:
+            score = self.score_replacement(index, index + 1, option.phones) - option.penalty
+            if score > self.best_score - _SCORE_TOLERANCE:
+                return option
+        return last
 
     def has_pause_before(self, index: int) -> bool:
         # Both frontiers have paid for the pause.

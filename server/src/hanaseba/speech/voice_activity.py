@@ -17,7 +17,8 @@ _THRESHOLD_DEPTH_DECIBELS = (40.0, 20.0)
 # Kept on each side of a sound: enough for a devoiced す, and for both halves of a slow っ.
 _KEPT_SILENCE_FRAMES = 25
 _VOICE_SEARCH_SECONDS = 3.0
-_MIN_VOICED_FRAMES = 3
+# 80 ms, the shortest vowel of a word on its own. Noise gives up to 3 voiced frames by chance.
+_MIN_VOICED_FRAMES = 5
 
 
 def compute_levels(samples: Samples) -> NDArray[np.float64]:

@@ -7,7 +7,7 @@ from itertools import groupby
 from hanaseba.issues import Issue, IssueType
 from hanaseba.japanese.grouping import group_inflections
 from hanaseba.japanese.kana import to_hiragana, to_katakana
-from hanaseba.japanese.utterance import Utterance
+from hanaseba.japanese.utterance import Mora, Utterance
 from hanaseba.speech.alignment import Alignment
 from hanaseba.speech.edits import Edit, EditKind
 from hanaseba.speech.mora_feedback import SpokenMora
@@ -62,7 +62,7 @@ def list_spoken_words(utterance: Utterance, morae: Sequence[SpokenMora]) -> list
             morae, key=lambda spoken: utterance.words[spoken.mora.word_index].start_offset
         )
     }
-    return [
+    words = [
         SpokenWord(
             "".join(word.surface for word in group),
             group[0].start_offset,
@@ -71,6 +71,27 @@ def list_spoken_words(utterance: Utterance, morae: Sequence[SpokenMora]) -> list
         )
         for group in group_inflections(utterance.words)
     ]
+    return [part for word in words for part in _split_by_phrase(word)]
+
+
+def _split_by_phrase(word: SpokenWord) -> list[SpokenWord]:
+    """The tokenizer keeps おはようございます whole, but an issue reads better on おはよう alone."""
+    if not word.morae or word.surface != word.expected_kana:
+        return [word]
+    parts = []
+    offset = word.start_offset
+    for _, run in groupby(word.morae, key=lambda spoken: spoken.mora.phrase_index):
+        morae = list(run)
+        end_offset = offset + sum(len(spoken.kana) for spoken in morae)
+        surface = word.surface[offset - word.start_offset : end_offset - word.start_offset]
+        parts.append(SpokenWord(surface, offset, end_offset, morae))
+        offset = end_offset
+    return parts
+
+
+def find_word(words: Sequence[SpokenWord], mora: Mora) -> int:
+    """Returns the index of the word that has mora. Equal morae can occur in several words."""
+    return next(i for i, word in enumerate(words) if any(it.mora is mora for it in word.morae))
 
 
 def write_transcript(words: Sequence[SpokenWord]) -> str:
@@ -84,12 +105,8 @@ def write_transcript(words: Sequence[SpokenWord]) -> str:
 def describe_slip(
     slip: Edit, alignment: Alignment, words: Sequence[SpokenWord], timeline: Timeline
 ) -> Issue:
-    first, last = (
-        alignment.utterance.words[alignment.morae[position].mora.word_index]
-        for position in (slip.position, slip.end - 1)
-    )
-    start = next(i for i, word in enumerate(words) if word.end_offset > first.start_offset)
-    end = next(i for i, word in enumerate(words) if word.end_offset >= last.end_offset) + 1
+    start = find_word(words, alignment.morae[slip.position].mora)
+    end = find_word(words, alignment.morae[slip.end - 1].mora) + 1
     # A missing particle has no text or sound of its own, so it is shown with the word before it.
     if slip.kind == EditKind.DROPPED_PARTICLE:
         start = max(start - 1, 0)

@@ -11,13 +11,18 @@ from hanaseba.japanese.utterance import ReadingError, Utterance, build_utterance
 from hanaseba.speech.analysis import SpeechTarget
 from hanaseba.speech.search import Option, Phones, Trellis, build_lattice
 
+# More than anyone says in the longest recording. Search memory grows with it.
+MAX_TARGET_CHARACTERS = 600
+
 _ALTERNATIVE_READING_PENALTY = 2.0
+# Forcing a mora that was not said costs 20 or more, and one that was misheard about 10. With these
+# penalties 1% of the fit split's correct sentences lose a word.
 _SKIP_PENALTY_PER_MORA = 8.0
 _SKIP_PENALTY_PER_WORD = 4.0
 
 
-class EmptyTargetError(ValueError):
-    """The target text has nothing to pronounce."""
+class TargetError(ValueError):
+    """The target text is too long, or has nothing to pronounce."""
 
 
 @dataclass(frozen=True)
@@ -28,9 +33,11 @@ class WordMatch:
 
 
 def match_words(trellis: Trellis, target: SpeechTarget) -> WordMatch:
+    if len(target.text) > MAX_TARGET_CHARACTERS:
+        raise TargetError(f"target text is longer than {MAX_TARGET_CHARACTERS} characters")
     utterance = build_utterance(target.text, target.reading, target.accent)
     if not any(_list_word_phones(utterance)):
-        raise EmptyTargetError(f"target text {target.text!r} has nothing to pronounce")
+        raise TargetError(f"target text {target.text!r} has nothing to pronounce")
     if not target.reading and not target.accent:
         utterance = _choose_readings(trellis, utterance)
     slots = [
@@ -70,6 +77,8 @@ def _choose_readings(trellis: Trellis, utterance: Utterance) -> Utterance:
         }
         for word, phones in zip(utterance.words, _list_word_phones(utterance), strict=True)
     ]
+    if all(len(readings) == 1 for readings in readings_by_word):
+        return utterance
     lattice = build_lattice(trellis, [list(readings) for readings in readings_by_word])
     chosen = [
         readings[lattice.choose_option(index)] for index, readings in enumerate(readings_by_word)
