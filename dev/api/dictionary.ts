@@ -5,7 +5,7 @@ import { defineRoute, type Route } from "./inMemoryApi";
 
 const HEADWORD = { id: 1358280, word: "食べる", reading: "たべる", isCommon: true };
 
-export const DICTIONARY_MATCH: Api.DictionaryMatch = {
+const DICTIONARY_MATCH: Api.DictionaryMatch = {
   ...HEADWORD,
   romaji: "taberu",
   summary: "to eat",

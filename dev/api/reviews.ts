@@ -5,7 +5,7 @@ import { defineRoute, type Route } from "./inMemoryApi";
 
 const DAY_MILLISECONDS = 86_400_000;
 
-export const WATER_KANJI: Api.KanjiResponse = {
+const WATER_KANJI: Api.KanjiResponse = {
   character: "水",
   meanings: ["liquid"],
   onReadings: ["スイ"],

@@ -1,7 +1,7 @@
 import { getServices } from "@/services/services";
 
 import { getCredentials, renewAccessToken } from "./credentials";
-import { convertClientError } from "./errors";
+import { convertClientError, NetworkError } from "./errors";
 import { client } from "./generated/client.gen";
 
 const TIMEOUT_MILLISECONDS = 15_000;
@@ -17,11 +17,16 @@ async function sendRequest(input: RequestInfo | URL): Promise<Response> {
   const request = new Request(input);
   const credentials = getCredentials();
   const sentToken = request.headers.get("Authorization")?.replace("Bearer ", "");
-  const response = await sendWithTimeout(request.clone());
-  if (response.status !== 401 || !sentToken || !credentials) return response;
-  await renewAccessToken(credentials, sentToken);
-  request.headers.set("Authorization", `Bearer ${credentials.tokens.accessToken}`);
-  return sendWithTimeout(request);
+  let response = await sendWithTimeout(request.clone());
+  if (!sentToken || !credentials) return response;
+  if (response.status === 401) {
+    await renewAccessToken(credentials, sentToken);
+    request.headers.set("Authorization", `Bearer ${credentials.tokens.accessToken}`);
+    response = await sendWithTimeout(request);
+  }
+  // A reply that outlives its session would otherwise be cached for the next learner.
+  if (getCredentials() !== credentials) throw new NetworkError();
+  return response;
 }
 
 export function configureClient(): void {

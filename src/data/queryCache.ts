@@ -1,8 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import type { Query } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   type PersistedClient,
 } from "@tanstack/react-query-persist-client";
 import type { z } from "zod";
@@ -58,19 +59,26 @@ export async function restoreQueryCache(): Promise<void> {
   await queryClient.invalidateQueries({ refetchType: "none" });
 }
 
-/** Saves changes until the returned function is called. */
+/**
+ * Saves changes until the returned function is called. The library's own subscription would
+ * serialise megabytes on the JavaScript thread for any query's event, such as a search.
+ */
 export function watchQueryCache(): () => void {
-  const subscriptions = CACHES.map(({ persister, schemas }) =>
-    persistQueryClientSubscribe({
-      queryClient,
-      persister,
-      dehydrateOptions: {
-        shouldDehydrateQuery: ({ queryKey, state }) =>
-          String(queryKey[0]) in schemas && state.data !== undefined,
-      },
-    }),
-  );
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return queryClient.getQueryCache().subscribe((event) => {
+    const hasNewData = event.type === "updated" && event.action.type === "success";
+    if (!hasNewData && event.type !== "removed") return;
+    for (const { persister, schemas } of CACHES) {
+      const isPersisted = ({ queryKey }: Query) => String(queryKey[0]) in schemas;
+      if (!isPersisted(event.query)) continue;
+      void persistQueryClientSave({
+        queryClient,
+        persister,
+        dehydrateOptions: {
+          shouldDehydrateQuery: (query) => isPersisted(query) && query.state.data !== undefined,
+        },
+      });
+    }
+  });
 }
 
 export async function clearQueryCache(): Promise<void> {

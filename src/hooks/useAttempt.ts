@@ -3,15 +3,18 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { createAttemptQuery, reanalyseAttempt } from "@/data/attempts";
 import { describeError, hasStatus } from "@/data/errors";
 import type { AttemptResponse } from "@/data/generated";
+import { attemptOperation } from "@/data/operations/attempts";
 import { useIsOnline } from "@/stores/connection";
 import { useOutboxStore } from "@/stores/outbox/items";
 import { retryWrite } from "@/stores/outbox/outbox";
 
 export const OFFLINE_MESSAGE = "You're offline — recording saved, will analyse when connected";
-export const BUSY_MESSAGE = "Feedback busy, try again shortly";
+const OFFLINE_TYPED_MESSAGE = "You're offline — answer saved, will check when connected";
+const BUSY_MESSAGE = "Feedback busy, try again shortly";
 
 export type AttemptState =
-  | { status: "analysing" | "offline" }
+  | { status: "analysing" }
+  | { status: "offline"; message: string }
   | { status: "rate_limited" | "failed"; message: string; retry: () => void }
   /** The audio cannot be analysed, so only a new recording helps. */
   | { status: "unreadable" }
@@ -33,7 +36,11 @@ export function useAttempt(attemptId: string): AttemptState {
   const attempt = query.data;
 
   if (attempt?.status === "done") return { status: "done", attempt };
-  if (!isOnline) return { status: "offline" };
+  if (!isOnline) {
+    const isTyped =
+      attemptOperation.schema.safeParse(queuedItem?.payload).data?.recordingPath === null;
+    return { status: "offline", message: isTyped ? OFFLINE_TYPED_MESSAGE : OFFLINE_MESSAGE };
+  }
   if (queuedItem) {
     const retry = () => void retryWrite(attemptId);
     if (queuedItem.rejection !== null)

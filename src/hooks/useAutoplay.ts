@@ -8,7 +8,8 @@ export function useAutoplay(audioKeys: readonly string[]): void {
   const joinedKeys = audioKeys.join(" ");
   useEffect(() => {
     if (joinedKeys !== "" && usePreferencesStore.getState().isAutoplayEnabled) {
-      void playClips(joinedKeys.split(" ").map((audioKey) => ({ audioKey })));
+      const clips = joinedKeys.split(" ").map((audioKey) => ({ audioKey }));
+      void playClips(clips, { isAutoplay: true });
     }
     return stopPlayback;
   }, [joinedKeys]);

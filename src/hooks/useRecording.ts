@@ -5,7 +5,11 @@ import { signalRecordingChange } from "@/services/haptics";
 import type { RecorderStatus } from "@/services/recorder";
 import { captureRecording } from "@/services/recording";
 import { getServices } from "@/services/services";
-import { refreshMicrophonePermission, requestMicrophonePermission } from "@/stores/microphone";
+import {
+  refreshMicrophonePermission,
+  requestMicrophonePermission,
+  setRecording,
+} from "@/stores/microphone";
 import { stopPlayback } from "@/stores/playback";
 
 export type Meter = {
@@ -68,12 +72,13 @@ export function useRecording(onRecorded: (uri: string) => unknown) {
         : "permission_denied";
     }
     stopPlayback();
+    setRecording(true);
     signalRecordingChange();
     const result = await captureRecording(
       getServices().recorder,
       currentSession.controller.signal,
       updateMeter,
-    );
+    ).finally(() => setRecording(false));
     signalRecordingChange();
     if (result.outcome === "recorded" && !currentSession.isCancelled) {
       await onRecorded(result.uri);

@@ -30,7 +30,13 @@ export function createFileStore(getParentDirectory: () => Directory): FileStore 
   return {
     async writeFile(path, content) {
       const temporaryFile = prepareFile(`${path}.${randomUUID()}.partial`);
-      await temporaryFile.write(content);
+      try {
+        await temporaryFile.write(content);
+      } catch (error) {
+        // On a full disk, each failed write would otherwise take the remaining space.
+        removeEntry(temporaryFile);
+        throw error;
+      }
       await temporaryFile.move(prepareFile(path), { overwrite: true });
     },
     async importFile(sourceUri, path) {

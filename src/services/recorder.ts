@@ -3,10 +3,9 @@ import {
   RecordingPresets,
   requestRecordingPermissionsAsync,
   type AudioRecorder,
-  type PermissionResponse,
   type RecordingOptions,
 } from "expo-audio";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import { applyAudioMode } from "./audioMode";
 
@@ -37,32 +36,49 @@ export const RECORDING_OPTIONS: RecordingOptions = {
   isMeteringEnabled: true,
 };
 
-function toPermission({ status }: PermissionResponse): MicrophonePermission {
-  return status;
-}
-
 export function createRecorder(audioRecorder: AudioRecorder): Recorder {
+  let isRequestRefused = false;
+
+  async function stopRecorder(): Promise<void> {
+    try {
+      await audioRecorder.stop();
+    } finally {
+      // While recording is allowed, iOS plays to a Bluetooth headset in call quality.
+      await applyAudioMode();
+    }
+  }
+
   return {
-    getPermission: async () => toPermission(await getRecordingPermissionsAsync()),
-    requestPermission: async () => toPermission(await requestRecordingPermissionsAsync()),
+    async getPermission() {
+      const { status, canAskAgain } = await getRecordingPermissionsAsync();
+      // Android also reports "denied" once an "Only this time" grant has lapsed.
+      const canPrompt = Platform.OS === "android" && canAskAgain && !isRequestRefused;
+      return status === "denied" && canPrompt ? "undetermined" : status;
+    },
+    async requestPermission() {
+      const { status } = await requestRecordingPermissionsAsync();
+      isRequestRefused = status === "denied";
+      return status;
+    },
     openSystemSettings: () => Linking.openSettings(),
     async start() {
       await applyAudioMode({ allowsRecording: true });
-      await audioRecorder.prepareToRecordAsync(RECORDING_OPTIONS);
-      audioRecorder.record();
+      try {
+        await audioRecorder.prepareToRecordAsync(RECORDING_OPTIONS);
+        audioRecorder.record();
+      } catch (error) {
+        // If a call holds the microphone, Android stays prepared and refuses every later prepare.
+        await stopRecorder();
+        throw error;
+      }
     },
     getStatus() {
       const { isRecording, durationMillis, metering } = audioRecorder.getStatus();
       return { isRecording, durationMilliseconds: durationMillis, level: metering };
     },
     async stop() {
-      try {
-        await audioRecorder.stop();
-      } finally {
-        // While recording is allowed, iOS plays through the earpiece.
-        await applyAudioMode();
-      }
-      if (audioRecorder.uri === null) throw new Error("The recorder stopped without a file URI.");
+      await stopRecorder();
+      if (!audioRecorder.uri) throw new Error("The recorder stopped without a file URI.");
       return audioRecorder.uri;
     },
   };

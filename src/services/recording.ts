@@ -9,6 +9,8 @@ export type RecordingResult =
 const MINIMUM_MILLISECONDS = 1000;
 const MAXIMUM_MILLISECONDS = 60_000;
 const METER_INTERVAL_MILLISECONDS = 70;
+/** About one mora of slow speech: a thumb that lifts with the last sound would cut it off. */
+const TAIL_MILLISECONDS = 200;
 /** In dBFS. Lower than quiet speech at arm's length, because the server judges what is close. */
 const SILENCE_THRESHOLD = -50;
 
@@ -37,10 +39,11 @@ export async function captureRecording(
     onStatus(status);
     await sleep(METER_INTERVAL_MILLISECONDS, releaseSignal);
   }
-  // Android throws when it stops before any audio has been written.
+  const isLongEnough = status.durationMilliseconds >= MINIMUM_MILLISECONDS;
+  if (status.isRecording && isLongEnough) await sleep(TAIL_MILLISECONDS);
   const uri = await recorder.stop().catch(() => null);
   if (hasStarted && !status.isRecording) return { outcome: "interrupted", uri };
-  if (status.durationMilliseconds < MINIMUM_MILLISECONDS) return { outcome: "too_short", uri };
+  if (!isLongEnough) return { outcome: "too_short", uri };
   if (uri === null) return { outcome: "interrupted", uri };
   return isSilent(levels) ? { outcome: "silent", uri } : { outcome: "recorded", uri };
 }

@@ -12,7 +12,8 @@ const STORAGE_KEY = "tokens";
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const tokens: TokenStore = {
-  read: () => SecureStore.getItemAsync(STORAGE_KEY, OPTIONS),
+  // Android throws if its keystore can no longer decrypt the value. Signing in again replaces it.
+  read: () => SecureStore.getItemAsync(STORAGE_KEY, OPTIONS).catch(() => null),
   write: (value) => SecureStore.setItemAsync(STORAGE_KEY, value, OPTIONS),
   clear: () => SecureStore.deleteItemAsync(STORAGE_KEY, OPTIONS),
 };

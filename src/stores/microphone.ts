@@ -5,12 +5,14 @@ import { getServices } from "@/services/services";
 
 type MicrophoneState = {
   permission: MicrophonePermission;
+  isRecording: boolean;
   /** Set by "Can't speak now". It lasts until the learner speaks again or restarts the app. */
   isTypingPreferred: boolean;
 };
 
 export const useMicrophoneStore = create<MicrophoneState>(() => ({
   permission: "undetermined",
+  isRecording: false,
   isTypingPreferred: false,
 }));
 
@@ -24,6 +26,10 @@ export async function requestMicrophonePermission(): Promise<MicrophonePermissio
   const permission = await getServices().recorder.requestPermission();
   useMicrophoneStore.setState({ permission });
   return permission;
+}
+
+export function setRecording(isRecording: boolean): void {
+  useMicrophoneStore.setState({ isRecording });
 }
 
 export function setTypingPreferred(isTypingPreferred: boolean): void {

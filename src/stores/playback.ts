@@ -5,6 +5,8 @@ import { describeError } from "@/data/errors";
 import type { PlaybackOptions } from "@/services/player";
 import { getServices } from "@/services/services";
 
+import { useConnectionStore } from "./connection";
+import { useMicrophoneStore } from "./microphone";
 import { usePreferencesStore, type AudioSpeed } from "./preferences";
 import { showToast } from "./toast";
 
@@ -28,28 +30,39 @@ export function stopPlayback(): void {
   usePlaybackStore.setState({ playback: null });
 }
 
-async function playClip(clip: Clip, signal: AbortSignal): Promise<void> {
+async function playClip(clip: Clip, signal: AbortSignal) {
   usePlaybackStore.setState({ playback: { clip, isLoading: true } });
   const uri = await getAudioUri(clip.audioKey);
   if (signal.aborted) return;
   usePlaybackStore.setState({ playback: { clip, isLoading: false } });
   const rate = PLAYBACK_RATES[clip.speed ?? usePreferencesStore.getState().audioSpeed];
   const { startSeconds, endSeconds } = clip;
-  await getServices().player.play(uri, { rate, startSeconds, endSeconds }, signal);
+  return getServices().player.play(uri, { rate, startSeconds, endSeconds }, signal);
 }
 
-/** Plays clips in order, replacing whatever is playing. A failure shows a message with Retry. */
-export async function playClips(clips: readonly Clip[]): Promise<void> {
+/**
+ * Plays clips in order, replacing whatever is playing. A failure shows a message with Retry,
+ * except for autoplay while offline, when every step or card could fail.
+ */
+export async function playClips(
+  clips: readonly Clip[],
+  { isAutoplay = false } = {},
+): Promise<void> {
+  // Playback would end the recording on iOS, and be recorded on Android.
+  if (useMicrophoneStore.getState().isRecording) return;
   stopPlayback();
   currentController = new AbortController();
   const { signal } = currentController;
   try {
     for (const clip of clips) {
-      if (!signal.aborted) await playClip(clip, signal);
+      // After headphones are unplugged, the next clip would come out of the speaker.
+      if (signal.aborted || (await playClip(clip, signal)) === "interrupted") break;
     }
   } catch (error) {
-    if (signal.aborted) return;
-    showToast(describeError(error), { label: "Retry", onPress: () => void playClips(clips) });
+    const isExpected = isAutoplay && !useConnectionStore.getState().isOnline;
+    if (!signal.aborted && !isExpected) {
+      showToast(describeError(error), { label: "Retry", onPress: () => void playClips(clips) });
+    }
   }
   if (!signal.aborted) stopPlayback();
 }

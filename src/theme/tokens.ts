@@ -9,6 +9,8 @@ export const SHEET_RADIUS = 18;
 export const SCREEN_MARGIN = 20;
 export const GAP = 12;
 export const MINIMUM_TARGET = 44;
+/** WCAG's 200%. iOS goes up to 357%, at which a fixed header and footer fill a small screen. */
+export const MAXIMUM_FONT_SCALE = 2;
 
 export const LIGHT_COLOURS = {
   background: "#F1F1F4",

@@ -1,4 +1,4 @@
-import { toKana } from "wanakana";
+import { isKana, toKana, toRomaji } from "wanakana";
 
 const ROMAJI_LETTER = /[a-zāīūēōâîûêô]/i;
 /** Latin letters with the spaces and punctuation that belong to them. */
@@ -12,6 +12,20 @@ const GREETINGS: Record<string, string> = {
   dewa: "では",
 };
 const LONG_VOWELS: Record<string, string> = { a: "aa", i: "ii", u: "uu", e: "ee", o: "ou" };
+
+const FINAL_PARTICLE_SOUNDS: Record<string, string> = { は: "わ", へ: "え" };
+
+/**
+ * Romanises a word that the server sends as bare kana; null for any other text. A final は or へ
+ * is read as the particle, as in では and こんにちは, except in はは (mother).
+ */
+export function convertKanaToRomaji(word: string): string | null {
+  if (!isKana(word)) return null;
+  const spelling = word
+    .replace(/(?<!^は)[はへ]$/, (kana) => FINAL_PARTICLE_SOUNDS[kana]!)
+    .replaceAll("を", "お");
+  return toRomaji(spelling) || null;
+}
 
 export function containsRomaji(text: string): boolean {
   return ROMAJI_LETTER.test(text.normalize("NFKC"));

@@ -3,8 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { usePreferencesStore } from "@/stores/preferences";
 import { getToneColours, useAppTheme } from "@/theme/theme";
 import { GAP, RADIUS } from "@/theme/tokens";
+import { convertKanaToRomaji } from "@/utils/romaji";
 
 import type { Blank } from "./blanks";
 
@@ -26,7 +28,9 @@ function describeAnswer({ item, text, reading }: Blank): string {
 export function BlankVerdict({ verdict, blank }: Props) {
   const { tone, icon, title } = VERDICTS[verdict];
   const { foreground: color, container } = getToneColours(useAppTheme(), tone);
+  const isRomajiShown = usePreferencesStore((state) => state.isRomajiShown);
   const answer = describeAnswer(blank);
+  const romaji = isRomajiShown ? convertKanaToRomaji(blank.reading) : null;
   useAnnouncement(`${title} ${answer}`);
   return (
     <View role="alert" style={[styles.verdict, { backgroundColor: container }]}>
@@ -38,6 +42,7 @@ export function BlankVerdict({ verdict, blank }: Props) {
         <AppText variant="heading" style={{ color }}>
           {answer}
         </AppText>
+        {romaji !== null && <AppText style={{ color }}>{romaji}</AppText>}
       </View>
     </View>
   );

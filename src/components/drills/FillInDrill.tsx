@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { JapaneseField } from "@/components/ui/JapaneseField";
 import { JapaneseText } from "@/components/ui/JapaneseText";
+import { useAutoplay } from "@/hooks/useAutoplay";
 import { signalAnswer } from "@/services/haptics";
 import { GAP } from "@/theme/tokens";
 import { shuffleItems } from "@/utils/shuffle";
@@ -16,7 +17,6 @@ import { BlankVerdict, type Verdict } from "./BlankVerdict";
 import { DrillFrame } from "./DrillFrame";
 import { formatMeanings, scoreItems, type DrillProps } from "./drillItems";
 import { isAnswerCorrect } from "./typedAnswers";
-import { useDrillAutoplay } from "./useDrillAutoplay";
 import { useDrillTimer } from "./useDrillTimer";
 
 const MAXIMUM_BLANKS = 10;
@@ -32,7 +32,7 @@ export function FillInDrill({ source, onFinish }: DrillProps) {
   const noteAnswer = useDrillTimer(source);
   const blank = blanks[index]!;
   const isEmpty = typedText.trim() === "";
-  useDrillAutoplay(verdict && blank.example.audioKey);
+  useAutoplay(verdict ? [blank.example.audioKey] : []);
 
   function recordVerdict(nextVerdict: Verdict) {
     noteAnswer();
@@ -78,7 +78,7 @@ export function FillInDrill({ source, onFinish }: DrillProps) {
             {verdict ? (
               <JapaneseText text={blank.example} size={24} />
             ) : (
-              <JapaneseText text={blank.sentence} size={24} isRomajiShown={false} />
+              <JapaneseText text={blank.sentence} size={24} />
             )}
           </View>
           {verdict && <AudioButton audioKey={blank.example.audioKey} label="Play the sentence" />}

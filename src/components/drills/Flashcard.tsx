@@ -7,12 +7,12 @@ import { Card } from "@/components/ui/Card";
 import { JapaneseText } from "@/components/ui/JapaneseText";
 import type { KanjiResponse } from "@/data/generated";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useAutoplay } from "@/hooks/useAutoplay";
 import { usePreferencesStore } from "@/stores/preferences";
 
 import { formatMeanings, type DrillItem } from "./drillItems";
 import { KanjiTiles } from "./KanjiTiles";
 import { SayItButton } from "./SayItButton";
-import { useDrillAutoplay } from "./useDrillAutoplay";
 import { getWordSize, WordDetails } from "./WordDetails";
 
 type FrontProps = { item: DrillItem; onReveal: () => void };
@@ -43,7 +43,7 @@ export function FlashcardBack({ item, kanji }: BackProps) {
     transform: [{ perspective: 1200 }, { rotateY: `${angle.get()}deg` }],
   }));
   useEffect(() => angle.set(withTiming(0, { duration: FLIP_MILLISECONDS })), [angle]);
-  useDrillAutoplay(item.line.audioKey);
+  useAutoplay([item.line.audioKey]);
   useAnnouncement(formatMeanings(item));
   return (
     <Animated.View style={[styles.back, flipStyle]}>

@@ -1,13 +1,13 @@
 import { useState } from "react";
 
 import { AppText } from "@/components/ui/AppText";
+import { useAutoplay } from "@/hooks/useAutoplay";
 import { shuffleItems } from "@/utils/shuffle";
 
 import { DrillFrame } from "./DrillFrame";
 import { scoreItems, type DrillItem, type DrillProps } from "./drillItems";
 import { MatchingBoard } from "./MatchingBoard";
 import { buildMatchingRounds } from "./matchingRounds";
-import { useDrillAutoplay } from "./useDrillAutoplay";
 import { useDrillTimer } from "./useDrillTimer";
 
 const MAXIMUM_ROUNDS = 4;
@@ -20,7 +20,7 @@ export function MatchingDrill({ source, onFinish }: DrillProps) {
   const [missedIds, setMissedIds] = useState<string[]>([]);
   const [matchedAudioKey, setMatchedAudioKey] = useState<string | null>(null);
   const noteAnswer = useDrillTimer(source);
-  useDrillAutoplay(matchedAudioKey);
+  useAutoplay(matchedAudioKey === null ? [] : [matchedAudioKey]);
 
   function recordAttempt(item: DrillItem, isCorrect: boolean) {
     noteAnswer();

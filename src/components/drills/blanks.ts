@@ -1,8 +1,9 @@
 import type { AnnotatedText, Line, TextSegment, TextWord } from "@/data/generated";
+import { convertKanaToRomaji } from "@/utils/romaji";
 
 import type { DrillItem } from "./drillItems";
 
-export const BLANK_MARK = "＿＿＿";
+const BLANK_MARK = "＿＿＿";
 
 // prettier-ignore
 const POTENTIAL_ENDINGS: Record<string, string> = {
@@ -72,6 +73,18 @@ function splitSegment(segment: TextSegment, { start, end }: Range) {
   return { before: text.slice(0, startIndex), inside, after: text.slice(end) };
 }
 
+function joinReadings(segments: readonly TextSegment[]): string {
+  return segments.map(({ text, furigana }) => furigana ?? text).join("");
+}
+
+/** The example's own romaji would give the word away, so the rest is romanised word by word. */
+function romaniseWords(words: readonly TextWord[]): string {
+  return words
+    .flatMap(({ segments }) => joinReadings(segments).split(new RegExp(`(${BLANK_MARK})`)))
+    .flatMap((kana) => (kana === BLANK_MARK ? "___" : (convertKanaToRomaji(kana) ?? [])))
+    .join(" ");
+}
+
 function removeRange(example: Line, range: Range) {
   const removedSegments: TextSegment[] = [];
   let offset = 0;
@@ -88,8 +101,12 @@ function removeRange(example: Line, range: Range) {
   const phrases = example.phrases.map(({ words }) => ({
     words: words.map((word) => ({ ...word, segments: word.segments.map(replaceSegment) })),
   }));
-  const text = joinSegments(phrases.flatMap(({ words }) => words.flatMap((word) => word.segments)));
-  return { sentence: { text, reading: "", romaji: "", phrases }, removedSegments };
+  const words = phrases.flatMap((phrase) => phrase.words);
+  const text = joinSegments(words.flatMap(({ segments }) => segments));
+  return {
+    sentence: { text, reading: "", romaji: romaniseWords(words), phrases },
+    removedSegments,
+  };
 }
 
 /** Null if the item has no example, or if the example does not have the word in one piece. */
@@ -104,6 +121,6 @@ export function createBlank(item: DrillItem): Blank | null {
     findByLemma(words, getPotentialForm(headword));
   if (!range) return null;
   const { sentence, removedSegments } = removeRange(example, range);
-  const reading = removedSegments.map(({ text, furigana }) => furigana ?? text).join("");
+  const reading = joinReadings(removedSegments);
   return { item, example, sentence, text: joinSegments(removedSegments), reading };
 }

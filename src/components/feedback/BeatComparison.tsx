@@ -34,7 +34,12 @@ export function BeatComparison({ issue, morae, spokenClip, exampleAudioKey }: Pr
               {label} · {formatCount(beats.length, "beat")}
             </AppText>
             {beats.map((mora, index) => (
-              <BeatCell key={index} kana={mora[field]} isCorrect={mora.verdict === "correct"} />
+              <BeatCell
+                key={index}
+                kana={mora[field]}
+                isCorrect={mora.verdict === "correct"}
+                isLast={index === beats.length - 1}
+              />
             ))}
           </View>
         );

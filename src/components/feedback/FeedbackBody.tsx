@@ -2,7 +2,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import type { AttemptOutcome, Line } from "@/data/generated";
-import { OFFLINE_MESSAGE, type AttemptState } from "@/hooks/useAttempt";
+import type { AttemptState } from "@/hooks/useAttempt";
 
 import { AttemptResult } from "./AttemptResult";
 import { ExampleRow } from "./ExampleRow";
@@ -37,7 +37,7 @@ const UNSCORED_OUTCOMES: Partial<Record<AttemptOutcome, Status>> = {
 function getStatus(state: AttemptState): Status | undefined {
   switch (state.status) {
     case "offline":
-      return { icon: "cloud-off-outline", title: "Saved for later", message: OFFLINE_MESSAGE };
+      return { icon: "cloud-off-outline", title: "Saved for later", message: state.message };
     case "rate_limited":
       return {
         icon: "timer-sand",

@@ -43,7 +43,7 @@ export function FeedbackPanel({
   useEffect(() => {
     if (isFinal) markAttemptRead(attemptId);
   }, [isFinal, attemptId]);
-  useEffect(() => stopPlayback, []);
+  useEffect(() => stopPlayback, [attemptId]);
 
   const footer = (
     <>
@@ -57,7 +57,7 @@ export function FeedbackPanel({
             onPress={retry}
           />
         )}
-        {target && <SavePhraseButton line={target} style={styles.action} />}
+        {target && <SavePhraseButton key={target.text} line={target} style={styles.action} />}
       </View>
       <Button
         label="Continue"
@@ -75,7 +75,8 @@ export function FeedbackPanel({
       footer={footer}
       onClose={onClose ?? onRetry ?? onContinue}
     >
-      <FeedbackBody state={state} example={target} onConfirmText={onConfirmText} />
+      {/* Only the body is keyed, because iOS cannot present one modal as another closes. */}
+      <FeedbackBody key={attemptId} state={state} example={target} onConfirmText={onConfirmText} />
     </Sheet>
   );
 }

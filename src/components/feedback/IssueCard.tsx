@@ -5,12 +5,14 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Issue, IssueType } from "@/data/generated";
+import { usePreferencesStore } from "@/stores/preferences";
 import { useAppTheme } from "@/theme/theme";
 import { RADIUS } from "@/theme/tokens";
+import { convertKanaToRomaji } from "@/utils/romaji";
 
 type Props = { issue: Issue; onPlay?: () => void; children?: ReactNode };
 
-const ISSUE_STYLES: Record<IssueType, { label: string; tone: "error" | "warning" }> = {
+export const ISSUE_STYLES: Record<IssueType, { label: string; tone: "error" | "warning" }> = {
   pronunciation: { label: "Pronunciation", tone: "error" },
   grammar: { label: "Grammar", tone: "error" },
   word_choice: { label: "Word choice", tone: "warning" },
@@ -18,6 +20,21 @@ const ISSUE_STYLES: Record<IssueType, { label: string; tone: "error" | "warning"
   fluency: { label: "Flow", tone: "warning" },
 };
 const PITCH_STYLE = { label: "Pitch hint", tone: "warning" } as const;
+
+function IssueWord({ text }: { text: string }) {
+  const isRomajiShown = usePreferencesStore((state) => state.isRomajiShown);
+  const romaji = isRomajiShown ? convertKanaToRomaji(text) : null;
+  return (
+    <View style={styles.word}>
+      <AppText style={styles.japanese}>{text}</AppText>
+      {romaji !== null && (
+        <AppText variant="caption" tone="secondary">
+          {romaji}
+        </AppText>
+      )}
+    </View>
+  );
+}
 
 export function IssueCard({ issue, onPlay, children }: Props) {
   const { colors } = useAppTheme();
@@ -34,11 +51,11 @@ export function IssueCard({ issue, onPlay, children }: Props) {
         {onPlay && <Icon name="play-circle-outline" size={20} colour={colors.onSurfaceVariant} />}
       </View>
       <View style={styles.change}>
-        {span !== "" && <AppText style={styles.japanese}>{span}</AppText>}
+        {span !== "" && <IssueWord text={span} />}
         {span !== "" && hasSuggestion && (
           <Icon name="arrow-right" size={18} colour={colors.onSurfaceVariant} />
         )}
-        {hasSuggestion && <AppText style={styles.japanese}>{suggestion}</AppText>}
+        {hasSuggestion && <IssueWord text={suggestion} />}
       </View>
       <AppText tone="secondary">{issue.note}</AppText>
     </>
@@ -66,5 +83,6 @@ const styles = StyleSheet.create({
   content: { gap: 2, padding: 14 },
   heading: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   change: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
-  japanese: { flexShrink: 1, fontSize: 20, lineHeight: 30 },
+  word: { flexShrink: 1 },
+  japanese: { fontSize: 20, lineHeight: 30 },
 });

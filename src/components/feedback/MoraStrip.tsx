@@ -48,6 +48,7 @@ export function MoraStrip({ morae }: Props) {
                     key={index}
                     kana={kana || `+${recognisedKana}`}
                     isCorrect={verdict === "correct"}
+                    isLast={index === group.length - 1}
                   />
                 ))}
               </View>

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
+import { LookupText } from "@/components/dictionary/LookupText";
 import { AppText } from "@/components/ui/AppText";
 import { AudioButton } from "@/components/ui/AudioButton";
 import type { IconName } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
-import { JapaneseText } from "@/components/ui/JapaneseText";
 import type { AnnotatedText, TextWord } from "@/data/generated";
 import { GAP, MINIMUM_TARGET } from "@/theme/tokens";
 
@@ -33,7 +33,7 @@ export function SentenceRow({ overline, text, markedWords, tone = "primary", ...
         <AppText variant="overline" tone="secondary">
           {overline}
         </AppText>
-        <JapaneseText text={text} markedWords={markedWords} />
+        <LookupText text={text} markedWords={markedWords} />
       </View>
     </View>
   );

@@ -6,6 +6,7 @@ import { ListenButtons } from "@/components/speaking/ListenButtons";
 import { AnswerChoices } from "@/components/ui/AnswerChoices";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { JapaneseText } from "@/components/ui/JapaneseText";
 import { Screen } from "@/components/ui/Screen";
 import type { QuizStep } from "@/data/generated";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -17,6 +18,7 @@ type Props = StepProps<QuizStep> & { onAnswer: (choiceIndex: number) => void };
 
 export function QuizStepView({ step, header, onAnswer, onContinue }: Props) {
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const [isTextShown, setIsTextShown] = useState(false);
   const isAnswered = selectedIndex !== null;
   const verdict = selectedIndex === step.answerIndex ? "That’s right" : "Not quite";
   useAutoplay([step.audio.audioKey]);
@@ -44,6 +46,18 @@ export function QuizStepView({ step, header, onAnswer, onContinue }: Props) {
         ) : (
           <ListenButtons audioKey={step.audio.audioKey} />
         )}
+        {!isAnswered &&
+          (isTextShown ? (
+            <JapaneseText text={step.audio} size={24} isCentred />
+          ) : (
+            <Button
+              label="Can’t listen now"
+              variant="text"
+              isCompact
+              style={styles.link}
+              onPress={() => setIsTextShown(true)}
+            />
+          ))}
         {isAnswered && step.explanation !== null && <AppText isCentred>{step.explanation}</AppText>}
       </View>
       <AnswerChoices
@@ -58,4 +72,5 @@ export function QuizStepView({ step, header, onAnswer, onContinue }: Props) {
 
 const styles = StyleSheet.create({
   question: { flexGrow: 1, justifyContent: "center", gap: 16 },
+  link: { alignSelf: "center" },
 });

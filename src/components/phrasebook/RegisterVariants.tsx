@@ -67,7 +67,7 @@ export function RegisterVariants({ phraseId, selectedId, onSelect }: Props) {
               </AppText>
               {` · ${audience}`}
             </AppText>
-            <JapaneseText text={variant.line} isRomajiShown={false} />
+            <JapaneseText text={variant.line} />
           </Touchable>
         );
       })}

@@ -91,7 +91,6 @@ export function SpeakView({ header, task, prompt, onContinue }: Props) {
       )}
       {attemptId !== null && (
         <FeedbackPanel
-          key={attemptId}
           attemptId={attemptId}
           example={task.example}
           onConfirmText={checkText}

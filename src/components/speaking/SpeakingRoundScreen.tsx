@@ -56,7 +56,7 @@ export function SpeakingRoundScreen({ route }: Props) {
         <Screen footer={<Button label="Done" onPress={() => navigation.goBack()} />}>
           <StatusMessage
             icon="check-bold"
-            title="お疲れさま！"
+            title="Nicely done"
             message={`You practised ${formatCount(lines.length, "sentence")}. Each try makes the next one easier.`}
           />
         </Screen>

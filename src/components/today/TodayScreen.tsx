@@ -19,6 +19,7 @@ import { ConversationTile } from "./ConversationTile";
 import { DailyRoundHero } from "./DailyRoundHero";
 import { GoalCard } from "./GoalCard";
 import { LessonHero } from "./LessonHero";
+import { PasswordOfferCard } from "./PasswordOfferCard";
 import { ReviewTile } from "./ReviewTile";
 import { UnreadFeedbackCard } from "./UnreadFeedbackCard";
 import { WeakSpotCard } from "./WeakSpotCard";
@@ -71,6 +72,7 @@ export function TodayScreen() {
       <QueryView query={combineQueries([course, today], data)} skeletonHeights={[210, 152, 126]}>
         {({ nextLesson, summary }) => (
           <>
+            <PasswordOfferCard />
             <UnreadFeedbackCard />
             <ColourScope unitColour={nextLesson?.unit.colour} isFullColour>
               {nextLesson ? <LessonHero location={nextLesson} /> : <DailyRoundHero />}

@@ -2,7 +2,7 @@ import { Children, type ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 
 import { useAppTheme } from "@/theme/theme";
-import { JAPANESE_FONT, TEXT_STYLES } from "@/theme/tokens";
+import { JAPANESE_FONT, MAXIMUM_FONT_SCALE, TEXT_STYLES } from "@/theme/tokens";
 
 type Props = TextProps & {
   variant?: keyof typeof TEXT_STYLES;
@@ -28,6 +28,11 @@ function applyJapaneseFont(child: ReactNode): ReactNode {
   );
 }
 
+/** Without a language tag, VoiceOver can read text that is all kanji as Chinese. */
+function isAllJapanese(children: ReactNode): boolean {
+  return typeof children === "string" && JAPANESE_RUN.exec(children)?.[0] === children;
+}
+
 export function AppText({
   variant = "body",
   tone = "default",
@@ -40,6 +45,8 @@ export function AppText({
   const toneColours = { ...colors, default: colors.onSurface, secondary: colors.onSurfaceVariant };
   return (
     <Text
+      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+      accessibilityLanguage={isAllJapanese(children) ? "ja-JP" : undefined}
       style={[
         TEXT_STYLES[variant],
         { color: toneColours[tone] },

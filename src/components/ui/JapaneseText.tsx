@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, Text, View } from "react-native";
 import type { AnnotatedText, TextSegment, TextWord } from "@/data/generated";
 import { usePreferencesStore, type Script } from "@/stores/preferences";
 import { useAppTheme } from "@/theme/theme";
-import { JAPANESE_FONT } from "@/theme/tokens";
+import { JAPANESE_FONT, MAXIMUM_FONT_SCALE } from "@/theme/tokens";
 
 import { AppText } from "./AppText";
 
@@ -45,7 +45,7 @@ export function JapaneseText({ text, size = 18, colour, isCentred, onWordPress, 
   const isRomajiShown = props.isRomajiShown ?? preferences.isRomajiShown;
   const color = colour ?? colors.onSurface;
   const furiganaSize = Math.max(MINIMUM_FURIGANA_SIZE, Math.min(size * FURIGANA_RATIO, 15));
-  const maxFontSizeMultiplier = size >= LARGE_TEXT_SIZE ? 1.25 : 2;
+  const maxFontSizeMultiplier = size >= LARGE_TEXT_SIZE ? 1.25 : MAXIMUM_FONT_SCALE;
   const baseStyle = [styles.japanese, { color, fontSize: size, lineHeight: size * 1.35 }];
   const markedStyle = [styles.marked, { color: colors.error }];
   const furiganaStyle = [

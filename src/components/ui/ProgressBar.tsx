@@ -9,6 +9,7 @@ export function ProgressBar({ label, fraction, trackColour }: Props) {
   const percentage = Math.round(Math.min(1, fraction) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -13,6 +13,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SyncBanner } from "@/components/sync/SyncBanner";
+import { useFocusedInputScroll } from "@/hooks/useFocusedInputScroll";
 import { useAppTheme } from "@/theme/theme";
 import { GAP, SCREEN_MARGIN } from "@/theme/tokens";
 
@@ -44,6 +45,7 @@ export function Screen({
   const theme = useAppTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const scrollProps = useFocusedInputScroll();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   return (
@@ -60,6 +62,7 @@ export function Screen({
       </View>
       {isScrollable ? (
         <ScrollView
+          {...scrollProps}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, contentStyle]}

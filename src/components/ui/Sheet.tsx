@@ -9,6 +9,7 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useFocusedInputScroll } from "@/hooks/useFocusedInputScroll";
 import { ColourScope } from "@/theme/ColourScope";
 import { useAppTheme } from "@/theme/theme";
 import { GAP, SCREEN_MARGIN, SHEET_RADIUS } from "@/theme/tokens";
@@ -57,6 +58,7 @@ export function Sheet(props: Props) {
 function SheetContent({ title, isTitleHidden, isTall, onClose, footer, children }: Props) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const scrollProps = useFocusedInputScroll();
   const offset = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const dragGesture = usePanGesture({
@@ -97,6 +99,7 @@ function SheetContent({ title, isTitleHidden, isTall, onClose, footer, children 
           </View>
         </GestureDetector>
         <ScrollView
+          {...scrollProps}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

@@ -1,8 +1,9 @@
 import { useState, type ComponentRef, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useAppTheme } from "@/theme/theme";
-import { JAPANESE_FONT, RADIUS } from "@/theme/tokens";
+import { JAPANESE_FONT, MAXIMUM_FONT_SCALE, RADIUS } from "@/theme/tokens";
 
 import { AppText } from "./AppText";
 
@@ -35,6 +36,7 @@ export function TextField({
   const idleBorderColour = isFocused ? colors.primary : colors.outline;
   const borderColor = error ? colors.error : idleBorderColour;
   const message = error ?? hint;
+  useAnnouncement(error ?? null);
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
@@ -46,6 +48,8 @@ export function TextField({
         {leading && <View style={styles.leading}>{leading}</View>}
         <TextInput
           aria-label={label}
+          accessibilityHint={message}
+          maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
           placeholderTextColor={colors.onSurfaceVariant}
           selectionColor={colors.primary}
           onFocus={(event) => {
@@ -62,7 +66,7 @@ export function TextField({
         {trailing}
       </View>
       {message !== undefined && (
-        <AppText variant="caption" tone={error ? "error" : "secondary"} aria-live="polite">
+        <AppText variant="caption" tone={error ? "error" : "secondary"}>
           {message}
         </AppText>
       )}

@@ -2,6 +2,7 @@ import { useEffect, useId } from "react";
 import { StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { dismissToast, registerToastHost, useToastStore } from "@/stores/toast";
 import { useAppTheme } from "@/theme/theme";
 import { RADIUS } from "@/theme/tokens";
@@ -15,6 +16,7 @@ export function Toast() {
   const hostId = useId();
   const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
   useEffect(() => registerToastHost(hostId), [hostId]);
+  useAnnouncement(toast?.message ?? null);
   if (!toast) return null;
   return (
     <Snackbar

@@ -2,7 +2,7 @@ import { ACCOUNT, TOKENS } from "@dev/api/fixtures";
 import { createErrorResponse, defineRoute } from "@dev/api/inMemoryApi";
 import { createTestContext } from "@dev/testing/createTestContext";
 
-import { setExpiryListener } from "../credentials";
+import { clearCredentials, setExpiryListener } from "../credentials";
 import { NetworkError } from "../errors";
 import { getAccount } from "../generated";
 
@@ -71,4 +71,11 @@ it("rejects a response that does not match the schema", async () => {
   await createTestContext({ routes: [defineRoute("GET", "/account", () => ({ id: 7 }))] });
 
   await expect(getAccount()).rejects.toMatchObject({ name: "ZodError" });
+});
+
+it("discards a reply that arrives after sign-out", async () => {
+  const route = defineRoute("GET", "/account", () => clearCredentials().then(() => ACCOUNT));
+  await createTestContext({ routes: [route] });
+
+  await expect(getAccount()).rejects.toBeInstanceOf(NetworkError);
 });

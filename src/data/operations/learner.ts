@@ -1,6 +1,7 @@
 import type { PracticeEventRequest, ProfileRequest, ProgressRequest } from "../generated";
 import { recordPracticeEvents, saveProfile, saveProgress } from "../generated";
 import { zPracticeEventRequest, zProfileRequest, zProgressRequest } from "../generated/zod.gen";
+import { insightsQuery } from "../insights";
 import { profileQuery, progressQuery, todayQuery } from "../learner";
 import { queryClient } from "../queryClient";
 import { defineOperation, MAXIMUM_BATCH_SIZE, type Operation } from "./operation";
@@ -40,5 +41,6 @@ export const practiceEventOperation: Operation<PracticeEventRequest> = {
   async send(events) {
     await recordPracticeEvents({ body: { events } });
     void queryClient.invalidateQueries(todayQuery);
+    void queryClient.invalidateQueries(insightsQuery);
   },
 };

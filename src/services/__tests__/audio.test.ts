@@ -1,10 +1,13 @@
-import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import { createAudioPlayer, getRecordingPermissionsAsync, setAudioModeAsync } from "expo-audio";
+import { Platform } from "react-native";
 
 import { createPlayer } from "../player";
 import { createRecorder } from "../recorder";
 
 jest.mock("expo-audio", () => ({
   createAudioPlayer: jest.fn(),
+  getRecordingPermissionsAsync: jest.fn(),
+  requestRecordingPermissionsAsync: async () => ({ status: "denied", canAskAgain: true }),
   setAudioModeAsync: jest.fn(async () => {}),
   RecordingPresets: { HIGH_QUALITY: {} },
 }));
@@ -14,7 +17,8 @@ function mockNativePlayer(statuses) {
   let reportStatus;
   const nativePlayer = {
     addListener: (_eventName, listener) => (reportStatus = listener),
-    play: () => statuses.forEach((status) => reportStatus({ currentTime: 0, ...status })),
+    play: () =>
+      statuses.forEach((status) => reportStatus({ currentTime: 0, duration: 2, ...status })),
     setPlaybackRate: jest.fn(),
     seekTo: jest.fn(),
     pause: jest.fn(),
@@ -47,8 +51,14 @@ it("releases the native player when playback reaches endSeconds", async () => {
   expect(nativePlayer.release).toHaveBeenCalledTimes(1);
 });
 
-it("resolves when a call pauses playback", async () => {
-  mockNativePlayer([{ playing: true }, { playing: false }]);
+it("reports an interruption when a call pauses playback", async () => {
+  mockNativePlayer([{ playing: true }, { playing: false, currentTime: 0.5 }]);
+
+  await expect(playFile()).resolves.toBe("interrupted");
+});
+
+it("reports no interruption for the pause at the end of the file", async () => {
+  mockNativePlayer([{ playing: true }, { playing: false, currentTime: 2 }]);
 
   await expect(playFile()).resolves.toBeUndefined();
 });
@@ -70,4 +80,42 @@ it("leaves recording mode even if the native recorder fails to stop", async () =
   await expect(recorder.stop()).rejects.toThrow("stop failed");
 
   expect(setAudioModeAsync.mock.lastCall[0].allowsRecording).toBe(false);
+});
+
+it("resets the native recorder if the microphone is busy", async () => {
+  const stop = jest.fn(async () => {});
+  const recorder = createRecorder({
+    prepareToRecordAsync: async () => {},
+    record: () => {
+      throw new Error("start failed");
+    },
+    stop,
+  });
+
+  await expect(recorder.start()).rejects.toThrow("start failed");
+
+  expect(stop).toHaveBeenCalledTimes(1);
+});
+
+describe("microphone permission on Android", () => {
+  beforeEach(() => jest.replaceProperty(Platform, "OS", "android"));
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each([
+    [true, "undetermined"],
+    [false, "denied"],
+  ])("with canAskAgain %s is %s", async (canAskAgain, expectedPermission) => {
+    getRecordingPermissionsAsync.mockResolvedValue({ status: "denied", canAskAgain });
+
+    expect(await createRecorder({}).getPermission()).toBe(expectedPermission);
+  });
+
+  it("stays denied after the learner refuses the prompt", async () => {
+    getRecordingPermissionsAsync.mockResolvedValue({ status: "denied", canAskAgain: true });
+    const recorder = createRecorder({});
+
+    await recorder.requestPermission();
+
+    expect(await recorder.getPermission()).toBe("denied");
+  });
 });

@@ -49,3 +49,17 @@ it("reports an interruption when the system stops the recorder", async () => {
 
   expect(result.outcome).toBe("interrupted");
 });
+
+it("keeps recording for 200 ms after the release", async () => {
+  jest.useFakeTimers();
+  const onResult = jest.fn();
+  void captureStatuses([{}]).then(onResult);
+
+  await jest.advanceTimersByTimeAsync(199);
+  expect(onResult).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+
+  expect(onResult).toHaveBeenCalledTimes(1);
+});
+
+afterEach(() => jest.useRealTimers());

@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { waitFor } from "@testing-library/react-native";
 import * as fc from "fast-check";
 
@@ -11,6 +12,7 @@ import { submitRecording } from "../attempts";
 import { startDelivery, stopDelivery } from "../outbox/delivery";
 import { loadOutbox, updateItems, useOutboxStore } from "../outbox/items";
 import { queueWrite, releaseHeldWrites } from "../outbox/outbox";
+import { useToastStore } from "../toast";
 
 jest.mock("@/utils/time", () => ({
   ...jest.requireActual("@/utils/time"),
@@ -156,6 +158,17 @@ it("sends the writes after one whose payload is unreadable", async () => {
   await deliverQueue();
 
   expect(server.listApplied()).toEqual([2]);
+});
+
+it("reports a full disk and still sends the write", async () => {
+  const server = await startServer();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error("database or disk is full"));
+
+  await queueEvent(1);
+  await deliverQueue();
+
+  expect(useToastStore.getState().toast.message).toContain("Free some space");
+  expect(server.listApplied()).toEqual([1]);
 });
 
 it("deletes a recording from the phone once it is sent", async () => {

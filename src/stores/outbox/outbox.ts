@@ -4,6 +4,7 @@ import { useShallow } from "zustand/react/shallow";
 
 import type { Operation } from "@/data/operations/operation";
 
+import { showToast } from "../toast";
 import { ensureDelivery, removeItems, retryDelivery } from "./delivery";
 import { changeItems, updateItems, useOutboxStore } from "./items";
 
@@ -18,10 +19,13 @@ export async function queueWrite<Payload>(
   const item = { id, kind: operation.kind, payload, isHeld, rejection: null, serverErrorCount: 0 };
   try {
     await updateItems((items) => [...items, item]);
-  } finally {
-    // If the phone's storage is full, the item can still reach the server from memory.
-    ensureDelivery();
+  } catch {
+    // The item can still reach the server from memory, as long as the app stays open.
+    showToast(
+      "That couldn’t be saved on your phone. Free some space, and keep Hanaseba open until it syncs.",
+    );
   }
+  ensureDelivery();
   return id;
 }
 

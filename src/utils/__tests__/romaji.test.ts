@@ -1,4 +1,4 @@
-import { convertRomajiToKana } from "../romaji";
+import { convertKanaToRomaji, convertRomajiToKana } from "../romaji";
 
 it.each([
   ["hon", "ほん"],
@@ -19,4 +19,16 @@ it.each([
   [" 本を読む。　", "本を読む。"],
 ])("converts %s to %s", (text, expectedKana) => {
   expect(convertRomajiToKana(text)).toBe(expectedKana);
+});
+
+it.each([
+  ["まって", "matte"],
+  ["コーヒー", "koohii"],
+  ["こんにちは", "konnichiwa"],
+  ["は", "wa"],
+  ["を", "o"],
+  ["はは", "haha"],
+  ["待って", null],
+])("romanises %s as %s", (word, expectedRomaji) => {
+  expect(convertKanaToRomaji(word)).toBe(expectedRomaji);
 });

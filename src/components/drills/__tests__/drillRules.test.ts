@@ -93,6 +93,13 @@ describe("a blank", () => {
     expect([sentence.text, reading]).toEqual([expectedText, expectedReading]);
   });
 
+  it("has romaji for every word but its own", () => {
+    const example = "私[わたし] は 水[みず] を 飲[の]みます=飲む 。";
+    expect(createBlank(createItem("水", "みず", { example })).sentence.romaji).toBe(
+      "watashi wa ___ o nomimasu",
+    );
+  });
+
   it("is not made for a card without an example", () => {
     expect(createBlank(createItem("本", "ほん"))).toBeNull();
   });

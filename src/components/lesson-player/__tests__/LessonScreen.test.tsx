@@ -69,6 +69,14 @@ describe("steps", () => {
     expect(answers.map(({ choiceIndex }) => choiceIndex)).toEqual([0]);
   });
 
+  it("shows a quiz's sentence to a learner who cannot listen", async () => {
+    await renderStep("quiz");
+
+    await pressButton("Can’t listen now");
+
+    expect(screen.getByLabelText(LESSON.steps[STEP_INDEXES.quiz].audio.text)).toBeOnTheScreen();
+  });
+
   it("marks the score as pending when the lesson is finished offline", async () => {
     const { services } = await renderStep("vocab");
     await screen.findByText("Words from this lesson");
@@ -175,6 +183,14 @@ describe("feedback", () => {
 
     expect(await screen.findByText("Target · 3 beats")).toBeOnTheScreen();
     expect(screen.getByText("You · 2 beats")).toBeOnTheScreen();
+  });
+
+  it("shows a beginner the romaji of a correction", async () => {
+    await renderStep("repeat");
+
+    await holdRecordButton();
+
+    expect(await screen.findByText("matte")).toBeOnTheScreen();
   });
 
   it("shows three issues until more are requested", async () => {
@@ -303,6 +319,16 @@ describe("typed answers", () => {
     await changeAppState("active");
 
     expect(await screen.findByRole("button", { name: "Hold to speak" })).toBeOnTheScreen();
+  });
+
+  it("says that a typed answer is saved when offline", async () => {
+    const { services } = await renderStep("respond", { prepare: denyMicrophone });
+    await userEvent.paste(await screen.findByLabelText("Your answer"), "chotto matte");
+    await act(() => services.network.setConnection({ isOnline: false }));
+
+    await pressButton("Check");
+
+    expect(await screen.findByText(/answer saved, will check when connected/)).toBeOnTheScreen();
   });
 
   it("sends romaji as kana", async () => {
