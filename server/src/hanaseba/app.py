@@ -1,5 +1,6 @@
 """The application factory."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Any
@@ -62,6 +63,8 @@ ROUTERS = [
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # The text engines load their dictionaries on first use, which would cost a learner 2 s.
     annotate_text(check_text(WARM_UP_TEXT, None).correction)
+    # A full collection would otherwise walk the dictionaries, pausing a request for 200 ms.
+    gc.freeze()
     async with EventSubscriber(app.state.services.settings) as subscriber:
         app.state.event_subscriber = subscriber
         yield
