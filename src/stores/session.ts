@@ -64,6 +64,10 @@ export async function updateAccount(account: AccountResponse): Promise<void> {
   useSessionStore.setState({ account });
 }
 
+export function dismissPasswordOffer(): void {
+  useSessionStore.setState({ isPasswordOfferPending: false });
+}
+
 export async function startSession(response: SignInResponse): Promise<void> {
   const previousAccount = await storedAccount.read();
   if (previousAccount?.id !== response.account.id) await eraseLearnerData();

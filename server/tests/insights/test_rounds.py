@@ -36,6 +36,12 @@ def test_sentence_since_put_right_comes_after_one_still_missed(learner):
     assert list_lines(learner)[:2] == [(FRIEND_SENTENCE, True), (WAIT_SENTENCE, True)]
 
 
+def test_daily_round_has_a_low_score_without_issues(learner):
+    add_recording(learner, score=20)
+
+    assert list_lines(learner)[0] == (WAIT_SENTENCE, True)
+
+
 def test_daily_round_is_filled_from_the_course(subscriber):
     assert [was_missed for _, was_missed in list_lines(subscriber)] == [False] * 6
 
@@ -52,6 +58,15 @@ def test_round_has_the_correction_of_a_typed_answer(subscriber):
     post_attempt(subscriber, typedText="明日、友達を会います。", **RESPOND_STEP)
 
     assert list_lines(subscriber, "verb_particle")[0] == ("明日、友達に会います。", True)
+
+
+def test_pitch_round_finds_the_missed_word_in_another_sentence(learner):
+    add_recording(learner, "pitch_accent", offsets=(2, 4), **RESPOND_STEP)
+
+    assert list_lines(learner, "pitch_accent") == [
+        (FRIEND_SENTENCE, True),
+        (SCHOOL_SENTENCE, False),
+    ]
 
 
 def test_subscriber_gets_sentences_of_paid_lessons(subscriber):

@@ -3,28 +3,26 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { IconBadge } from "@/components/ui/IconBadge";
 import { ListGroup } from "@/components/ui/ListGroup";
-import { ListRow } from "@/components/ui/ListRow";
 import { RadioCards } from "@/components/ui/RadioCards";
 import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { StepIndicator } from "@/components/ui/StepIndicator";
-import { TextField } from "@/components/ui/TextField";
 import type { Level, ProfileRequest, RegisterPreference } from "@/data/generated";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { updateProfile } from "@/hooks/useProfile";
 import { getServices } from "@/services/services";
 import { signOut } from "@/stores/session";
 import { showToast } from "@/stores/toast";
-import { countCodePoints } from "@/utils/text";
 
+import { NameField, validateName } from "./NameField";
 import {
   DEFAULT_REMINDER_TIME,
   GOAL_OPTIONS,
   LEVEL_OPTIONS,
   REGISTER_OPTIONS,
 } from "./profileOptions";
+import { ReminderTimeRow } from "./ReminderTimeRow";
 
 const QUESTIONS = [
   { title: "How’s your Japanese?", detail: "This picks where you start. You can change it later." },
@@ -33,10 +31,8 @@ const QUESTIONS = [
   { title: "Make it a habit", detail: "One quiet reminder a day, and nothing else." },
 ] as const;
 
-const MAXIMUM_NAME_LENGTH = 50;
-
 export function OnboardingScreen() {
-  const { TimePicker, reminders } = getServices();
+  const { reminders } = getServices();
   const [questionIndex, setQuestionIndex] = useState(0);
   const [level, setLevel] = useState<Level>("beginner");
   const [dailyGoalMin, setDailyGoalMin] = useState<ProfileRequest["dailyGoalMin"]>(10);
@@ -45,14 +41,10 @@ export function OnboardingScreen() {
   const [time, setTime] = useState(DEFAULT_REMINDER_TIME);
   const question = QUESTIONS[questionIndex]!;
   const goBack = questionIndex > 0 ? () => setQuestionIndex(questionIndex - 1) : null;
-  const nameError =
-    countCodePoints(name.trim()) > MAXIMUM_NAME_LENGTH
-      ? `Use at most ${MAXIMUM_NAME_LENGTH} characters.`
-      : undefined;
   useHardwareBack(goBack);
 
   function saveAnswers(reminderTime: string | null) {
-    if (nameError) return;
+    if (validateName(name)) return;
     void updateProfile({
       displayName: name.trim() || null,
       level,
@@ -121,20 +113,9 @@ export function OnboardingScreen() {
       {questionIndex === 3 && (
         <>
           <ListGroup>
-            <ListRow
-              title="Every day at"
-              leading={<IconBadge name="bell-outline" />}
-              trailing={<TimePicker label="Reminder time" time={time} onChange={setTime} />}
-            />
+            <ReminderTimeRow time={time} onChange={setTime} />
           </ListGroup>
-          <TextField
-            label="What should we call you?"
-            placeholder="Optional"
-            autoComplete="given-name"
-            value={name}
-            error={nameError}
-            onChangeText={setName}
-          />
+          <NameField value={name} onChangeText={setName} />
         </>
       )}
     </Screen>

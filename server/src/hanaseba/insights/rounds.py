@@ -30,6 +30,8 @@ MAX_ISSUE_MISSED_COUNT = 3
 # Sentences are drawn from this many candidates, so that two rounds differ.
 CANDIDATE_COUNT = 18
 LESSON_BATCH_SIZE = 6
+# A recording too far from its target can have a low score and no issue.
+WEAK_SCORE = 70
 DAILY_ROUND_TITLE = "Your daily round"
 
 
@@ -66,13 +68,16 @@ def _list_missed_attempts(
     """Return each sentence's latest miss: first those not yet put right, then the most recent."""
     rows = session.execute(
         select_recent_attempts(access.user_id, access.now)
-        .with_only_columns(SpeechAttempt.id, SpeechAttempt.target_text, SpeechAttempt.issues)
+        .with_only_columns(SpeechAttempt.id, SpeechAttempt.target_text)
+        .add_columns(SpeechAttempt.issues, SpeechAttempt.score)
         .where(SpeechAttempt.score.is_not(None), SpeechAttempt.target_text.is_not(None))
         .order_by(SpeechAttempt.created_at)
     ).all()
-    latest_ids = {text: attempt_id for attempt_id, text, _ in rows}
+    latest_ids = {text: attempt_id for attempt_id, text, *_ in rows}
     missed_ids = {
-        text: attempt_id for attempt_id, text, issues in rows if _has_issue(issues, issue_code)
+        text: attempt_id
+        for attempt_id, text, issues, score in rows
+        if _has_issue(issues, issue_code) or (issue_code is None and score < WEAK_SCORE)
     }
     attempts = session.scalars(
         select(SpeechAttempt)
