@@ -19,6 +19,7 @@ logger = logging.getLogger(__name__)
 
 RECONNECT_DELAY_SECONDS = 1
 HEALTH_CHECK_SECONDS = 10
+CANCEL_RETRY_SECONDS = 0.1
 # Bounds the memory that a socket that has stopped reading can hold.
 MAX_PENDING_EVENT_COUNT = 100
 
@@ -40,9 +41,10 @@ class EventSubscriber:
         return self
 
     async def __aexit__(self, *_: object) -> None:
-        self._task.cancel()
-        with suppress(asyncio.CancelledError):
-            await self._task
+        # Python 3.11's asyncio.wait_for, which redis uses, can swallow a cancellation.
+        while not self._task.done():
+            self._task.cancel()
+            await asyncio.wait([self._task], timeout=CANCEL_RETRY_SECONDS)
         await self._redis.aclose()
 
     async def wait_until_subscribed(self) -> None:
