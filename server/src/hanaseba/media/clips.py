@@ -80,9 +80,14 @@ def register_clip(session: Session, spec: ClipSpec, *, scope: AccessScope) -> Cl
     return register_clips(session, [spec], scope=scope)[spec]
 
 
-def register_private_clip(session: Session, spec: ClipSpec, *, user_id: UUID) -> ClipReference:
-    """Register a learner's own text under a random key that only they can play."""
-    digest = compute_digest(user_id.hex, *astuple(spec))
+def register_private_clip(
+    session: Session, spec: ClipSpec, *, user_id: UUID, record_id: UUID | None = None
+) -> ClipReference:
+    """Register a learner's own text under a random key that only they can play.
+
+    With record_id, no other record shares the clip, so it can be deleted with that record.
+    """
+    digest = compute_digest(user_id.hex, record_id and record_id.hex, *astuple(spec))
     row = {"key": generate_media_key(), "user_id": user_id, "digest": digest, "is_synthetic": True}
     insert_missing_rows(session, AudioClip, [asdict(spec) | row])
     key = session.scalars(select(AudioClip.key).where(AudioClip.digest == digest)).one()

@@ -18,6 +18,8 @@ _SMOOTHING_FRAME_COUNT = 3
 _TARGET_RISE_SEMITONES = 6.0
 # About one mora.
 _GLIDE_SECONDS = 0.14
+# The glide peaks this far through, before the vowel is too quiet to carry it.
+_PEAK_FRACTION = 0.8
 # A gap of over two 16 ms frames is a voiceless consonant.
 _MAX_FRAME_GAP_SECONDS = 0.04
 # The vowel fades out for about this long after the last frame that the tracker calls voiced.
@@ -39,17 +41,17 @@ def deepen_final_rise(samples: Samples, sample_rate: int) -> Samples:
     samples must start and end with at least 0.1 s of silence, as the voices' output does.
     """
     seconds, frequencies = _track_frequency(resample_audio(samples, sample_rate, SAMPLE_RATE))
-    shortfall = _TARGET_RISE_SEMITONES - _compute_rise(seconds, frequencies)
-    if shortfall <= 0 or len(seconds) < _SMOOTHING_FRAME_COUNT:
+    if len(seconds) == 0 or _compute_rise(seconds, frequencies) >= _TARGET_RISE_SEMITONES:
         return samples
     is_onset = np.diff(seconds, prepend=-np.inf) > _MAX_FRAME_GAP_SECONDS
     start_seconds = max(seconds[is_onset][-1], seconds[-1] - _GLIDE_SECONDS)
     sample_seconds = np.arange(len(samples)) / sample_rate
-    periods = sample_rate / np.interp(sample_seconds, seconds, frequencies)
+    hertz = np.interp(sample_seconds, seconds, frequencies)
     start, end = np.searchsorted(sample_seconds, [start_seconds, seconds[-1] + _FADE_SECONDS])
-    shifts = np.interp(sample_seconds, [start_seconds, seconds[-1]], [0, shortfall])
-    pulses = _find_pulses(samples, periods, start, end)
-    return _respace_pulses(samples, pulses, 2 ** (shifts / 12))
+    peak_seconds = start_seconds + _PEAK_FRACTION * (seconds[-1] - start_seconds)
+    glide = np.interp(sample_seconds, [start_seconds, peak_seconds], [0, _TARGET_RISE_SEMITONES])
+    ratios = np.maximum(hertz[start] * 2 ** (glide / 12) / hertz, 1)
+    return _respace_pulses(samples, _find_pulses(samples, sample_rate / hertz, start, end), ratios)
 
 
 @cache

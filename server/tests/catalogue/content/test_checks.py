@@ -74,8 +74,8 @@ def content_directory(tmp_path):
     return tmp_path
 
 
-def copy_dialogue_content(content_directory):
-    for name in ("dialogue", "topics"):
+def copy_shipped_content(content_directory):
+    for name in ("dialogue", "topics", "listening"):
         shutil.copytree(CONTENT_DIRECTORY / name, content_directory / name)
 
 
@@ -89,7 +89,7 @@ def edit_file(content_directory, name, old, new):
 
 
 def test_valid_course_is_counted(content_directory):
-    copy_dialogue_content(content_directory)
+    copy_shipped_content(content_directory)
 
     report = check_course(content_directory)
 
@@ -168,7 +168,7 @@ def test_duplicates_across_files_are_reported_in_the_later_file(content_director
 
 
 def test_scenario_of_an_unknown_unit_is_a_fault(content_directory):
-    copy_dialogue_content(content_directory)
+    copy_shipped_content(content_directory)
     scenario_path = min((CONTENT_DIRECTORY / "scenarios").glob("*.yaml"))
     (content_directory / "scenarios").mkdir()
     shutil.copy(scenario_path, content_directory / "scenarios/1-scenario.yaml")

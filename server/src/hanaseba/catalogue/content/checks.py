@@ -3,8 +3,9 @@
 from pathlib import Path
 
 from hanaseba.catalogue.content.duplicate_checks import check_duplicates
-from hanaseba.catalogue.content.faults import ContentFault
+from hanaseba.catalogue.content.faults import ContentError, ContentFault
 from hanaseba.catalogue.content.line_checks import check_examples, check_readings, check_registers
+from hanaseba.catalogue.content.listening import ListeningDrill, get_drill_file, load_drill
 from hanaseba.catalogue.content.loader import CourseFiles, read_course_files
 from hanaseba.catalogue.content.traversal import format_field_path
 from hanaseba.dialogue.checks import check_dialogue_content
@@ -26,6 +27,7 @@ def check_course(content_directory: Path) -> CourseReport:
     files = read_course_files(content_directory)
     faults = [
         *check_units(files),
+        *check_listening(content_directory),
         *check_dialogue_content(content_directory, [unit.slug for unit in files.units]),
     ]
     lessons = [lesson for unit in files.units for lesson in unit.lessons]
@@ -51,3 +53,18 @@ def check_units(files: CourseFiles) -> list[ContentFault]:
         ),
         *check_duplicates(files.contents_by_file),
     ]
+
+
+def check_listening(content_directory: Path) -> list[ContentFault]:
+    faults = []
+    for drill in ListeningDrill:
+        try:
+            items = load_drill(content_directory, drill)
+        except ContentError as error:
+            faults += error.faults
+            continue
+        faults += [
+            ContentFault(file=get_drill_file(drill), field=format_field_path(path), message=message)
+            for path, message in check_readings(items)
+        ]
+    return faults

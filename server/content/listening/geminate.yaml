@@ -1,0 +1,55 @@
+# Words that differ by a small っ.
+- options:
+    - { jp: 来て, reading: きて, accent: き'て, en: come here }
+    - { jp: 切って, reading: きって, accent: き'って, en: cut it }
+- options:
+    - { jp: 音, reading: おと, accent: おと', en: sound }
+    - { jp: 夫, reading: おっと, accent: おっと, en: husband }
+- options:
+    - { jp: 坂, reading: さか, accent: さか', en: slope }
+    - { jp: 作家, reading: さっか, accent: さっか, en: writer }
+- options:
+    - { jp: 過去, reading: かこ, accent: か'こ, en: the past }
+    - { jp: 括弧, reading: かっこ, accent: か'っこ, en: brackets }
+- options:
+    - { jp: 事件, reading: じけん, accent: じ'けん, en: incident }
+    - { jp: 実験, reading: じっけん, accent: じっけん, en: experiment }
+- options:
+    - { jp: 息, reading: いき, accent: い'き, en: breath }
+    - { jp: 一気, reading: いっき, accent: い'っき, en: in one go }
+- options:
+    - { jp: 痛い, reading: いたい, accent: いた'い, en: it hurts }
+    - { jp: 一体, reading: いったい, accent: いったい, en: what on earth }
+- options:
+    - { jp: 募集, reading: ぼしゅう, accent: ぼしゅう, en: recruiting }
+    - { jp: 没収, reading: ぼっしゅう, accent: ぼっしゅう, en: confiscation }
+- options:
+    - { jp: 故郷, reading: こきょう, accent: こ'きょう, en: home town }
+    - { jp: 国境, reading: こっきょう, accent: こっきょう, en: border }
+- options:
+    - { jp: 異性, reading: いせい, accent: いせい, en: the opposite sex }
+    - { jp: 一斉, reading: いっせい, accent: いっせい, en: all at once }
+- options:
+    - { jp: 摩擦, reading: まさつ, accent: まさつ, en: friction }
+    - { jp: 抹殺, reading: まっさつ, accent: まっさつ, en: wiping out }
+- options:
+    - { jp: 待て, reading: まて, accent: ま'て, en: halt! }
+    - { jp: 待って, reading: まって, accent: ま'って, en: wait a moment }
+- options:
+    - { jp: 肩, reading: かた, accent: か'た, en: shoulder }
+    - { jp: 勝った, reading: かった, accent: か'った, en: I won }
+- options:
+    - { jp: 外, reading: そと, accent: そ'と, en: outside }
+    - { jp: そっと, accent: そっと, en: gently }
+- options:
+    - { jp: 町, reading: まち, accent: まち', en: town }
+    - { jp: マッチ, accent: マ'ッチ, en: a match }
+- options:
+    - { jp: 部下, reading: ぶか, accent: ぶ'か, en: junior staff }
+    - { jp: 物価, reading: ぶっか, accent: ぶっか, en: prices }
+- options:
+    - { jp: スパイ, accent: スパ'イ, en: spy }
+    - { jp: 酸っぱい, reading: すっぱい, accent: すっぱ'い, en: sour }
+- options:
+    - { jp: いた, accent: いた, en: I was there }
+    - { jp: 行った, reading: いった, accent: いった, en: I went }

@@ -1,0 +1,67 @@
+# Words that differ by the length of one vowel.
+- options:
+    - { jp: おばさん, accent: おばさん, en: aunt }
+    - { jp: おばあさん, accent: おば'あさん, en: grandmother }
+- options:
+    - { jp: おじさん, accent: おじさん, en: uncle }
+    - { jp: おじいさん, accent: おじ'いさん, en: grandfather }
+- options:
+    - { jp: ビル, accent: ビ'ル, en: building }
+    - { jp: ビール, accent: ビ'ール, en: beer }
+- options:
+    - { jp: 雪, reading: ゆき, accent: ゆき', en: snow }
+    - { jp: 勇気, reading: ゆうき, accent: ゆ'うき, en: courage }
+- options:
+    - { jp: 地図, reading: ちず, accent: ち'ず, en: map }
+    - { jp: チーズ, accent: チ'ーズ, en: cheese }
+- options:
+    - { jp: 角, reading: かど, accent: か'ど, en: corner }
+    - { jp: カード, accent: カ'ード, en: card }
+- options:
+    - { jp: 来て, reading: きて, accent: き'て, en: come here }
+    - { jp: 聞いて, reading: きいて, accent: きいて, en: listen }
+- options:
+    - { jp: 主人, reading: しゅじん, accent: しゅ'じん, en: my husband }
+    - { jp: 囚人, reading: しゅうじん, accent: しゅうじん, en: prisoner }
+- options:
+    - { jp: 鳥, reading: とり, accent: とり, en: bird }
+    - { jp: 通り, reading: とおり, accent: とおり', en: street }
+- options:
+    - { jp: 恋, reading: こい, accent: こ'い, en: love }
+    - { jp: 行為, reading: こうい, accent: こ'うい, en: an act }
+- options:
+    - { jp: 故障, reading: こしょう, accent: こしょう, en: breakdown }
+    - { jp: 交渉, reading: こうしょう, accent: こうしょう, en: negotiation }
+- options:
+    - { jp: 選手, reading: せんしゅ, accent: せ'んしゅ, en: athlete }
+    - { jp: 先週, reading: せんしゅう, accent: せんしゅう, en: last week }
+- options:
+    - { jp: 里, reading: さと, accent: さと, en: village }
+    - { jp: 砂糖, reading: さとう, accent: さと'う, en: sugar }
+- options:
+    - { jp: 腰, reading: こし, accent: こし, en: lower back }
+    - { jp: 講師, reading: こうし, accent: こ'うし, en: lecturer }
+- options:
+    - { jp: 喉, reading: のど, accent: の'ど, en: throat }
+    - { jp: 濃度, reading: のうど, accent: の'うど, en: concentration }
+- options:
+    - { jp: 底, reading: そこ, accent: そこ, en: the bottom }
+    - { jp: 倉庫, reading: そうこ, accent: そ'うこ, en: warehouse }
+- options:
+    - { jp: 井戸, reading: いど, accent: い'ど, en: a well }
+    - { jp: 移動, reading: いどう, accent: いどう, en: moving }
+- options:
+    - { jp: 少女, reading: しょうじょ, accent: しょ'うじょ, en: girl }
+    - { jp: 症状, reading: しょうじょう, accent: しょうじょ'う, en: symptom }
+- options:
+    - { jp: 組織, reading: そしき, accent: そ'しき, en: organisation }
+    - { jp: 葬式, reading: そうしき, accent: そうしき, en: funeral }
+- options:
+    - { jp: 距離, reading: きょり, accent: きょ'り, en: distance }
+    - { jp: 郷里, reading: きょうり, accent: きょ'うり, en: home town }
+- options:
+    - { jp: 孤独, reading: こどく, accent: こどく, en: loneliness }
+    - { jp: 購読, reading: こうどく, accent: こうどく, en: subscription }
+- options:
+    - { jp: 迷路, reading: めいろ, accent: め'いろ, en: maze }
+    - { jp: 明朗, reading: めいろう, accent: めいろう, en: cheerful }

@@ -1,0 +1,58 @@
+# Words that differ by ん.
+- options:
+    - { jp: 谷, reading: たに, accent: たに', en: valley }
+    - { jp: 他人, reading: たにん, accent: たにん, en: stranger }
+- options:
+    - { jp: 試験, reading: しけん, accent: しけ'ん, en: exam }
+    - { jp: 真剣, reading: しんけん, accent: しんけん, en: serious }
+- options:
+    - { jp: 事件, reading: じけん, accent: じ'けん, en: incident }
+    - { jp: 人権, reading: じんけん, accent: じんけん, en: human rights }
+- options:
+    - { jp: 作業, reading: さぎょう, accent: さ'ぎょう, en: a task }
+    - { jp: 産業, reading: さんぎょう, accent: さんぎょう, en: industry }
+- options:
+    - { jp: 貴族, reading: きぞく, accent: き'ぞく, en: nobility }
+    - { jp: 金属, reading: きんぞく, accent: き'んぞく, en: metal }
+- options:
+    - { jp: 暇, reading: ひま, accent: ひま, en: free time }
+    - { jp: 肥満, reading: ひまん, accent: ひまん, en: obesity }
+- options:
+    - { jp: 結果, reading: けっか, accent: けっか, en: result }
+    - { jp: 欠陥, reading: けっかん, accent: けっかん, en: defect }
+- options:
+    - { jp: 休暇, reading: きゅうか, accent: きゅうか, en: holiday }
+    - { jp: 急患, reading: きゅうかん, accent: きゅうかん, en: emergency patient }
+- options:
+    - { jp: 講師, reading: こうし, accent: こ'うし, en: lecturer }
+    - { jp: 更新, reading: こうしん, accent: こうしん, en: renewal }
+- options:
+    - { jp: 歌詞, reading: かし, accent: か'し, en: lyrics }
+    - { jp: 監視, reading: かんし, accent: かんし, en: keeping watch }
+- options:
+    - { jp: 監視, reading: かんし, accent: かんし, en: keeping watch }
+    - { jp: 感心, reading: かんしん, accent: かんしん, en: admiration }
+- options:
+    - { jp: 理解, reading: りかい, accent: り'かい, en: understanding }
+    - { jp: 臨海, reading: りんかい, accent: りんかい, en: seaside }
+- options:
+    - { jp: 気候, reading: きこう, accent: きこう, en: climate }
+    - { jp: 均衡, reading: きんこう, accent: きんこう, en: balance }
+- options:
+    - { jp: 主観, reading: しゅかん, accent: しゅかん, en: one's own view }
+    - { jp: 瞬間, reading: しゅんかん, accent: しゅんかん, en: moment }
+- options:
+    - { jp: 蟹, reading: かに, accent: かに, en: crab }
+    - { jp: 簡易, reading: かんい, accent: かんい, en: simple }
+- options:
+    - { jp: 記念, reading: きねん, accent: きねん, en: commemoration }
+    - { jp: 禁煙, reading: きんえん, accent: きんえん, en: no smoking }
+- options:
+    - { jp: 穴, reading: あな, accent: あな', en: hole }
+    - { jp: あんな, accent: あんな, en: that kind of }
+- options:
+    - { jp: 子供, reading: こども, accent: こども, en: child }
+    - { jp: 今度も, reading: こんども, accent: こ'んども, en: this time too }
+- options:
+    - { jp: 牡蠣, reading: かき, accent: か'き, en: oyster }
+    - { jp: 換気, reading: かんき, accent: かんき, en: ventilation }

@@ -1,0 +1,62 @@
+# Numbers that are easily confused. The learner chooses by en.
+- options:
+    - { jp: "1", reading: いち, en: "1" }
+    - { jp: "7", reading: しち, en: "7" }
+    - { jp: "8", reading: はち, en: "8" }
+  note: Shichi is so close to ichi that people often say nana for 7.
+- options:
+    - { jp: "14", reading: じゅうよん, en: "14" }
+    - { jp: "40", reading: よんじゅう, en: "40" }
+    - { jp: "44", reading: よんじゅうよん, en: "44" }
+  note: Jū first means ten plus. Jū second means times ten.
+- options:
+    - { jp: "17", reading: じゅうなな, en: "17" }
+    - { jp: "70", reading: ななじゅう, en: "70" }
+    - { jp: "77", reading: ななじゅうなな, en: "77" }
+- options:
+    - { jp: "19", reading: じゅうきゅう, en: "19" }
+    - { jp: "90", reading: きゅうじゅう, en: "90" }
+    - { jp: "99", reading: きゅうじゅうきゅう, en: "99" }
+- options:
+    - { jp: "12", reading: じゅうに, en: "12" }
+    - { jp: "20", reading: にじゅう, en: "20" }
+    - { jp: "22", reading: にじゅうに, en: "22" }
+- options:
+    - { jp: "36", reading: さんじゅうろく, en: "36" }
+    - { jp: "63", reading: ろくじゅうさん, en: "63" }
+    - { jp: "33", reading: さんじゅうさん, en: "33" }
+- options:
+    - { jp: "58", reading: ごじゅうはち, en: "58" }
+    - { jp: "85", reading: はちじゅうご, en: "85" }
+    - { jp: "51", reading: ごじゅういち, en: "51" }
+- options:
+    - { jp: "100", reading: ひゃく, en: "100" }
+    - { jp: "300", reading: さんびゃく, en: "300" }
+    - { jp: "800", reading: はっぴゃく, en: "800" }
+  note: Hyaku turns into byaku after 3, and pyaku after 6 and 8.
+- options:
+    - { jp: "105", reading: ひゃくご, en: "105" }
+    - { jp: "150", reading: ひゃくごじゅう, en: "150" }
+    - { jp: "500", reading: ごひゃく, en: "500" }
+- options:
+    - { jp: "600", reading: ろっぴゃく, en: "600" }
+    - { jp: "800", reading: はっぴゃく, en: "800" }
+    - { jp: "900", reading: きゅうひゃく, en: "900" }
+- options:
+    - { jp: "3000", reading: さんぜん, en: "3,000" }
+    - { jp: "8000", reading: はっせん, en: "8,000" }
+    - { jp: "1003", reading: せんさん, en: "1,003" }
+  note: Sen turns into zen after 3.
+- options:
+    - { jp: "1200", reading: せんにひゃく, en: "1,200" }
+    - { jp: "2100", reading: にせんひゃく, en: "2,100" }
+    - { jp: "2200", reading: にせんにひゃく, en: "2,200" }
+- options:
+    - { jp: 1万, reading: いちまん, en: "10,000" }
+    - { jp: 10万, reading: じゅうまん, en: "100,000" }
+    - { jp: 100万, reading: ひゃくまん, en: "1,000,000" }
+  note: Big numbers are counted in man, units of 10,000.
+- options:
+    - { jp: 2万5000, reading: にまんごせん, en: "25,000" }
+    - { jp: 5万2000, reading: ごまんにせん, en: "52,000" }
+    - { jp: "2500", reading: にせんごひゃく, en: "2,500" }
