@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
+from sqlalchemy.orm.interfaces import ORMOption
 
 from hanaseba.conversations.models import ConversationSession, Turn
 from hanaseba.errors import NotFoundError
@@ -25,9 +26,12 @@ def get_conversation(session: Session, *, user_id: UUID, session_id: UUID) -> Co
     return conversation
 
 
-def list_turns(session: Session, conversation: ConversationSession) -> list[Turn]:
+def list_turns(
+    session: Session, conversation: ConversationSession, *options: ORMOption
+) -> list[Turn]:
+    """Parsing the JSON columns is most of the cost, so options should leave out unused ones."""
     query = select(Turn).filter_by(user_id=conversation.user_id, session_id=conversation.id)
-    return list(session.scalars(query.order_by(Turn.turn_index)))
+    return list(session.scalars(query.options(*options).order_by(Turn.turn_index)))
 
 
 def find_turn(session: Session, conversation: ConversationSession, *, turn_id: UUID) -> Turn | None:

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from sqlalchemy import func, or_, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, defer
 
 from hanaseba.billing.access import Access
 from hanaseba.conversations.models import ConversationSession, Turn
@@ -51,8 +51,9 @@ def list_sessions(
 def build_session_response(
     session: Session, services: Services, access: Access, conversation: ConversationSession
 ) -> SessionResponse:
+    turns = list_turns(session, conversation, defer(Turn.hints), defer(Turn.correction_line))
     # A concurrent request may have added turns since the session's row was read.
-    turns = list_turns(session, conversation)[: conversation.turn_count]
+    turns = turns[: conversation.turn_count]
     return SessionResponse(
         **dict(_build_overview(conversation, access)),
         is_scripted=services.partner.is_scripted,

@@ -8,13 +8,13 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, load_only
 
 from hanaseba.accounts.users import lock_user
 from hanaseba.attempts.service import consume_analysis_limit, get_attempt
 from hanaseba.billing.access import Access
 from hanaseba.clock import get_current_time
-from hanaseba.conversations.models import ConversationSession
+from hanaseba.conversations.models import ConversationSession, Turn
 from hanaseba.conversations.queries import (
     find_conversation,
     find_turn,
@@ -72,7 +72,7 @@ def add_turn(
     """Store the learner's turn, its correction, the reply and the practice time, or nothing."""
     user_id = access.user_id
     conversation = get_conversation(session, user_id=user_id, session_id=session_id)
-    turns = list_turns(session, conversation)
+    turns = list_turns(session, conversation, load_only(Turn.id, Turn.role, Turn.jp))
     if any(turn.id == request.id for turn in turns):
         return get_conversation(session, user_id=user_id, session_id=session_id)
     turn_count = conversation.turn_count
