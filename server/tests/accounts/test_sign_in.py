@@ -1,10 +1,16 @@
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
-from sqlalchemy import update
+from fastapi.testclient import TestClient
+from sqlalchemy import select, update
+from sqlalchemy.orm import joinedload
 
 from hanaseba.accounts.models import AuthSession, OneTimeCode
+from hanaseba.accounts.schemas import IdentityConfirmation
+from hanaseba.accounts.service import confirm_identity
 from hanaseba.clock import get_current_time
+from hanaseba.errors import ConfirmationError, UnavailableError
 
 EMAIL = "sam@example.com"
 PASSWORD = "correct horse"
@@ -127,6 +133,72 @@ def test_daily_wrong_guess_limit_spans_codes(client, settings):
 def test_sixth_code_in_an_hour_is_refused(client):
     responses = [client.post("/auth/code/request", json={"email": EMAIL}) for _ in range(6)]
     assert [response.status_code for response in responses] == [204] * 5 + [429]
+
+
+def test_failed_mail_does_not_count_towards_the_hourly_limit(client, services, monkeypatch):
+    with monkeypatch.context() as patch:
+        patch.setattr(services.mailer, "send_mail", Mock(side_effect=UnavailableError("down")))
+        for _ in range(5):
+            client.post("/auth/code/request", json={"email": EMAIL})
+    assert client.post("/auth/code/request", json={"email": EMAIL}).status_code == 204
+
+
+def test_refused_code_request_keeps_the_latest_code(client, settings):
+    settings.code_request_address_rate = "1/hour"
+    code = request_code(client)
+    client.post("/auth/code/request", json={"email": EMAIL})
+    assert verify_code(client, code).status_code == 200
+
+
+def test_code_routes_answer_alike_with_and_without_an_account(client, services):
+    def list_replies(email):
+        responses = [client.post("/auth/code/request", json={"email": email}) for _ in range(6)]
+        body = {"email": email, "code": alter_code(services.mailer.get_code(email))}
+        responses += [client.post("/auth/code/verify", json=body) for _ in range(6)]
+        return [(response.status_code, response.text) for response in responses]
+
+    sign_up(client)
+    assert list_replies(EMAIL) == list_replies("kim@example.com")
+
+
+def test_failed_sign_ins_from_all_clients_block_the_address(client, settings):
+    settings.login_failure_address_rate = "2/day"
+    sign_up(client)
+    for host in ("192.0.2.1", "192.0.2.2"):
+        log_in(TestClient(client.app, client=(host, 50000)), "wrong")
+    assert log_in(client).status_code == 429
+
+
+def test_failed_sign_ins_of_one_client_do_not_block_another(client, settings):
+    settings.login_failure_client_rate = "1/hour"
+    sign_up(client)
+    log_in(TestClient(client.app, client=("192.0.2.1", 50000)), "wrong")
+    assert log_in(client).status_code == 200
+
+
+def test_default_limits_are_the_documented_ones(settings):
+    assert (
+        settings.signup_client_rate,
+        settings.code_failure_address_rate,
+        settings.login_failure_address_rate,
+        settings.analysis_rate,
+        settings.private_synthesis_rate,
+        settings.daily_upload_bytes,
+    ) == ("100/hour", "20/day", "100/day", "60/minute", "2000/day", 500_000_000)
+
+
+def test_password_cleared_during_a_request_confirms_nothing(client, session, services):
+    sign_up(client)
+    auth_session = session.scalars(select(AuthSession).options(joinedload(AuthSession.user))).one()
+    verify_code(client, request_code(client))
+    with pytest.raises(ConfirmationError):
+        confirm_identity(
+            session,
+            services,
+            auth_session=auth_session,
+            confirmation=IdentityConfirmation(current_password=PASSWORD),
+            client_address="",
+        )
 
 
 def test_first_code_clears_the_password(client):

@@ -23,18 +23,20 @@ It works for 10 minutes. If you didn't ask for it, you can ignore this e-mail.
 
 
 def send_code(session: Session, services: Services, *, email: str, client_address: str) -> None:
-    """Replace the address's code. If mailing fails, the previous code stays valid."""
+    """Replace the address's code. A failed mail keeps the previous code and is not counted."""
     address_limit = limits.get_code_request_limit(services.settings, email)
     services.rate_limiter.consume_limit(limits.get_signup_limit(services.settings, client_address))
-    services.rate_limiter.consume_limit(address_limit)
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}d}"
     values = {"code_hash": hash_secret(code), "expires_at": get_current_time() + CODE_LIFETIME}
     session.execute(
         insert(OneTimeCode).values(email=email, **values).on_duplicate_key_update(values)
     )
+    # The upsert locks the address's row, so concurrent requests cannot all pass this check.
+    services.rate_limiter.check_limit(address_limit)
     services.mailer.send_mail(
         recipient=email, subject="Your Hanaseba code", body=MAIL_BODY.format(code=code)
     )
+    services.rate_limiter.consume_limit(address_limit)
 
 
 def consume_code(session: Session, services: Services, *, email: str, code: str) -> bool:

@@ -71,6 +71,8 @@ def confirm_identity(
     user = auth_session.user
     password = confirmation.current_password
     if password is not None:
+        # The lock keeps a password from confirming anything once a concurrent code has cleared it.
+        session.refresh(user, with_for_update=True)
         if not _check_password(services, user.email, password, user.password_hash, client_address):
             raise ConfirmationError("That password isn't right.", code=ErrorCode.WRONG_CREDENTIALS)
     elif confirmation.code is not None:
