@@ -1,3 +1,5 @@
+import io
+import wave
 from dataclasses import replace
 from uuid import UUID
 
@@ -106,6 +108,16 @@ def test_zero_byte_recording_fails_as_unreadable(learner, analyse_attempt):
     key = upload_audio(learner, b"").json()["key"]
     attempt = analyse_attempt(post_attempt(learner, audioKey=key, **REPEAT_STEP))
     assert attempt["failureReason"] == "unreadable_audio"
+
+
+def test_recording_past_65_seconds_fails_as_too_long(learner, analyse_attempt):
+    file = io.BytesIO()
+    with wave.open(file, "wb") as writer:
+        writer.setparams((1, 2, 8000, 0, "NONE", ""))
+        writer.writeframes(bytes(2 * 8000 * 66))
+    key = upload_audio(learner, file.getvalue()).json()["key"]
+    attempt = analyse_attempt(post_attempt(learner, audioKey=key, **REPEAT_STEP))
+    assert attempt["failureReason"] == "recording_too_long"
 
 
 def test_recording_that_killed_three_workers_is_failed(learner, session, analyse_attempt):

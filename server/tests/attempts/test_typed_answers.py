@@ -53,3 +53,22 @@ def test_unlisted_answer_with_a_word_of_the_prompt_is_scored(learner, text):
 def test_unusable_answer_gets_no_score(learner, text, outcome):
     attempt = type_answer(learner, text)
     assert (attempt["status"], attempt["outcome"], attempt["score"]) == ("done", outcome, None)
+
+
+@pytest.mark.parametrize(
+    ("target_text", "typed_text"),
+    [
+        pytest.param("コーヒーをください。", "こうひいをください。", id="kōhī o kudasai"),
+        pytest.param("コーヒーをください。", "こひをください", id="kohi o kudasai"),
+        pytest.param("そうですね。", "そですね", id="so desu ne"),
+        pytest.param("よく公園で遊んだよ。", "よくこえんであそんだよ", id="yoku koen de asonda yo"),
+    ],
+)
+def test_romaji_with_or_without_macrons_scores_100(subscriber, target_text, typed_text):
+    attempt = post_attempt(subscriber, targetText=target_text, typedText=typed_text).json()
+    assert (attempt["score"], attempt["issues"]) == (100, [])
+
+
+def test_answer_past_300_characters_is_refused(learner):
+    message = type_answer(learner, "あ" * 301)["message"]
+    assert message == "The answer can have at most 300 characters."

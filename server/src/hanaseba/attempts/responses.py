@@ -3,8 +3,6 @@ from hanaseba.attempts.schemas import AttemptResponse
 
 
 def build_attempt_response(attempt: SpeechAttempt) -> AttemptResponse:
-    answers = attempt.prompt.answers
-    target = answers[attempt.result.target_index or 0] if answers else None
     return AttemptResponse(
         **dict(attempt.result),
         id=attempt.id,
@@ -14,8 +12,8 @@ def build_attempt_response(attempt: SpeechAttempt) -> AttemptResponse:
         step_id=attempt.step_id,
         session_id=attempt.session_id,
         audio_key=attempt.audio_key,
-        target_text=target.text if target else None,
-        target=target,
+        target_text=attempt.target.text if attempt.target else None,
+        target=attempt.target,
         previous_score=attempt.previous_score,
         created_at=attempt.created_at,
     )

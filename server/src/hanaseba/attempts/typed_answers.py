@@ -13,7 +13,7 @@ from hanaseba.japanese.kana import (
     split_morae,
     to_hiragana,
 )
-from hanaseba.japanese.pronunciation import pronounce_reading
+from hanaseba.japanese.pronunciation import LONG_VOWEL, pronounce_reading
 from hanaseba.japanese.tokenizer import tokenize_text
 from hanaseba.japanese.utterance import build_utterance
 from hanaseba.media.schemas import Line
@@ -62,8 +62,11 @@ def assess_typed_answer(typed_text: str, prompt: Prompt) -> AttemptResult:
 
 def _is_same_sentence(text: str, reading: str, answer: Line) -> bool:
     """The written forms are compared too, because a predicted reading can be wrong."""
-    is_written_alike = _strip_punctuation(text) == _strip_punctuation(normalise_text(answer.text))
-    return is_written_alike or _list_sounds(reading) == _list_sounds(answer.reading)
+    return (
+        _strip_punctuation(text) == _strip_punctuation(normalise_text(answer.text))
+        or _list_sounds(reading) == _list_sounds(answer.reading)
+        or _list_short_sounds(reading) == _list_short_sounds(answer.reading)
+    )
 
 
 def _shares_content_word(text: str, prompt: Prompt) -> bool:
@@ -87,6 +90,15 @@ def _strip_punctuation(text: str) -> str:
 
 def _list_sounds(reading: str) -> list[str]:
     return pronounce_reading(_normalise_spelling(reading))
+
+
+def _list_short_sounds(reading: str) -> list[str]:
+    """Omit the long vowels that romaji shows as macrons, because sō is often typed as so.
+
+    A lengthening い stays: romaji writes it out, and it can be an adjective's ending.
+    """
+    pairs = zip(split_morae(_normalise_spelling(reading)), _list_sounds(reading), strict=True)
+    return [sound for mora, sound in pairs if sound != LONG_VOWEL or mora == "い"]
 
 
 def _normalise_spelling(reading: str) -> str:
