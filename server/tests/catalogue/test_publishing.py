@@ -6,6 +6,7 @@ import pytest
 from hanaseba.catalogue.content.faults import ContentError
 from hanaseba.catalogue.models import Lesson
 from hanaseba.catalogue.publishing import publish_course
+from hanaseba.catalogue.schemas import LessonResponse, UnitResponse
 from hanaseba.media.clips import ClipSpec
 from hanaseba.media.native import store_native_recording
 from tests.factories import COURSE_DIRECTORY, FREE_LESSON_ID, PAID_LESSON_ID, SPEECH_DIRECTORY
@@ -35,6 +36,16 @@ def test_lesson_has_its_steps_in_authored_order(learner):
 def test_vocabulary_has_its_pitch(learner):
     [item] = learner.get(f"/lessons/{FREE_LESSON_ID}").json()["vocabulary"]
     assert item["pitch"] == [{"kana": "あ", "isHigh": True}, {"kana": "め", "isHigh": False}]
+
+
+def test_passed_through_lesson_equals_the_declared_model(learner, session):
+    model = LessonResponse.model_validate(session.get_one(Lesson, UUID(FREE_LESSON_ID)))
+    assert learner.get(f"/lessons/{FREE_LESSON_ID}").json() == model.model_dump(mode="json")
+
+
+def test_passed_through_units_equal_the_declared_model(learner):
+    units = learner.get("/catalogue/units").json()
+    assert [UnitResponse.model_validate(unit).model_dump(mode="json") for unit in units] == units
 
 
 def test_unchanged_course_is_not_published_again(session):

@@ -77,3 +77,8 @@ def test_variants_run_from_casual_to_formal(learner):
     phrase_id = get_phrase_id("thank", Register.POLITE)
     variants = learner.get(f"/catalogue/phrases/{phrase_id}/variants").json()
     assert [variant["register"] for variant in variants] == ["casual", "polite"]
+
+
+def test_search_past_100_characters_is_refused(learner):
+    response = learner.post("/catalogue/phrases/search", json={"search": "a" * 101})
+    assert response.json()["message"] == "The search can have at most 100 characters."

@@ -1,9 +1,11 @@
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import select
 
 from hanaseba.clock import get_current_time
 from hanaseba.dictionary.models import Kanji
+from hanaseba.media.models import AudioClip
 from hanaseba.reviews.schemas import DeckPage, DueCardsResponse
 from hanaseba.reviews.service import list_due_cards
 from tests.factories import PAID_LESSON_ID
@@ -135,3 +137,24 @@ def test_due_list_has_the_kanji_of_its_words(learner, session):
         session, user_id=learner.user_id, now=get_current_time(), limit=1, offset=0
     )
     assert [(kanji.character, kanji.on_readings) for kanji in page["kanji"]] == [("雨", ["ウ"])]
+
+
+@pytest.mark.parametrize(("offset", "expected_words"), [(1, ["学生"]), (2, [])])
+def test_search_page_counts_every_match(learner, offset, expected_words):
+    add_card(learner)
+    add_card(learner, "学生", "がくせい", "student")
+    add_card(learner, "猫", "ねこ", "cat")
+    body = {"search": "学", "limit": 1, "offset": offset}
+    page = learner.post("/review/cards/search", json=body).json()
+    assert ([card["word"] for card in page["items"]], page["totalCount"]) == (expected_words, 2)
+
+
+def test_search_past_100_characters_is_refused(learner):
+    assert learner.post("/review/cards/search", json={"search": "a" * 101}).status_code == 422
+
+
+def test_removed_custom_card_leaves_no_clip(learner, session):
+    card_id = add_card(learner)
+    add_card(learner)
+    learner.delete(f"/review/cards/{card_id}")
+    assert session.scalars(select(AudioClip).filter_by(user_id=learner.user_id)).all() == []

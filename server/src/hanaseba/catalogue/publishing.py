@@ -20,6 +20,7 @@ from hanaseba.database import insert_missing_rows
 from hanaseba.japanese.accent import AccentError
 from hanaseba.japanese.alignment import ReadingError
 from hanaseba.media.models import NativeRecording
+from hanaseba.reviews.deck import update_card_keys
 
 PUBLICATION_ID = 1
 # In foreign key order.
@@ -37,6 +38,7 @@ def publish_course(session: Session, *, content_directory: Path, force: bool = F
     if publication.source_digest == source_digest and not force:
         return False
     rows = _build_rows(session, _read_valid_files(content_directory))
+    update_card_keys(session, _list_edited_items(session, rows))
     for model in CATALOGUE_MODELS:
         _replace_rows(session, model, [row for row in rows if isinstance(row, model)])
     publication.source_digest = source_digest
@@ -83,6 +85,18 @@ def _build_rows(session: Session, files: CourseFiles) -> list[CatalogueRow]:
             for path, message in check_readings(file_content)
         ]
         raise ContentError(faults) from error
+
+
+def _list_edited_items(session: Session, rows: Sequence[CatalogueRow]) -> list[VocabItem]:
+    """Return the vocabulary in rows whose word, reading or meanings differ from those stored."""
+    query = select(VocabItem.id, VocabItem.word, VocabItem.reading, VocabItem.meanings)
+    stored_texts = {item_id: texts for item_id, *texts in session.execute(query)}
+    return [
+        row
+        for row in rows
+        if isinstance(row, VocabItem)
+        and stored_texts.get(row.id) not in (None, [row.word, row.reading, row.meanings])
+    ]
 
 
 def _replace_rows(

@@ -11,6 +11,6 @@ from hanaseba.japanese.kana import contains_kanji
 def load_kanji(session: Session, characters: Iterable[str]) -> dict[str, KanjiResponse]:
     """Return the known kanji among characters, in their order. Empty before the import."""
     distinct_kanji = list(dict.fromkeys(filter(contains_kanji, characters)))
-    rows = session.scalars(select(Kanji).where(Kanji.character.in_(distinct_kanji)))
-    found = {row.character: KanjiResponse.model_validate(row) for row in rows}
+    rows = session.execute(select(Kanji.__table__).where(Kanji.character.in_(distinct_kanji)))
+    found = {row.character: KanjiResponse.model_validate(row._asdict()) for row in rows}
     return {character: found[character] for character in distinct_kanji if character in found}

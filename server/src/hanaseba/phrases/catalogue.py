@@ -6,7 +6,8 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
-from hanaseba.catalogue.models import Phrase, Publication, Unit
+from hanaseba.catalogue.models import Phrase, Unit
+from hanaseba.catalogue.publication_cache import PublicationCache
 from hanaseba.errors import NotFoundError
 from hanaseba.phrases.matching import PhraseMatcher, PhraseTerms, build_phrase_terms
 from hanaseba.phrases.schemas import CataloguePhrase, CataloguePhrasePage, PhraseSearchRequest
@@ -20,15 +21,11 @@ class IndexedPhrase:
     terms: PhraseTerms
 
 
-# Holds the phrases of one publication, by its digest.
-_index_cache: dict[str | None, list[IndexedPhrase]] = {}
-
-
 def search_phrases(session: Session, request: PhraseSearchRequest) -> CataloguePhrasePage:
     matcher = PhraseMatcher(request.search)
     matches = [
         (quality, item.phrase)
-        for item in _load_index(session)
+        for item in _phrase_index.get_value(session)
         if request.speech_register in (None, item.phrase.speech_register)
         and request.theme in (None, item.phrase.theme)
         and (quality := matcher.rate_match(item.terms))
@@ -49,13 +46,11 @@ def list_variants(session: Session, *, phrase_id: UUID) -> list[CataloguePhrase]
 
 
 def _load_index(session: Session) -> list[IndexedPhrase]:
-    digest = session.scalar(select(Publication.source_digest))
-    if (index := _index_cache.get(digest)) is None:
-        phrases = _load_phrases(session)
-        index = [IndexedPhrase(phrase, build_phrase_terms(phrase.line)) for phrase in phrases]
-        _index_cache.clear()
-        _index_cache[digest] = index
-    return index
+    phrases = _load_phrases(session)
+    return [IndexedPhrase(phrase, build_phrase_terms(phrase.line)) for phrase in phrases]
+
+
+_phrase_index = PublicationCache(_load_index)
 
 
 def _load_phrases(session: Session, *conditions: ColumnElement[bool]) -> list[CataloguePhrase]:

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query
 
 from hanaseba.accounts.dependencies import CurrentUserId, get_user_id
-from hanaseba.dependencies import DatabaseSession
+from hanaseba.dependencies import AppServices, DatabaseSession
 from hanaseba.fields import MAX_BATCH_SIZE
 from hanaseba.phrases import catalogue, service
 from hanaseba.phrases.schemas import (
@@ -45,11 +45,9 @@ def list_saved_phrases(
 
 
 @router.post("/phrase-readings")
-def preview_reading(
-    body: ReadingRequest, user_id: CurrentUserId, session: DatabaseSession
-) -> ReadingResponse:
+def preview_reading(body: ReadingRequest) -> ReadingResponse:
     """The reading that saving this personal phrase would store, or the error that it would get."""
-    return ReadingResponse(reading=service.preview_reading(session, user_id=user_id, request=body))
+    return ReadingResponse(reading=service.preview_reading(body))
 
 
 @router.put("/saved-phrases/{saved_phrase_id}")
@@ -58,16 +56,23 @@ def save_phrase(
     body: SavedPhraseRequest,
     user_id: CurrentUserId,
     session: DatabaseSession,
+    services: AppServices,
 ) -> SavedPhraseResponse:
     """Creates or replaces the phrase with this client-made id."""
     return service.save_phrase(
-        session, user_id=user_id, saved_phrase_id=saved_phrase_id, request=body
+        session,
+        services.media_storage,
+        user_id=user_id,
+        saved_phrase_id=saved_phrase_id,
+        request=body,
     )
 
 
 @router.delete("/saved-phrases/{saved_phrase_id}", status_code=204)
 def delete_saved_phrase(
-    saved_phrase_id: UUID, user_id: CurrentUserId, session: DatabaseSession
+    saved_phrase_id: UUID, user_id: CurrentUserId, session: DatabaseSession, services: AppServices
 ) -> None:
     """Succeeds even if the phrase is already deleted."""
-    service.delete_saved_phrase(session, user_id=user_id, saved_phrase_id=saved_phrase_id)
+    service.delete_saved_phrase(
+        session, services.media_storage, user_id=user_id, saved_phrase_id=saved_phrase_id
+    )

@@ -1,14 +1,19 @@
 from uuid import UUID
 
-from sqlalchemy import Select, delete, func, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.orm import Session
 
 from hanaseba.accounts.users import lock_user
 from hanaseba.catalogue.models import Phrase, Unit
 from hanaseba.errors import NotFoundError
 from hanaseba.japanese.utterance import build_utterance
-from hanaseba.media.private_lines import create_private_line
+from hanaseba.media.private_lines import (
+    create_private_line,
+    delete_private_clip,
+    parse_private_text,
+)
 from hanaseba.media.schemas import Line
+from hanaseba.media.storage import MediaStorage
 from hanaseba.phrases.catalogue import NOT_FOUND_MESSAGE
 from hanaseba.phrases.models import SavedPhrase
 from hanaseba.phrases.schemas import (
@@ -37,13 +42,22 @@ def list_saved_phrases(
 
 
 def save_phrase(
-    session: Session, *, user_id: UUID, saved_phrase_id: UUID, request: SavedPhraseRequest
+    session: Session,
+    storage: MediaStorage,
+    *,
+    user_id: UUID,
+    saved_phrase_id: UUID,
+    request: SavedPhraseRequest,
 ) -> SavedPhraseResponse:
     lock_user(session, user_id=user_id)
-    line = _get_line(session, user_id, request)
-    saved_phrase = session.get(SavedPhrase, (user_id, saved_phrase_id)) or SavedPhrase(
-        user_id=user_id, id=saved_phrase_id, created_at=request.created_at
-    )
+    line = _get_line(session, user_id, saved_phrase_id, request)
+    saved_phrase = session.get(SavedPhrase, (user_id, saved_phrase_id))
+    if saved_phrase is None:
+        saved_phrase = SavedPhrase(
+            user_id=user_id, id=saved_phrase_id, created_at=request.created_at
+        )
+    elif saved_phrase.line.audio_key != line.audio_key:
+        delete_private_clip(session, storage, user_id=user_id, key=saved_phrase.line.audio_key)
     saved_phrase.phrase_id = request.phrase_id
     saved_phrase.jp = line.text
     saved_phrase.reading = line.reading
@@ -58,16 +72,18 @@ def save_phrase(
     return SavedPhraseResponse.model_validate(session.execute(query).one()._asdict())
 
 
-def delete_saved_phrase(session: Session, *, user_id: UUID, saved_phrase_id: UUID) -> None:
-    session.execute(delete(SavedPhrase).filter_by(user_id=user_id, id=saved_phrase_id))
+def delete_saved_phrase(
+    session: Session, storage: MediaStorage, *, user_id: UUID, saved_phrase_id: UUID
+) -> None:
+    lock_user(session, user_id=user_id)
+    if saved_phrase := session.get(SavedPhrase, (user_id, saved_phrase_id)):
+        delete_private_clip(session, storage, user_id=user_id, key=saved_phrase.line.audio_key)
+        session.delete(saved_phrase)
 
 
-def preview_reading(session: Session, *, user_id: UUID, request: ReadingRequest) -> str:
-    """Validate as save_phrase does, but keep no audio clip for a draft."""
-    with session.begin_nested() as savepoint:
-        line = _create_personal_line(session, user_id, request.jp, request.reading, meaning=None)
-        savepoint.rollback()
-    return line.reading
+def preview_reading(request: ReadingRequest) -> str:
+    """Validate as save_phrase does."""
+    return parse_private_text(request.jp, _get_own_reading(request.jp, request.reading)).reading
 
 
 def _select_responses() -> Select[*tuple[object, ...]]:
@@ -76,21 +92,25 @@ def _select_responses() -> Select[*tuple[object, ...]]:
     return columns.outerjoin_from(SavedPhrase, Phrase).outerjoin(Unit)
 
 
-def _get_line(session: Session, user_id: UUID, request: SavedPhraseRequest) -> Line:
+def _get_line(
+    session: Session, user_id: UUID, saved_phrase_id: UUID, request: SavedPhraseRequest
+) -> Line:
     """A catalogue phrase keeps the catalogue's text and audio."""
     if request.phrase_id is None:
-        return _create_personal_line(session, user_id, request.jp, request.reading, request.meaning)
+        return create_private_line(
+            session,
+            user_id=user_id,
+            text=request.jp,
+            reading=_get_own_reading(request.jp, request.reading),
+            meaning=request.meaning,
+            record_id=saved_phrase_id,
+        )
     phrase = session.get(Phrase, request.phrase_id)
     if phrase is None:
         raise NotFoundError(NOT_FOUND_MESSAGE)
     return phrase.line
 
 
-def _create_personal_line(
-    session: Session, user_id: UUID, text: str, reading: str | None, meaning: str | None
-) -> Line:
+def _get_own_reading(text: str, reading: str | None) -> str | None:
     # An edit or an undo sends a filled-in reading back, and that can keep letters such as c++.
-    own_reading = None if reading == build_utterance(text).reading else reading
-    return create_private_line(
-        session, user_id=user_id, text=text, reading=own_reading, meaning=meaning
-    )
+    return None if reading == build_utterance(text).reading else reading

@@ -6,16 +6,14 @@ those models again for a full due list takes ten times as long as passing the JS
 
 from typing import Any
 
-from pydantic_core import from_json
-from sqlalchemy import ColumnElement, Text, func, select, type_coerce
+from sqlalchemy import ColumnElement, func, select, type_coerce
 from sqlalchemy.orm import Session
 
+from hanaseba.catalogue.documents import Document, PlainJson
 from hanaseba.catalogue.models import VocabItem
 from hanaseba.reviews.grading import describe_schedule
 from hanaseba.reviews.models import ReviewCard
 from hanaseba.reviews.scheduling import Schedule
-
-Document = dict[str, Any]
 
 _COLUMNS = (
     ReviewCard.id,
@@ -32,9 +30,9 @@ _COLUMNS = (
     VocabItem.word,
     VocabItem.reading,
     VocabItem.meanings,
-    func.coalesce(VocabItem.line, ReviewCard.custom_line, type_=Text).label("line"),
-    func.coalesce(VocabItem.pitch, ReviewCard.custom_pitch, type_=Text).label("pitch"),
-    type_coerce(VocabItem.example, Text).label("example"),
+    func.coalesce(VocabItem.line, ReviewCard.custom_line, type_=PlainJson).label("line"),
+    func.coalesce(VocabItem.pitch, ReviewCard.custom_pitch, type_=PlainJson).label("pitch"),
+    type_coerce(VocabItem.example, PlainJson).label("example"),
 )
 
 
@@ -78,7 +76,7 @@ def _build_document(row: Any) -> Document:  # noqa: ANN401
         "word": row.word or row.custom_word,
         "reading": row.reading or row.custom_reading,
         "meanings": row.meanings or [row.custom_meaning],
-        "line": from_json(row.line),
-        "pitch": from_json(row.pitch),
-        "example": row.example and from_json(row.example),
+        "line": row.line,
+        "pitch": row.pitch,
+        "example": row.example,
     }

@@ -8,7 +8,7 @@ from hanaseba.accounts.dependencies import CurrentUserId
 from hanaseba.billing.dependencies import CurrentAccess
 from hanaseba.catalogue.service import get_lesson
 from hanaseba.clock import get_current_time
-from hanaseba.dependencies import DatabaseSession
+from hanaseba.dependencies import AppServices, DatabaseSession
 from hanaseba.dictionary.schemas import KanjiResponse
 from hanaseba.media.scopes import get_lesson_scope
 from hanaseba.reviews import deck, grading, service
@@ -77,9 +77,11 @@ def add_custom_card(
 
 
 @router.delete("/review/cards/{card_id}", status_code=204)
-def remove_card(card_id: UUID, user_id: CurrentUserId, session: DatabaseSession) -> None:
+def remove_card(
+    card_id: UUID, user_id: CurrentUserId, session: DatabaseSession, services: AppServices
+) -> None:
     """Succeeds even if the card is already removed."""
-    deck.remove_card(session, user_id=user_id, card_id=card_id)
+    deck.remove_card(session, services.media_storage, user_id=user_id, card_id=card_id)
 
 
 @router.get("/lessons/{lesson_id}/kanji")

@@ -23,7 +23,7 @@ from hanaseba.japanese.utterance import AccentError, ReadingError, build_utteran
 FieldFault = tuple[FieldPath, str]
 
 
-def check_readings(content: FileContent) -> Iterator[FieldFault]:
+def check_readings(content: object) -> Iterator[FieldFault]:
     for path, line in find_models(content, Line):
         if line.reading is None and needs_reading(line.jp):
             yield (*path, "reading"), f"is required: 「{line.jp}」 has kanji, digits or letters"
