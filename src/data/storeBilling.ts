@@ -28,10 +28,19 @@ async function forwardProofs(storeKit: StoreKit): Promise<void> {
   timeout.abort();
 }
 
-/** Binds the phone's subscriptions to this account. Throws if another account holds one. */
+/**
+ * Binds the phone's subscriptions to this account. A refused proof, such as one that another account
+ * holds, is thrown only if the account is left without access.
+ */
 async function claimSubscriptions(storeKit: StoreKit) {
-  for (const proof of await storeKit.listProofs()) await submitProof(storeKit, proof, true);
-  return getEntitlement();
+  const proofs = await storeKit.listProofs();
+  const results = await Promise.allSettled(
+    proofs.map((proof) => submitProof(storeKit, proof, true)),
+  );
+  const entitlement = await getEntitlement();
+  const failure = results.find((result) => result.status === "rejected");
+  if (failure && !entitlement.active) throw failure.reason;
+  return entitlement;
 }
 
 async function purchasePlan(storeKit: StoreKit, planId: Plan): Promise<BillingResult> {

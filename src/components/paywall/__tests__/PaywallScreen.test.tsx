@@ -8,6 +8,8 @@ import { createBillingRoutes } from "@dev/api/billing";
 import { PAID_UNIT } from "@dev/api/course";
 import { ACTIVE_ENTITLEMENT } from "@dev/api/fixtures";
 import { createErrorResponse, defineRoute } from "@dev/api/inMemoryApi";
+import { pressButton } from "@dev/testing/actions";
+import { createTestContext } from "@dev/testing/createTestContext";
 import { renderApp } from "@dev/testing/renderApp";
 
 import { describeSubscription } from "../subscriptionStatus";
@@ -26,10 +28,6 @@ function openPaywall({ params = { lessonId: FIRST_LESSON.id }, settings, prepare
       prepare?.(context);
     },
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 function expectRoute(route) {
@@ -177,6 +175,24 @@ describe("restore", () => {
 
     await expectRoute(FIRST_LESSON_ROUTE);
     expect(services.billing.listPurchases()).toEqual([{ isFinished: true }]);
+  });
+
+  it("restores a subscription although the server refuses another of the phone's", async () => {
+    const { api } = await createTestContext({ routes: createBillingRoutes() });
+    const storeKit = {
+      listProofs: async () => ["refused", "valid"].map((text) => ({ signedTransaction: text })),
+      finishTransactions: async () => {},
+    };
+    api.addRoutes(
+      defineRoute("POST", "/purchases", ({ body }) => {
+        if (body.signedTransaction === "refused")
+          return createErrorResponse(409, "conflict", "It belongs to another account.");
+        api.addRoutes(SUBSCRIBED_ROUTE);
+        return ACTIVE_ENTITLEMENT;
+      }),
+    );
+
+    expect((await createStoreBilling(storeKit).restore()).status).toBe("active");
   });
 
   it("finds a subscription bought elsewhere on return to the foreground", async () => {
