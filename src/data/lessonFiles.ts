@@ -9,10 +9,11 @@ function getLessonPath(lessonId: string): string {
   return `lessons/${lessonId}.json`;
 }
 
-/** Resolves to null if the lesson is not downloaded, or if its file fails validation. */
+/** Resolves to null if the lesson is not downloaded, or if its file is unreadable or invalid. */
 export async function readLessonFile(lessonId: string): Promise<LessonResponse | null> {
   const file = await getServices().documents.findFile(getLessonPath(lessonId));
-  return file && parseJson(await file.blob.text(), zLessonResponse);
+  // iOS rejects when the bytes are not UTF-8.
+  return file && parseJson(await file.blob.text().catch(() => null), zLessonResponse);
 }
 
 /** Resolves to the size of the file in bytes. */

@@ -4,18 +4,20 @@ import { CoverKanji } from "@/components/course/CoverKanji";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
 import type { LessonLocation } from "@/data/course";
-import { isDownloaded, type DownloadRecord } from "@/stores/downloads/records";
+import { useDownloadRecord } from "@/hooks/useDownloadRecord";
+import { isDownloaded } from "@/stores/downloads/records";
 import { useTransfersStore } from "@/stores/downloads/transfers";
 import { ColourScope } from "@/theme/ColourScope";
 
-type Props = LessonLocation & { record: DownloadRecord; onRemove: () => void };
+type Props = LessonLocation & { onRemove: () => void };
 
-export function DownloadRow({ unit, lesson, record, onRemove }: Props) {
+export function DownloadRow({ unit, lesson, onRemove }: Props) {
+  const record = useDownloadRecord(lesson.id);
   const isActive = useTransfersStore((transfers) => transfers[lesson.id] !== undefined);
   const incompleteStatus = isActive ? "Downloading…" : "Interrupted";
   const details = [
     unit.title,
-    isDownloaded(record) ? prettyBytes(record.byteCount) : incompleteStatus,
+    record && isDownloaded(record) ? prettyBytes(record.byteCount) : incompleteStatus,
     ...(lesson.status === "locked" ? ["Needs a subscription"] : []),
   ];
   return (

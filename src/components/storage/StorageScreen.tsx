@@ -24,10 +24,9 @@ function DownloadList({ units }: { units: CourseUnit[] }) {
   const records = useDownloadsStore((state) => state.records);
   const [removalIds, setRemovalIds] = useState<string[]>([]);
   const downloads = units.flatMap((unit) =>
-    unit.lessons.flatMap((lesson) => {
-      const record = records[lesson.id];
-      return record ? [{ id: lesson.id, unit, lesson, record }] : [];
-    }),
+    unit.lessons
+      .filter(({ id }) => id in records)
+      .map((lesson) => ({ id: lesson.id, unit, lesson })),
   );
   const finishedIds = downloads
     .filter(({ lesson }) => lesson.progress?.isCompleted)

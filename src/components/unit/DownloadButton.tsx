@@ -7,12 +7,8 @@ import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import type { LessonSummary } from "@/data/generated";
-import {
-  isCurrent,
-  isDownloaded,
-  useDownloadsStore,
-  type DownloadRecord,
-} from "@/stores/downloads/records";
+import { useDownloadRecord } from "@/hooks/useDownloadRecord";
+import { isCurrent, isDownloaded, type DownloadRecord } from "@/stores/downloads/records";
 import {
   cancelDownloads,
   downloadLesson,
@@ -60,7 +56,7 @@ function getAppearance(
 
 export function DownloadButton({ lesson }: Props) {
   const { colors } = useAppTheme();
-  const record = useDownloadsStore(({ records }) => records[lesson.id]);
+  const record = useDownloadRecord(lesson.id);
   const transfer = useTransfersStore((transfers) => transfers[lesson.id]);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const { icon, caption, verb, colour } = getAppearance(lesson, record, transfer);

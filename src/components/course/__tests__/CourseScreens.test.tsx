@@ -2,6 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { FREE_UNIT, LESSON, PAID_UNIT, PROGRESS } from "@dev/api/course";
 import { defineRoute } from "@dev/api/inMemoryApi";
+import { createReviewRoutes } from "@dev/api/reviews";
 import { pressButton } from "@dev/testing/actions";
 import { renderApp } from "@dev/testing/renderApp";
 
@@ -75,6 +76,35 @@ describe("Unit", () => {
     await pressButton(/^Retry download of Your name/);
 
     expect(await screen.findByText("Saved")).toBeOnTheScreen();
+  });
+});
+
+describe("a downloaded lesson", () => {
+  async function downloadAndDisconnect() {
+    const context = await downloadUnit({ routes: createReviewRoutes([]) });
+    await act(() => context.services.network.setConnection({ isOnline: false }));
+    return context;
+  }
+
+  it("offers Retry in place of Saved once its file is corrupt", async () => {
+    const { services } = await downloadAndDisconnect();
+    await services.documents.writeFile(`lessons/${FREE_UNIT.lessons[1].id}.json`, "{");
+    await act(() => navigationRef.goBack());
+
+    await act(() => navigationRef.navigate("Unit", { unitId: FREE_UNIT.id }));
+
+    expect(
+      await screen.findByRole("button", { name: /^Retry download of Your/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it("shows a flashcard with its kanji offline", async () => {
+    await downloadAndDisconnect();
+    await act(() => navigationRef.navigate("Drill", { mode: "flashcards", lessonId: LESSON.id }));
+
+    await pressButton("Show answer");
+
+    expect(await screen.findByText("スイ・みず")).toBeOnTheScreen();
   });
 });
 
