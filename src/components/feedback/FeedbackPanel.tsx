@@ -11,6 +11,7 @@ import { GAP } from "@/theme/tokens";
 
 import { FeedbackBody } from "./FeedbackBody";
 import { SavePhraseButton } from "./SavePhraseButton";
+import { getScoreTone } from "./verdict";
 
 type Props = {
   attemptId: string;
@@ -36,9 +37,9 @@ export function FeedbackPanel({
   const target = (state.status === "done" ? state.attempt.target : null) ?? example;
   const retry = "retry" in state ? state.retry : onRetry;
   const isFinal = state.status === "done" || state.status === "unreadable";
-  const isScored = state.status === "done" && state.attempt.score !== null;
+  const isPassed = state.status === "done" && getScoreTone(state.attempt.score ?? 0) !== "error";
   const isContinuePrimary =
-    isScored || !retry || state.status === "offline" || state.status === "analysing";
+    isPassed || !retry || state.status === "offline" || state.status === "analysing";
 
   useEffect(() => {
     if (isFinal) markAttemptRead(attemptId);
