@@ -18,11 +18,15 @@ goodbye: >-
 change_topic: >-
   話題+変える 話+変える 別の話 他の話 ほかの話 違う話 の話をし の話がし の話しよう の話しない
   について話 について聞きたい
+revision: ^やっぱり ^やっぱ ^間違えました に変えて
 digression: ^ところで ^そういえば ^それより 話は変わ 話変《はなしか》わ
-unprompted_preference: polar+like+anything+!yes_word+!no_word+!echo
-volunteered_answer: like+!polar 今日+!polar $job echo
+# A liking or a past event that gives no yes or no to a question that needs one.
+unprompted_remark: polar+like+anything+!takes_side polar+past+anything+!takes_side+!negative
+takes_side: yes_word no_word echo
+volunteered_answer: like+!polar 今日+!polar 週末+past+!polar 降る+!polar+!past 晴れる+!polar+!past $job echo
 ask_back: >-
   ask_advice あなた ゆい ユイ そっち そちら 君は きみは どうですか =どう どう思う
+bare_ask_back: ask_back+!何《なに》+!何《なん》+!どこ+!誰+!いつ+!どんな+!like
 open_question: 何《なに》 何《なん》 どこ 誰 いつ どう どんな どれ どっち なぜ どうして いくら ですか ますか あなた ゆい
 
 # Agreeing and refusing.
@@ -53,6 +57,9 @@ sorry: すみません すいません ごめん 申し訳 失礼しました �
 pleased_to_meet: よろしく 宜しく こちらこそ
 farewell: goodbye 失礼します 失礼いたします また来 では また =じゃあ 行ってきます お疲れ ごちそうさま
 acknowledge: okay yes_word なるほど そうですか そうなんだ そっか へえ そうなんですね そうですね そうだね
+backchannel: =realisation =approval ^realisation+approval+!anything+!question
+realisation: なるほど へえ そうなんだ そっか そうですか そうなんですね そうなんですか
+approval: いいね いいですね いいなあ 私も 僕も すごい おもしろい 面白い かわいい 楽しそう おいしそう うらやましい
 hesitate: =えっと =ええと =えーと =うーん =あの =あのう ちょっと待って 待ってください 少々お待ち
 closing: thanks farewell acknowledge pleased_to_meet お願い 楽しみ
 

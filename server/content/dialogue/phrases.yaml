@@ -48,8 +48,9 @@ use_japanese:
   - 日本語で言って(みよう！/みましょう。)例えば、「$hint」。 | Let's try it in Japanese! For example, “$hint”
   - (英語はちょっと苦手なんだ。/英語は少し苦手なんです。)「$hint」みたいに言って(みて/みてください)。 | My English isn't great. Try something like “$hint”
   - 短くていいので、日本語でどうぞ。「$hint」でも大丈夫(だよ/です)。 | Short is fine, but have a go in Japanese. “$hint” would do.
+# The gloss is a quoted sentence of its own, which is shown and not spoken.
 meaning:
-  - 「$word」は、英語で「$gloss」(って意味だよ/という意味です/という意味でございます)。 | “$word” means “$gloss”.
+  - 「$word」の意味は、英語で(書くね/書きますね/お書きします)。「$gloss」。 | “$word” means “$gloss”.
 unknown_meaning:
   - (ごめん/すみません/申し訳ございません)、「$word」はうまく説明(できないや/できません)。 | Sorry, I can't explain “$word”.
 unknown_answer:

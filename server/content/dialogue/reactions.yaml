@@ -18,6 +18,8 @@ scenario:
     say: (いえいえ/いえいえ/とんでもございません)。 | Not at all.
   - when: =すみません
     say: (うん/はい)。 | Yes?
+  - when: backchannel
+    say: (うん/ええ/はい)。 | Yes.
   - when: yes_word+polar
     say: (オッケー/はい/かしこまりました)。 | All right.
 
@@ -33,15 +35,19 @@ chat_first:
 
 # In free chat, when no rule of the question matches. The question still stands afterwards.
 chat_asides:
-  - when: hesitate
+  - when: hesitate =そうですね+!polar =そうだね+!polar
     say:
       - (ゆっくり考えていいよ/ゆっくり考えてください)。 | Take your time.
       - (急がなくて大丈夫/急がなくて大丈夫ですよ)。 | There's no hurry.
   - when: greeting+!anything pleased_to_meet+!anything
     say: (どうも！今日はよろしくね/どうも。お会いできてうれしいです)。 | Hello! It's good to see you.
+  - when: 元気+!question+!anything
+    say: (よかった！/それはよかったです。) | Glad to hear it!
   - when: thanks+!anything
     say: どういたしまして。 | You're welcome.
-  - when: =なるほど =へえ =そうなんだ =そうですか =いいね =いいですね =そうなんですね =私も =すごい =おもしろい =面白い =かわいい
+  - when: 私も+backchannel 僕も+backchannel
+    say: (お、一緒だね！/あ、同じですね。) | Oh, same as me!
+  - when: backchannel
     say:
       - (でしょ？/そうなんですよ。) | I know, right?
       - (うんうん/ええ)。 | Mm-hm.
@@ -54,6 +60,8 @@ chat:
     say:
       - (え、大丈夫？無理しないでね/大丈夫ですか。無理しないでくださいね)。 | Oh, are you all right? Take it easy.
       - (それは心配だな。お大事にね/それは心配ですね。お大事に)。 | I'm sorry to hear that. Look after yourself.
+  - when: $student
+    say: $it(なんだね/なんですね)。 | So you're $it.
   - when: like+anything
     remember: liked_thing
     say:
@@ -88,6 +96,10 @@ chat:
     say:
       - (おつかれさま。ゆっくり休んでね/お疲れさまです。ゆっくり休んでくださいね)。 | You must be tired. Get some rest.
       - 無理しないで(ね/くださいね)。 | Don't overdo it.
+  - when: 心配 不安 緊張
+    say: (そっか、気になるよね。うまくいくといいね/気になりますよね。うまくいくといいですね)。 | That would be on my mind too. I hope it goes well.
+  - when: おなか+すく お腹+空く
+    say: (何か食べてね/何か食べてくださいね)。 | Do have something to eat.
   - when: 忙しい -時間
     say:
       - 忙しいと、なかなか時間がない(よね/ですよね)。 | It's hard to find time when you're busy.

@@ -167,6 +167,7 @@ companion: {
   同僚/会社の人: colleagues, クラスメート/クラスメイト: classmates, ルームメイト: flatmate,
   先輩: senior
   }
+student: { 学生: a student, 大学生: a university student, 高校生: a high-school student, 留学生: an international student }
 job: {
   会社員/サラリーマン: an office worker, エンジニア: an engineer, プログラマー: a programmer,
   先生/教師: a teacher, お医者さん/医者: a doctor, 看護師: a nurse, デザイナー: a designer,

@@ -82,4 +82,5 @@ states:
           - $learner_nameさん、ありがとうございました。 | Thank you, $learner_name.
 anytime:
   - when: ask_back+question 佐藤+question
+    goal: ask
     say: 私は大阪出身で、看護師です。 | I'm from Osaka, and I'm a nurse.

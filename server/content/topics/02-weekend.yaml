@@ -7,7 +7,7 @@ states:
     ask: この前の週末は、何《なに》(してたの？/をしましたか。) | What did you do last weekend?
     easier: 週末は(出かけた？家《いえ》にいた？/出かけましたか。家にいましたか。) | Did you go out at the weekend, or stay in?
     answer: 私は猫と一緒に、家で本を読んで(たよ/いました)。 | I stayed in reading with my cat.
-    asked: 週末+何+!予定+!今度 休みの日
+    asked: 週末+何+!予定+!今度 休みの日 何+する+past
     hints:
       - 映画を(見たよ/見ました)。 | I saw a film.
       - 家でゆっくり(してた/しました)。 | I relaxed at home.

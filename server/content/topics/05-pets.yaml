@@ -59,5 +59,7 @@ states:
     hints:
       - パンダが見たい(な/です)。 | I want to see the pandas.
     replies:
-      - when: $animal $thing
+      - when: $animal
         say: $it、ずっと見ていられ(るよね/ますよね)。 | You could watch $it all day.
+      - when: $thing
+        say: $it(か。見たことないなあ/ですか。見たことがないです)。 | $it? I've never seen one.

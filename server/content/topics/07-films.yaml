@@ -6,7 +6,7 @@ states:
   genre:
     ask: どんな映画が好き(？/ですか。) | What kind of films do you like?
     easier: アクションとコメディ、どっちが好き(？/ですか。) | Action or comedy?
-    answer: 私はジブリが好き。トトロは10回(見たよ/見ました)。 | I like Ghibli. I've seen Totoro ten times.
+    answer: 私はジブリが好き(/です)。トトロは10回(見たよ/見ました)。 | I like Ghibli. I've seen Totoro ten times.
     asked: 映画+!映画館
     hints:
       - コメディが好き(だよ/です)。 | I like comedies.

@@ -23,7 +23,7 @@ states:
   genre:
     ask: どんな本が好き(？/ですか。) | What kind of books do you like?
     easier: ミステリーとファンタジー、どっちが好き(？/ですか。) | Mysteries or fantasy?
-    answer: 私はミステリーが好き。でも犯人はいつも(わからないんだ/わかりません)。 | I like mysteries, though I never guess who did it.
+    answer: 私はミステリーが好き(/です)。でも犯人はいつも(わからないんだ/わかりません)。 | I like mysteries, though I never guess who did it.
     asked: 本+どんな 本+ask_advice 小説
     hints:
       - ファンタジーが好き(/です)。 | I like fantasy.

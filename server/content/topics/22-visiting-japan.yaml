@@ -24,7 +24,7 @@ states:
   best:
     ask: 日本では、どこがよかった(？/ですか。) | Where in Japan did you like?
     easier: 東京と京都、どっちが好き(？/ですか。) | Tokyo or Kyoto?
-    answer: 私のおすすめは金沢。お寿司がおいしい(よ/ですよ)。 | I recommend Kanazawa. The sushi is wonderful.
+    answer: 私のおすすめは金沢(/です)。お寿司がおいしい(よ/ですよ)。 | I recommend Kanazawa. The sushi is wonderful.
     asked: ask_advice+場所 ask_advice+どこ ask_advice+日本
     hints:
       - 京都がよかった(/です)。 | I liked Kyoto.

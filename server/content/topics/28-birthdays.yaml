@@ -6,7 +6,7 @@ states:
   when:
     ask: 誕生日はいつ(？/ですか。) | When's your birthday?
     easier: 誕生日は何月《なんがつ》(？/ですか。) | Which month is your birthday?
-    answer: 私は2月10日。雪まつりのころ(だよ/です)。 | Mine is 10 February, around the Snow Festival.
+    answer: 私は2月10日(/です)。雪まつりのころ(だよ/です)。 | Mine is 10 February, around the Snow Festival.
     asked: 誕生日
     hints:
       - 5月(だよ/です)。 | It's in May.

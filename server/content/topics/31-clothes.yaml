@@ -11,8 +11,10 @@ states:
     hints:
       - 青が好き(/です)。 | I like blue.
     replies:
-      - when: $colour $thing
+      - when: $colour
         say: $it、いい色(だよね/ですよね)。 | $it is a lovely colour.
+      - when: $thing
+        say: $it(か。どんな色か、今度見てみるね/ですか。どんな色か、今度見てみます)。 | $it? I'll look that colour up.
   wear:
     ask: ふだんは、どんな服を(着るの？/着ますか。) | What do you usually wear?
     easier: Tシャツとスーツ、どっちをよく(着る？/着ますか。) | Do you wear T-shirts or suits more?

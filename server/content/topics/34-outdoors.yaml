@@ -6,7 +6,7 @@ states:
   prefer:
     ask: 海と山、どっちが好き(？/ですか。) | Which do you prefer, the sea or the mountains?
     easier: 海は好き(？/ですか。) | Do you like the sea?
-    answer: 私は山が好き。帰りに温泉に入《はい》れる(から/ので)。 | I like the mountains, because there's a hot spring on the way home.
+    answer: 私は山が好き(/です)。帰りに温泉に入《はい》れる(から/ので)。 | I like the mountains, because there's a hot spring on the way home.
     asked: 海 山
     hints:
       - 海が好き(/です)。 | I like the sea.

@@ -71,6 +71,13 @@ def test_each_sentence_of_a_reply_has_a_clip(learner, session):
     assert texts == ["はじめまして。", "佐藤です。", "お名前は？"]
 
 
+def test_english_gloss_is_shown_without_furigana_and_not_spoken(learner, session):
+    turn = send_turns(learner, start_session(learner), "料理ってどういう意味？")["turns"][2]
+    words = [word for phrase in turn["text"]["phrases"] for word in phrase["words"]]
+    assert [{"text": "cooking", "furigana": None}] in [word["segments"] for word in words]
+    assert not any("cooking" in session.get(AudioClip, key).text for key in turn["audioKeys"])
+
+
 def test_quotation_and_emoji_do_not_become_sentences():
     assert split_sentences("「何？」って！😀", "「なに？」って！😀") == [
         ("「何？」って！", "「なに？」って！")

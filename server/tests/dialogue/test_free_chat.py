@@ -49,6 +49,31 @@ def test_asking_back_gets_the_personas_answer(play_chat):
     assert "味噌ラーメンが大好き" in play_chat("food", "寿司です。ゆいさんは？")[-1].jp
 
 
+def test_asking_back_refers_to_the_learners_own_remark(play_chat):
+    assert "元気です" in play_chat("films", "元気です。あなたは？")[-1].jp
+
+
+@pytest.mark.parametrize("text", ["へえ、いいですね", "そうですか、すごいですね"])
+def test_chain_of_backchannels_is_understood(play_chat, text):
+    assert play_chat("films", text)[-1].jp.startswith("そうなんですよ。")
+
+
+def test_question_about_the_personas_wish_is_not_the_learners_wish(play_chat):
+    assert "できるといい" not in play_chat("travel", "ゆいさんはどこに行きたいですか")[-1].jp
+
+
+def test_auxiliary_iru_is_not_a_yes(play_chat):
+    assert "にぎやか" not in play_chat("family", "大学で経済を勉強しています")[-1].jp
+
+
+def test_noun_in_a_reason_is_not_the_answer(play_chat):
+    assert "アパート" not in play_chat("food", "アパートが小さいから無理です")[-1].jp
+
+
+def test_past_event_is_not_an_answer_about_a_habit(play_chat):
+    assert "落ち着き" not in play_chat("drinks", "コーヒーです", "週末は映画を見ました")[-1].jp
+
+
 def test_question_about_the_persona_is_answered_in_any_topic(play_chat):
     assert play_chat("food", "ゆいさんは何歳ですか")[-1].jp.startswith("28歳です。")
 

@@ -30,7 +30,11 @@ def test_not_understanding_gets_the_easier_question(play_scenario, text):
     "text", ["「趣味」ってどういう意味？", "しゅみってなんですか", "趣味の意味は何ですか"]
 )
 def test_question_about_a_word_gets_its_gloss(play_chat, text):
-    assert "英語で「hobby」" in play_chat("hobbies", text)[-1].jp
+    assert "。「hobby」。" in play_chat("hobbies", text)[-1].jp
+
+
+def test_gloss_is_not_spelled_out_in_the_reading(play_chat):
+    assert "。「cooking」。" in play_chat("food", "料理ってどういう意味？")[-1].reading
 
 
 def test_unknown_word_gets_no_invented_gloss(play_chat):

@@ -46,6 +46,16 @@ def test_asking_the_price_does_not_order_the_drink(play_scenario):
     assert (reply.jp[:9], reply.completed_goals) == ("飲み物は400円、", ())
 
 
+def test_answer_and_side_question_are_taken_in_the_learners_order(play_scenario):
+    reply = play_scenario("cafe-order", "コーヒーをください。いくらですか")[-1]
+    assert reply.jp.startswith("コーヒーですね。飲み物は400円、")
+
+
+def test_changed_order_replaces_the_earlier_one(play_scenario):
+    lines = "コーヒーをください", "あ、やっぱり紅茶にします", "ここで", "けっこうです", "現金で"
+    assert "紅茶、すぐにご用意します" in play_scenario("cafe-order", *lines)[-1].jp
+
+
 def test_question_that_was_answered_early_is_not_asked(play_scenario):
     reply = play_scenario("phone-reservation", "金曜日の7時に4人でお願いします")[-1]
     assert reply.jp.startswith("金曜日ですね。4人ですね。申し訳ございません、7時は満席でして。")

@@ -13,6 +13,7 @@ from hanaseba.conversations.models import ConversationSession, Turn
 from hanaseba.conversations.schemas import TurnRequest
 from hanaseba.dialogue.partner import MAX_TURN_COUNT, PartnerReply, TurnRole
 from hanaseba.grammar.checker import TextCheck
+from hanaseba.japanese.annotated_text import AnnotatedText
 from hanaseba.japanese.annotation import annotate_text
 from hanaseba.japanese.kana import extract_kana
 from hanaseba.media.clips import ClipSpec, build_line, register_private_clip
@@ -59,7 +60,7 @@ def append_partner_turn(
         id=uuid4(),
         role=TurnRole.AI,
         jp=reply.jp,
-        text=annotate_text(reply.jp, reply.reading),
+        text=_annotate_reply(reply),
         en=reply.en,
         audio_keys=[
             register_private_clip(session, spec, user_id=conversation.user_id).key for spec in specs
@@ -87,10 +88,28 @@ def split_sentences(jp: str, reading: str) -> list[tuple[str, str]]:
 
     Synthesis time grows with length, so the first sentence plays while the others are rendered.
     """
+    return [pair for pair in _pair_sentences(jp, reading) if extract_kana(pair[1])]
+
+
+def _pair_sentences(jp: str, reading: str) -> list[tuple[str, str]]:
     sentences, readings = _SENTENCE_BOUNDARY.split(jp), _SENTENCE_BOUNDARY.split(reading)
     if len(sentences) != len(readings):
         return [(jp, reading)]
-    return [pair for pair in zip(sentences, readings, strict=True) if extract_kana(pair[1])]
+    return [pair for pair in zip(sentences, readings, strict=True) if pair[0]]
+
+
+def _annotate_reply(reply: PartnerReply) -> AnnotatedText:
+    """Annotate each sentence alone, because one that is an English gloss has no reading."""
+    sentences = [
+        annotate_text(jp, reading if extract_kana(reading) else None)
+        for jp, reading in _pair_sentences(reply.jp, reply.reading)
+    ]
+    return AnnotatedText(
+        text=reply.jp,
+        reading=reply.reading,
+        romaji=" ".join(sentence.romaji for sentence in sentences),
+        phrases=[phrase for sentence in sentences for phrase in sentence.phrases],
+    )
 
 
 def _append_turn(

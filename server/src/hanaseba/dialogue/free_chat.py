@@ -57,7 +57,10 @@ class FreeChat:
         if rule is None and not self._react(reactions.chat_asides, statements):
             rule = self._react(reactions.chat, statements)
         if questions.message.clauses:
-            new_topic = self._answer_question(questions, has_reacted=rule is not None) or new_topic
+            # In 元気です。あなたは？ the statement says what is being asked.
+            is_about_statement = not is_answer and questions.matches("bare_ask_back")
+            subject = matcher if is_about_statement else questions
+            new_topic = self._answer_question(subject, has_reacted=rule is not None) or new_topic
 
         if new_topic:
             self._follow_topic(new_topic, matcher)
@@ -75,7 +78,7 @@ class FreeChat:
         match = find_rule(self.state.replies, statements)
         return (
             (match is None or not match.captures)
-            and statements.matches("unprompted_preference")
+            and statements.matches("unprompted_remark")
             and self._find_mentioned_topic(statements) is not None
         )
 

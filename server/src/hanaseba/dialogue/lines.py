@@ -11,6 +11,7 @@ from hanaseba.japanese.register import Register
 _LANGUAGE_SEPARATOR = " | "
 _REGISTER_CHOICE = re.compile(r"\(([^()]*/[^()]*)\)")
 _AUTHORED_READING = re.compile(r"([0-9A-Za-z々ヶ一-鿿]+)《([^》]+)》")
+_QUOTED_ENGLISH_SENTENCE = re.compile("(?<=。)(「[^」ぁ-鿿]+」。)")
 _SENTENCE_START = re.compile(r"(?:^|(?<=[.!?] ))[a-z]")
 
 
@@ -22,7 +23,10 @@ class Line:
     en: str
 
     def build_reading(self) -> str:
-        return annotate_text(self.spoken).reading
+        """A sentence of quoted English is kept as written, because its reading would spell it."""
+        parts = _QUOTED_ENGLISH_SENTENCE.split(self.spoken)
+        parts[::2] = [annotate_text(part).reading for part in parts[::2]]
+        return "".join(parts)
 
 
 def parse_japanese(markup: str, en: str) -> Line:

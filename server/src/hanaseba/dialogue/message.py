@@ -80,6 +80,12 @@ class Message:
     def find_clause(self, offset: int) -> Clause | None:
         return next((c for c in self.clauses if c.start <= offset < c.end), None)
 
+    def has_form(self, form: str) -> bool:
+        """Whether a clause that is open to matching has a token with this normalised form."""
+        return any(
+            m.token.normalised_form == form and self.find_clause(m.start) for m in self.morphemes
+        )
+
     def list_morphemes(self, start: int, end: int) -> list[Morpheme]:
         return [m for m in self.morphemes if m.start < end and m.end > start]
 

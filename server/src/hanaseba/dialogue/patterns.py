@@ -15,7 +15,7 @@ from hanaseba.dialogue.slots import Mention
 Captures = dict[str, Line]
 
 FIRST_CAPTURE_NAME = "it"
-BUILT_IN_INTENTS = frozenset({"question", "negative", "wish", "polar", "echo"})
+BUILT_IN_INTENTS = frozenset({"question", "negative", "wish", "past", "polar", "echo"})
 _MAX_CAPTURED_VALUE_COUNT = 3
 _TERM = re.compile(r"(!?)([-~^=]?)(.+)")
 _INTENT_NAME = re.compile("[a-z_]+")
@@ -141,11 +141,23 @@ class Matcher:
             return any(clause.negation_ends for clause in self.message.clauses)
         if name == "polar":
             return is_polar_question(self.question)
+        if name == "past":
+            return self.message.has_form("た")
         if name == "wish":
-            return "たい" in self.message.forms and not self._has_built_in_intent("negative")
-        statements = self.select_clauses(is_question=False)
+            return self.message.has_form("たい") and not self._has_built_in_intent("negative")
+        return self.select_clauses(is_question=False)._has_question_predicate()
+
+    def _has_question_predicate(self) -> bool:
         predicate = find_predicate(self.question)
-        return predicate is not None and statements._has_keyword(predicate, Modifier.AFFIRMED)
+        if predicate is None:
+            return False
+        # The いる of 勉強しています does not answer 兄弟はいますか.
+        auxiliary_prefixes = ("て", "んで") if predicate == "いる" else ()
+        return any(
+            self._accepts_span(span, Modifier.AFFIRMED)
+            and not self.message.sounds.endswith(auxiliary_prefixes, 0, span.start)
+            for span in find_keyword(compile_keyword(predicate), self.message)
+        )
 
     def _accepts_span(self, span: Span, modifier: Modifier) -> bool:
         sounds = self.message.sounds

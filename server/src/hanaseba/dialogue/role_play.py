@@ -26,8 +26,13 @@ class RolePlay:
         self.turn.ask_question(self.state.ask)
 
     def answer_message(self, matcher: Matcher) -> None:
+        if revision := self._find_revision(matcher):
+            self._apply_aside(revision)
+            self._ask_current_question()
+            return
         # コーヒーはいくらですか asks a side question; it does not order coffee.
         aside = self._find_side_question(matcher.select_clauses(is_question=True))
+        is_question_last = aside is not None and not matcher.message.clauses[0].is_question
         if aside:
             self._apply_aside(aside)
             matcher = matcher.select_clauses(is_question=False)
@@ -36,6 +41,8 @@ class RolePlay:
             if aside is None and self._has_unanswered_question(matcher):
                 self.turn.say_phrase(self.turn.library.phrases.unknown_answer)
             self._apply_reply(reply, matcher)
+            if is_question_last:
+                self._move_side_answer()
             return
         if aside is None:
             aside = find_rule(
@@ -53,6 +60,23 @@ class RolePlay:
     def wind_up(self) -> None:
         self.turn.say_line(self.turn.library.phrases.scenario_wind_up)
 
+    def _find_revision(self, matcher: Matcher) -> RuleMatch | None:
+        """Return the earlier rule whose remembered value the learner changes: やっぱり紅茶で."""
+        if not matcher.matches("revision"):
+            return None
+        current_reply = find_rule(self.state.replies, matcher)
+        if current_reply and current_reply.captures:
+            return None
+        rules = [
+            rule
+            for state in self.script.states.values()
+            for rule in state.replies
+            if rule.remember in self.turn.memory.slots and rule.next is None
+        ]
+        match = find_rule(rules, matcher)
+        # $name matches almost any unknown word, such as ホット.
+        return match if match and "name" not in match.captures else None
+
     def _find_side_question(self, questions: Matcher) -> RuleMatch | None:
         """Return the anytime rule for questions, unless the current state expects them."""
         rules = [rule for rule in self.state.replies if _QUESTION_INTENT_PREFIX in rule.when]
@@ -68,6 +92,11 @@ class RolePlay:
             and find_rule(self.state.replies, questions) is None
             and find_rule(self.state.replies, statements) is not None
         )
+
+    def _move_side_answer(self) -> None:
+        """Answer in the learner's order: the reaction, the side answer, then the next question."""
+        lines = self.turn.lines
+        lines.insert(-1, lines.pop(0))
 
     def _apply_aside(self, match: RuleMatch) -> None:
         self.turn.record_match(match)

@@ -91,9 +91,19 @@ def _find_things(
         for span, noun in find_nouns(message)
         if noun not in question
         and message.sounds[span.start : span.end] not in question_sounds
+        and not _is_in_reason(span, message)
         and not any(_overlaps(quantity.span, span) for quantity in quantities)
         and not any(_is_listed(span, word.span) for word in listed_words)
     ]
+
+
+def _is_in_reason(span: Span, message: Message) -> bool:
+    """The noun of 部屋が狭いから explains an answer, and is not the answer."""
+    clause = message.find_clause(span.start)
+    return clause is not None and any(
+        morpheme.token.surface == "から" and morpheme.token.part_of_speech_details[0] == "接続助詞"
+        for morpheme in message.list_morphemes(span.end, clause.end)
+    )
 
 
 def _overlaps(span: Span, other_span: Span) -> bool:
