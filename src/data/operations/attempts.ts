@@ -3,6 +3,7 @@ import { z } from "zod";
 import { getServices } from "@/services/services";
 
 import { cacheAttempt } from "../attempts";
+import { createUploadFetch } from "../client";
 import { ApiError } from "../errors";
 import { createAttempt, uploadRecording, type AttemptRequest } from "../generated";
 import { zAttemptRequest } from "../generated/zod.gen";
@@ -15,6 +16,7 @@ async function uploadRecordingFile(id: string, recordingPath: string): Promise<s
   if (!file) throw new ApiError("This recording is no longer on your phone.", 410);
   const { key } = await uploadRecording({
     body: { id, file: file.blob },
+    fetch: createUploadFetch(file.blob.size),
     // The default serializer sends an expo-file-system File as JSON text.
     bodySerializer: () => {
       const form = new FormData();
