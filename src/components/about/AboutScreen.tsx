@@ -54,7 +54,7 @@ export function AboutScreen() {
               <ListRow
                 key={name}
                 title={name}
-                description={`${creator} · ${licence}`}
+                description={`${creator}\n${licence}`}
                 onPress={() => openLink(LICENCE_URLS[licence])}
               />
             ))}

@@ -55,6 +55,7 @@ export function OnboardingScreen() {
   }
 
   async function saveWithReminder() {
+    if (validateName(name)) return;
     const isGranted = await reminders.requestPermission();
     if (!isGranted)
       showToast("Notifications are off, so there’s no reminder. You can add one in Settings.");

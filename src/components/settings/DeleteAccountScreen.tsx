@@ -46,8 +46,8 @@ export function DeleteAccountScreen() {
           Delete your account?
         </AppText>
         <AppText tone="secondary" isCentred>
-          This can’t be undone. Your progress, recordings, conversations, deck and phrases are
-          erased, with everything on this phone and anything waiting to sync.
+          Your progress, recordings and phrases are erased for good, with anything waiting to sync.
+          Store billing goes on until you cancel it.
         </AppText>
         <AppText variant="label" isCentred style={styles.email}>
           {email}
@@ -58,7 +58,7 @@ export function DeleteAccountScreen() {
           <ListRow
             leading={<IconBadge name="credit-card-outline" tone="warning" />}
             title="Cancel any subscription"
-            description="The App Store keeps billing you until you cancel it there. If you keep it, Restore moves it to a new account."
+            description="Opens the App Store. If you keep it, Restore moves it to a new account."
             onPress={() => openLink(MANAGE_SUBSCRIPTION_URL)}
           />
           <ExportRow />

@@ -15,7 +15,7 @@ const SYNCED_TEXT = {
 const UNSYNCED_TEXT = {
   title: "Some work hasn’t synced",
   message:
-    "It’s only on this phone, and signing out erases it. To keep it, stay signed in until you’re back online.",
+    "It’s only on this phone, and signing out erases it. To keep it, stay signed in until it has synced.",
   confirmLabel: "Erase it and sign out",
 };
 
