@@ -11,7 +11,15 @@ export function useDailyReminder(onOpen: () => void): void {
   useEffect(() => {
     if (reminderTime === undefined) return;
     const { reminders } = getServices();
-    void (reminderTime === null ? reminders.cancel() : reminders.schedule(reminderTime));
+    if (reminderTime === null) return void reminders.cancel();
+    // A learner who signs in on a new phone has a reminder time, but has not been asked yet.
+    let isCurrent = true;
+    void reminders.requestPermission().then(async (isGranted) => {
+      if (isGranted && isCurrent) await reminders.schedule(reminderTime);
+    });
+    return () => {
+      isCurrent = false;
+    };
   }, [reminderTime]);
 
   useEffect(() => getServices().reminders.subscribe(onOpen), [onOpen]);

@@ -3,6 +3,7 @@ import { createErrorResponse, defineRoute } from "@dev/api/inMemoryApi";
 import { createTestContext } from "@dev/testing/createTestContext";
 
 import { clearCredentials, setExpiryListener } from "../credentials";
+import { createUploadFetch } from "../client";
 import { NetworkError } from "../errors";
 import { getAccount } from "../generated";
 
@@ -65,6 +66,15 @@ it("gives up on a stalled request after 15 seconds", async () => {
   await expect(getAccount()).rejects.toBeInstanceOf(NetworkError);
 
   expect(AbortSignal.timeout).toHaveBeenCalledWith(15_000);
+});
+
+it("allows the longest recording a minute to upload", async () => {
+  await createTestContext();
+  jest.spyOn(AbortSignal, "timeout");
+
+  await getAccount({ fetch: createUploadFetch(480_000) });
+
+  expect(AbortSignal.timeout).toHaveBeenCalledWith(60_000);
 });
 
 it("rejects a response that does not match the schema", async () => {
