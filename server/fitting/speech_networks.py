@@ -113,7 +113,7 @@ def _weigh_example(trial: Trial, example: Example) -> float:
         return 0.0
     weights = _SOUND_DOMAIN_WEIGHTS if example.family == Family.SOUND else _TIMING_DOMAIN_WEIGHTS
     mora_count = math.exp(example.features["recording mora_count"])
-    length_weight = (max(mora_count, _MIN_WEIGHTED_MORA_COUNT) / _TYPICAL_MORA_COUNT) ** 1.3
+    length_weight: float = (max(mora_count, _MIN_WEIGHTED_MORA_COUNT) / _TYPICAL_MORA_COUNT) ** 1.3
     return weights.get(trial.clip.domain, 1.0) * length_weight
 
 

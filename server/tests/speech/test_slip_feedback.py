@@ -126,3 +126,15 @@ def test_dropped_particle_is_shown_with_the_word_before_it():
 )
 def test_note_says_what_to_do(text, slip, expected):
     assert describe(text, slip).note == expected
+
+
+def test_particle_read_as_it_is_spelled_differs_from_its_target():
+    issue = describe("雨は好き", Edit(EditKind.CONSONANT, 2, 3, ("ハ",)))
+
+    assert (issue.span, issue.suggestion) == ("ハ", "は")
+
+
+def test_set_phrase_is_narrowed_to_the_part_with_the_slip():
+    issue = describe("おはようございます", Edit(EditKind.SHORTENED_VOWEL, 3, 4, ()))
+
+    assert (issue.span, issue.start_offset, issue.end_offset) == ("おはよ", 0, 4)

@@ -89,7 +89,7 @@ def align_morae(trellis: Trellis, match: WordMatch) -> Alignment:
 
 def _build_slot(mora: Mora, phones: Phones, previous_phones: Phones) -> Slot:
     """Returns phones and the other ways in which natives say the mora."""
-    variants = set()
+    variants: set[Phones] = set()
     # せい and こう are heard both as long vowels and as they are spelled.
     if previous_phones and (vowels := _DIPHTHONGS.get((previous_phones[-1], mora.kana))):
         variants = {(vowel,) for vowel in vowels}

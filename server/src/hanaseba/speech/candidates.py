@@ -7,9 +7,12 @@ from enum import StrEnum
 from hanaseba.speech.alignment import Alignment
 from hanaseba.speech.edits import Edit, compute_margin, list_edits
 
+# Reported slips of sound have far larger margins, so these limits only save time.
 _MIN_MISMATCH = 1.0
 _MIN_SOUND_MARGIN = -2.0
 _SOUND_EDITS_PER_MORA = 2
+# The transitions around a mora lie within this many frames of it.
+_TRANSITION_RADIUS_FRAMES = 8
 
 
 class Family(StrEnum):
@@ -48,7 +51,10 @@ def list_candidates(alignment: Alignment, positions: Iterable[int]) -> list[Cand
         # An edit can gain no more than the mismatch at the transitions that it replaces.
         morae = alignment.morae[position : position + 2]
         if (
-            alignment.sum_mismatch(morae[0].start_frame - 8, morae[-1].end_frame + 8)
+            alignment.sum_mismatch(
+                morae[0].start_frame - _TRANSITION_RADIUS_FRAMES,
+                morae[-1].end_frame + _TRANSITION_RADIUS_FRAMES,
+            )
             < _MIN_MISMATCH
         ):
             continue

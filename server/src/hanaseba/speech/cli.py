@@ -45,8 +45,9 @@ def analyse_manifest(
         raise typer.Exit(1) from error
     for row in tqdm(rows, unit="clip", file=sys.stderr):
         result = {"audioPath": row.audio_path, **_analyse_row(analyser, row, manifest_path.parent)}
-        tqdm.write(json.dumps(result, ensure_ascii=False), file=sys.stdout)
-        sys.stdout.flush()
+        with tqdm.external_write_mode():
+            # Bytes, because JSON is UTF-8 in any locale.
+            typer.echo(json.dumps(result, ensure_ascii=False).encode())
 
 
 def _analyse_row(analyser: SpeechAnalyser, row: ManifestRow, directory: Path) -> dict[str, object]:

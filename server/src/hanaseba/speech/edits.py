@@ -123,8 +123,9 @@ def is_paused_after(alignment: Alignment, position: int) -> bool:
 def _may_draw_out(alignment: Alignment, position: int) -> bool:
     """Speakers hold the end of a phrase at will, as in そうですねー, but not a lone noun's."""
     words = [word for word in alignment.utterance.words if word.reading]
-    is_lone_word = len(alignment.utterance.phrases) == 1 and (
-        words[-1].part_of_speech not in ("助詞", "助動詞", "感動詞")
+    free_endings = ("感動詞",) if len(words) == 1 else ("感動詞", "助詞", "助動詞")
+    is_lone_word = (
+        len(alignment.utterance.phrases) == 1 and words[-1].part_of_speech not in free_endings
     )
     return is_phrase_end(alignment, position) and not is_lone_word
 
@@ -134,7 +135,8 @@ def _list_replacements(alignment: Alignment, position: int) -> Iterator[Edit]:
     pronunciation = aligned.mora.pronunciation
     end = position + 1
     if pronunciation == LONG_VOWEL:
-        yield Edit(EditKind.SHORTENED_VOWEL, position, end, ())
+        if aligned.phones[0] in VOWELS:
+            yield Edit(EditKind.SHORTENED_VOWEL, position, end, ())
         return
     word = alignment.utterance.words[aligned.mora.word_index]
     is_particle = is_sentence_particle(word) and word.reading == aligned.mora.kana

@@ -17,7 +17,7 @@ from hanaseba.speech.tempo import estimate_slowness, speed_up
 from hanaseba.speech.timeline import Timeline
 from hanaseba.speech.voice_activity import compute_levels, find_active_frames
 
-# The model makes half as many errors again at 0.7 speed, so slow speech is sped up and run again.
+# The model makes 1.5 times as many errors at 0.7 speed, so slow speech is sped up and run again.
 _MIN_SPEED_UP, _MAX_SPEED_UP = 1.2, 2.5
 
 

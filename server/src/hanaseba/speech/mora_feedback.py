@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from itertools import zip_longest
 
+from hanaseba.japanese.kana import to_katakana
 from hanaseba.japanese.utterance import Mora
 from hanaseba.speech.alignment import Alignment
 from hanaseba.speech.analysis import MoraVerdict
@@ -58,7 +59,10 @@ def _apply_slip(cells: list[list[SpokenMora]], slip: Edit) -> None:
             cell = cells[slip.end - 1]
             cell.append(replace(cell[-1], kana="", recognised_kana=kana))
         else:
-            cells[position][0] = replace(cells[position][0], recognised_kana=kana or "")
+            target = cells[position][0]
+            # The particle は said as "ha" would otherwise look the same as its target.
+            spelling = to_katakana(kana) if kana == target.kana else kana or ""
+            cells[position][0] = replace(target, recognised_kana=spelling)
 
     spoken_count = sum(bool(it.recognised_kana) for cell in cells[first:end] for it in cell)
     length = (end_frame - start_frame) / max(spoken_count, 1)

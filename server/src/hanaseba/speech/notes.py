@@ -105,7 +105,7 @@ def write_note(edit: Edit, morae: Sequence[AlignedMora]) -> str:
 
 def _advise_sound(edit: Edit, expected: AlignedMora) -> str:
     first_phone = _get_phones(expected)[0]
-    if (expected.mora.kana, expected.mora.pronunciation) in (("は", "ワ"), ("へ", "エ")):
+    if spell_replacement(edit) == [expected.mora.kana]:
         return f"Here {expected.mora.kana} is said “{''.join(expected.phones)}”."
     if first_phone in ("N", "cl"):
         return _NASAL_ADVICE if first_phone == "N" else _GEMINATE_ADVICE

@@ -15,10 +15,12 @@ from hanaseba.speech.search import Option, Phones, Trellis, build_lattice
 MAX_TARGET_CHARACTERS = 600
 
 _ALTERNATIVE_READING_PENALTY = 2.0
-# Forcing a mora that was not said costs 20 or more, and one that was misheard about 10. With these
-# penalties 1% of the fit split's correct sentences lose a word.
+# Well below the cost of forcing a mora that was not said. With these penalties 1% of the fit
+# split's correct sentences lose a word.
 _SKIP_PENALTY_PER_MORA = 8.0
 _SKIP_PENALTY_PER_WORD = 4.0
+# A target of one word is likelier to be mispronounced than to be left out.
+_SKIP_PENALTY_FOR_LONE_WORD = 16.0
 
 
 class TargetError(ValueError):
@@ -40,12 +42,12 @@ def match_words(trellis: Trellis, target: SpeechTarget) -> WordMatch:
         raise TargetError(f"target text {target.text!r} has nothing to pronounce")
     if not target.reading and not target.accent:
         utterance = _choose_readings(trellis, utterance)
+    is_lone_word = len({mora.word_index for mora in utterance.morae}) == 1
+    word_penalty = _SKIP_PENALTY_FOR_LONE_WORD if is_lone_word else _SKIP_PENALTY_PER_WORD
     slots = [
         [
             Option(phones),
-            Option(
-                (), _SKIP_PENALTY_PER_WORD + _SKIP_PENALTY_PER_MORA * len(split_morae(word.reading))
-            ),
+            Option((), word_penalty + _SKIP_PENALTY_PER_MORA * len(split_morae(word.reading))),
         ]
         for word, phones in zip(utterance.words, _list_word_phones(utterance), strict=True)
     ]
