@@ -38,8 +38,8 @@ def estimate_ngrams(
         for level, smoothed in enumerate(_smooth_counts(orders, index)):
             probabilities[level] += weight * smoothed
             frequencies[level] += weight * orders[level].corpus_counts[index] / len(corpus)
-    kept = _select_ngrams(orders, probabilities, frequencies, ngram_count)
-    return _build_table(orders, probabilities, kept)
+    selection_masks = _select_ngrams(orders, probabilities, frequencies, ngram_count)
+    return _build_table(orders, probabilities, selection_masks)
 
 
 def _count_ngrams(corpora: Sequence[Indices], word_count: int, max_order: int) -> list[_Order]:
@@ -98,11 +98,16 @@ def _estimate_discounts(counts: Indices) -> Probabilities:
 
 
 def _compute_backoffs(
-    order: _Order, probabilities: Probabilities, lower: Probabilities, kept: NDArray[np.bool_]
+    order: _Order,
+    probabilities: Probabilities,
+    lower: Probabilities,
+    is_selected: NDArray[np.bool_],
 ) -> Probabilities:
-    """Return the weight that normalises each context of order when only kept n-grams remain."""
-    mass = np.bincount(order.contexts, probabilities * kept, minlength=len(lower))
-    lower_mass = np.bincount(order.contexts, lower[order.suffixes] * kept, minlength=len(lower))
+    """Return the weight that normalises each context of order when only the selected n-grams remain."""
+    mass = np.bincount(order.contexts, probabilities * is_selected, minlength=len(lower))
+    lower_mass = np.bincount(
+        order.contexts, lower[order.suffixes] * is_selected, minlength=len(lower)
+    )
     return np.maximum(1 - mass, 1e-6) / np.maximum(1 - lower_mass, 1e-6)
 
 
@@ -130,24 +135,24 @@ def _select_ngrams(
 def _build_table(
     orders: Sequence[_Order],
     probabilities: Sequence[Probabilities],
-    kept: Sequence[NDArray[np.bool_]],
+    selection_masks: Sequence[NDArray[np.bool_]],
 ) -> NgramTable:
     context_states, backoffs = [], []
     states = np.zeros(1, dtype=np.int64)
     for level, order in enumerate(orders):
         context_states.append(states[order.contexts])
-        states = states.max() + kept[level].cumsum()
+        states = states.max() + selection_masks[level].cumsum()
         if level > 0:
             backoffs.append(
                 _compute_backoffs(
-                    order, probabilities[level], probabilities[level - 1], kept[level]
+                    order, probabilities[level], probabilities[level - 1], selection_masks[level]
                 )
             )
-    backoffs.append(np.ones(len(kept[-1])))
-    is_kept = np.concatenate(kept)
+    backoffs.append(np.ones(len(selection_masks[-1])))
+    is_selected = np.concatenate(selection_masks)
     return NgramTable(
-        context_states=np.concatenate(context_states)[is_kept],
-        word_ids=np.concatenate([order.word_ids for order in orders])[is_kept],
-        log_probabilities=np.log(np.concatenate(probabilities)[is_kept], dtype=np.float32),
-        log_backoffs=np.log(np.concatenate(backoffs)[is_kept], dtype=np.float32),
+        context_states=np.concatenate(context_states)[is_selected],
+        word_ids=np.concatenate([order.word_ids for order in orders])[is_selected],
+        log_probabilities=np.log(np.concatenate(probabilities)[is_selected], dtype=np.float32),
+        log_backoffs=np.log(np.concatenate(backoffs)[is_selected], dtype=np.float32),
     )

@@ -68,10 +68,10 @@ def fit_family(family: Family, trials: Sequence[Trial]) -> FittedFamily:
     vectorizer = DictVectorizer(sparse=False, dtype=np.float32)
     inputs = vectorizer.fit_transform([example.features for _, example in rows])
     names = np.array(vectorizer.feature_names_)
-    is_kept = [
+    column_mask = [
         family == Family.SOUND or not name.startswith(_SOUND_ONLY_FEATURES) for name in names
     ]
-    inputs, names = inputs[:, is_kept], names[is_kept]
+    inputs, names = inputs[:, column_mask], names[column_mask]
     labels = np.array([example.is_slip for _, example in rows])
     weights = np.array([_weigh_example(trials[index], example) for index, example in rows])
     trial_indices = np.array([index for index, _ in rows])

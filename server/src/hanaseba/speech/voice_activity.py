@@ -14,8 +14,8 @@ _MIN_DYNAMIC_RANGE_DECIBELS = 8.0
 _NOISE_PERCENTILE = 10
 # The activity threshold stays within this range below the peak, whatever the noise.
 _THRESHOLD_DEPTH_DECIBELS = (40.0, 20.0)
-# Kept on each side of a sound: enough for a devoiced す, and for both halves of a slow っ.
-_KEPT_SILENCE_FRAMES = 25
+# Retained on each side of a sound: enough for a devoiced す, and for both halves of a slow っ.
+_MARGIN_FRAMES = 25
 _VOICE_SEARCH_SECONDS = 3.0
 # 80 ms, the shortest vowel of a word on its own. Noise gives up to 3 voiced frames by chance.
 _MIN_VOICED_FRAMES = 5
@@ -52,5 +52,5 @@ def find_active_frames(samples: Samples) -> NDArray[np.intp]:
     above_noise = np.percentile(levels, _NOISE_PERCENTILE) + _MIN_DYNAMIC_RANGE_DECIBELS
     weakest, strongest = (levels.max() - depth for depth in _THRESHOLD_DEPTH_DECIBELS)
     is_loud = levels > np.clip(above_noise, weakest, strongest)
-    nearby_count = np.convolve(is_loud, np.ones(2 * _KEPT_SILENCE_FRAMES + 1))
-    return np.flatnonzero(nearby_count[_KEPT_SILENCE_FRAMES:-_KEPT_SILENCE_FRAMES])
+    nearby_count = np.convolve(is_loud, np.ones(2 * _MARGIN_FRAMES + 1))
+    return np.flatnonzero(nearby_count[_MARGIN_FRAMES:-_MARGIN_FRAMES])

@@ -60,7 +60,7 @@ def search_words(graph: SearchGraph, step_scores: Scores) -> list[int]:
     )
     fields = np.array([[PAUSE_ROOT], start_states, [BLANK_COLUMN], [_NO_HISTORY]])
     beam = Beam(fields, np.zeros(1, dtype=np.float32))
-    # For each word end that was kept: its entry, and the index of the word end before it.
+    # For each word end that survived pruning: its entry, and the index of the word end before it.
     history: list[tuple[int, int]] = []
     for token_scores in step_scores:
         repeat_scores = np.maximum(token_scores, 0)[beam.fields[_COLUMN]]
@@ -85,11 +85,11 @@ def _advance_hypotheses(
 ) -> Beam:
     sources, edges = _expand_ranges(tree.edge_starts, beam.fields[_NODE])
     scores = beam.scores[sources] + token_scores[tree.edge_columns[edges]] + tree.edge_scores[edges]
-    kept = _find_best(scores, scores.max(initial=best_score) - _BEAM_WIDTH, _MAX_HYPOTHESES)
-    fields = beam.fields[:, sources[kept]]
-    fields[_NODE] = tree.edge_nodes[edges[kept]]
-    fields[_COLUMN] = tree.edge_columns[edges[kept]]
-    return Beam(fields, scores[kept])
+    top_indices = _find_best(scores, scores.max(initial=best_score) - _BEAM_WIDTH, _MAX_HYPOTHESES)
+    fields = beam.fields[:, sources[top_indices]]
+    fields[_NODE] = tree.edge_nodes[edges[top_indices]]
+    fields[_COLUMN] = tree.edge_columns[edges[top_indices]]
+    return Beam(fields, scores[top_indices])
 
 
 def _end_words(graph: SearchGraph, beam: Beam, history: list[tuple[int, int]]) -> Beam:
@@ -109,12 +109,12 @@ def _end_words(graph: SearchGraph, beam: Beam, history: list[tuple[int, int]]) -
     scores[is_word] += word_scores
     fields[_NODE] = tree.exit_roots[fields[_NODE]]
 
-    kept = _prune_hypotheses(Beam(fields, scores), _MAX_WORD_ENDS)
-    fields = fields[:, kept]
+    top_indices = _prune_hypotheses(Beam(fields, scores), _MAX_WORD_ENDS)
+    fields = fields[:, top_indices]
     previous_positions = fields[_HISTORY].tolist()
-    fields[_HISTORY] = len(history) + np.arange(len(kept))
-    history += zip(entry_indices[kept].tolist(), previous_positions, strict=True)
-    return Beam(fields, scores[kept])
+    fields[_HISTORY] = len(history) + np.arange(len(top_indices))
+    history += zip(entry_indices[top_indices].tolist(), previous_positions, strict=True)
+    return Beam(fields, scores[top_indices])
 
 
 def _prune_hypotheses(beam: Beam, max_count: int) -> Indices:
