@@ -7,10 +7,8 @@ import { Screen } from "@/components/ui/Screen";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { GAP, SCREEN_MARGIN } from "@/theme/tokens";
 
-import { DRILL_MODES, type DrillMode } from "./drillModes";
-
 type Props = {
-  mode: DrillMode;
+  title: string;
   /** Of the current card, round or question, from 0. */
   index: number;
   count: number;
@@ -19,10 +17,10 @@ type Props = {
   children: ReactNode;
 };
 
-export function DrillFrame({ mode, index, count, action, footer, children }: Props) {
+export function DrillFrame({ title, index, count, action, footer, children }: Props) {
   const header = (
     <>
-      <StackHeader title={DRILL_MODES[mode].title} exit="close" action={action} />
+      <StackHeader title={title} exit="close" action={action} />
       <View style={styles.progress}>
         <View style={styles.bar}>
           <ProgressBar label="Progress" fraction={index / count} />

@@ -63,7 +63,7 @@ function DrillMenu({ items, lesson }: DrillSource) {
         {listAvailableModes(items).map((mode) => (
           <ColourScope key={mode} unitColour={DRILL_MODES[mode].colour}>
             <ModeTile
-              mode={mode}
+              {...DRILL_MODES[mode]}
               onPress={() => navigation.navigate("Drill", { mode, lessonId: lesson?.id })}
             />
           </ColourScope>

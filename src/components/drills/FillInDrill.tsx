@@ -16,6 +16,7 @@ import { createBlank } from "./blanks";
 import { BlankVerdict, type Verdict } from "./BlankVerdict";
 import { DrillFrame } from "./DrillFrame";
 import { formatMeanings, scoreItems, type DrillProps } from "./drillItems";
+import { DRILL_MODES } from "./drillModes";
 import { isAnswerCorrect } from "./typedAnswers";
 import { useDrillTimer } from "./useDrillTimer";
 
@@ -71,7 +72,12 @@ export function FillInDrill({ source, onFinish }: DrillProps) {
   );
 
   return (
-    <DrillFrame mode="fillIn" index={index} count={blanks.length} footer={footer}>
+    <DrillFrame
+      title={DRILL_MODES.fillIn.title}
+      index={index}
+      count={blanks.length}
+      footer={footer}
+    >
       <Card>
         <View style={styles.sentence}>
           <View style={styles.fill}>

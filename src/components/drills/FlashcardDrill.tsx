@@ -10,6 +10,7 @@ import { discardWrite, releaseHeldWrites } from "@/stores/outbox/outbox";
 
 import { DrillFrame } from "./DrillFrame";
 import { scoreItems, type DrillItem, type DrillProps } from "./drillItems";
+import { DRILL_MODES } from "./drillModes";
 import { FlashcardBack, FlashcardFront } from "./Flashcard";
 import { GradeButtons } from "./GradeButtons";
 import { useDrillTimer } from "./useDrillTimer";
@@ -56,7 +57,7 @@ export function FlashcardDrill({ source, onFinish }: DrillProps) {
   const revealAnswer = () => setIsRevealed(true);
   return (
     <DrillFrame
-      mode="flashcards"
+      title={DRILL_MODES.flashcards.title}
       index={answers.length}
       count={queue.length}
       action={

@@ -6,6 +6,7 @@ import { shuffleItems } from "@/utils/shuffle";
 
 import { DrillFrame } from "./DrillFrame";
 import { scoreItems, type DrillItem, type DrillProps } from "./drillItems";
+import { DRILL_MODES } from "./drillModes";
 import { MatchingBoard } from "./MatchingBoard";
 import { buildMatchingRounds } from "./matchingRounds";
 import { useDrillTimer } from "./useDrillTimer";
@@ -34,7 +35,7 @@ export function MatchingDrill({ source, onFinish }: DrillProps) {
   }
 
   return (
-    <DrillFrame mode="matching" index={roundIndex} count={rounds.length}>
+    <DrillFrame title={DRILL_MODES.matching.title} index={roundIndex} count={rounds.length}>
       <AppText tone="secondary" isCentred>
         Tap a word, then its meaning.
       </AppText>

@@ -2,20 +2,17 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { Icon } from "@/components/ui/Icon";
+import { Icon, type IconName } from "@/components/ui/Icon";
 import { useAppTheme } from "@/theme/theme";
 
-import { DRILL_MODES, type DrillMode } from "./drillModes";
-
-type Props = { mode: DrillMode; onPress: () => void };
+type Props = { title: string; description: string; icon: IconName; onPress: () => void };
 
 /** Two tiles fit a 320-point screen at this width, and one once the text is enlarged. */
 const MINIMUM_WIDTH = 130;
 
-export function ModeTile({ mode, onPress }: Props) {
+export function ModeTile({ title, description, icon, onPress }: Props) {
   const { colors } = useAppTheme();
   const { fontScale } = useWindowDimensions();
-  const { title, description, icon } = DRILL_MODES[mode];
   const flexBasis = MINIMUM_WIDTH * fontScale;
   return (
     <Card

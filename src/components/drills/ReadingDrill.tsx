@@ -10,6 +10,7 @@ import { Card } from "@/components/ui/Card";
 
 import { DrillFrame } from "./DrillFrame";
 import type { DrillProps } from "./drillItems";
+import { DRILL_MODES } from "./drillModes";
 import { buildReadingQuestions, type ReadingQuestion } from "./readingQuestions";
 import { useDrillTimer } from "./useDrillTimer";
 
@@ -45,7 +46,7 @@ export function ReadingDrill({ source, onFinish }: DrillProps) {
 
   return (
     <DrillFrame
-      mode="reading"
+      title={DRILL_MODES.reading.title}
       index={index}
       count={questions.length}
       footer={<Button label="Continue" isDisabled={!isAnswered} onPress={advanceQuestion} />}
