@@ -9,9 +9,6 @@
     - { jp: 坂, reading: さか, accent: さか', en: slope }
     - { jp: 作家, reading: さっか, accent: さっか, en: writer }
 - options:
-    - { jp: 過去, reading: かこ, accent: か'こ, en: the past }
-    - { jp: 括弧, reading: かっこ, accent: か'っこ, en: brackets }
-- options:
     - { jp: 事件, reading: じけん, accent: じ'けん, en: incident }
     - { jp: 実験, reading: じっけん, accent: じっけん, en: experiment }
 - options:
@@ -20,9 +17,6 @@
 - options:
     - { jp: 痛い, reading: いたい, accent: いた'い, en: it hurts }
     - { jp: 一体, reading: いったい, accent: いったい, en: what on earth }
-- options:
-    - { jp: 募集, reading: ぼしゅう, accent: ぼしゅう, en: recruiting }
-    - { jp: 没収, reading: ぼっしゅう, accent: ぼっしゅう, en: confiscation }
 - options:
     - { jp: 故郷, reading: こきょう, accent: こ'きょう, en: home town }
     - { jp: 国境, reading: こっきょう, accent: こっきょう, en: border }
@@ -47,9 +41,3 @@
 - options:
     - { jp: 部下, reading: ぶか, accent: ぶ'か, en: junior staff }
     - { jp: 物価, reading: ぶっか, accent: ぶっか, en: prices }
-- options:
-    - { jp: スパイ, accent: スパ'イ, en: spy }
-    - { jp: 酸っぱい, reading: すっぱい, accent: すっぱ'い, en: sour }
-- options:
-    - { jp: いた, accent: いた, en: I was there }
-    - { jp: 行った, reading: いった, accent: いった, en: I went }

@@ -18,9 +18,6 @@
     - { jp: 角, reading: かど, accent: か'ど, en: corner }
     - { jp: カード, accent: カ'ード, en: card }
 - options:
-    - { jp: 来て, reading: きて, accent: き'て, en: come here }
-    - { jp: 聞いて, reading: きいて, accent: きいて, en: listen }
-- options:
     - { jp: 主人, reading: しゅじん, accent: しゅ'じん, en: my husband }
     - { jp: 囚人, reading: しゅうじん, accent: しゅうじん, en: prisoner }
 - options:

@@ -4,40 +4,16 @@
     - { jp: 飴, reading: あめ, accent: あめ, en: a sweet }
 - options:
     - { jp: 箸, reading: はし, accent: は'し, en: chopsticks }
-    - { jp: 橋, reading: はし, accent: はし', en: bridge }
-- options:
-    - { jp: 箸, reading: はし, accent: は'し, en: chopsticks }
     - { jp: 端, reading: はし, accent: はし, en: edge }
-- options:
-    - { jp: 神, reading: かみ, accent: か'み, en: god }
-    - { jp: 紙, reading: かみ, accent: かみ', en: paper }
 - options:
     - { jp: 牡蠣, reading: かき, accent: か'き, en: oyster }
     - { jp: 柿, reading: かき, accent: かき, en: persimmon }
 - options:
-    - { jp: 鮭, reading: さけ, accent: さ'け, en: salmon }
-    - { jp: 酒, reading: さけ, accent: さけ, en: sake }
-- options:
-    - { jp: 今, reading: いま, accent: い'ま, en: now }
-    - { jp: 居間, reading: いま, accent: いま', en: living room }
-- options:
-    - { jp: 花, reading: はな, accent: はな', en: flower }
-    - { jp: 鼻, reading: はな, accent: はな, en: nose }
-- options:
-    - { jp: 海, reading: うみ, accent: う'み, en: the sea }
-    - { jp: 膿, reading: うみ, accent: うみ', en: pus }
-- options:
     - { jp: 白, reading: しろ, accent: し'ろ, en: white }
     - { jp: 城, reading: しろ, accent: しろ, en: castle }
 - options:
-    - { jp: 朝, reading: あさ, accent: あ'さ, en: morning }
-    - { jp: 麻, reading: あさ, accent: あさ', en: linen }
-- options:
     - { jp: 秋, reading: あき, accent: あ'き, en: autumn }
     - { jp: 空き, reading: あき, accent: あき, en: vacancy }
-- options:
-    - { jp: 隅, reading: すみ, accent: す'み, en: corner }
-    - { jp: 墨, reading: すみ, accent: すみ', en: ink }
 - options:
     - { jp: 以下, reading: いか, accent: い'か, en: or less }
     - { jp: 烏賊, reading: いか, accent: いか, en: squid }
@@ -54,14 +30,20 @@
     - { jp: 銭湯, reading: せんとう, accent: せ'んとう, en: public bath }
     - { jp: 戦闘, reading: せんとう, accent: せんとう, en: battle }
 - options:
-    - { jp: 二本, reading: にほん, accent: に'ほん, en: two bottles }
-    - { jp: 日本, reading: にほん, accent: にほ'ん, en: Japan }
-- options:
     - { jp: 電気, reading: でんき, accent: で'んき, en: electricity }
     - { jp: 伝記, reading: でんき, accent: でんき, en: biography }
 - options:
-    - { jp: 亀, reading: かめ, accent: か'め, en: turtle }
-    - { jp: 瓶, reading: かめ, accent: かめ', en: earthen jar }
-- options:
     - { jp: 天, reading: てん, accent: て'ん, en: heaven }
     - { jp: 点, reading: てん, accent: てん, en: dot }
+- options:
+    - { jp: 用意, reading: ようい, accent: よ'うい, en: preparation }
+    - { jp: 容易, reading: ようい, accent: ようい, en: easy }
+- options:
+    - { jp: 郊外, reading: こうがい, accent: こ'うがい, en: the suburbs }
+    - { jp: 公害, reading: こうがい, accent: こうがい, en: pollution }
+- options:
+    - { jp: 歌詞, reading: かし, accent: か'し, en: lyrics }
+    - { jp: 貸し, reading: かし, accent: かし, en: a loan }
+- options:
+    - { jp: 乾季, reading: かんき, accent: か'んき, en: dry season }
+    - { jp: 換気, reading: かんき, accent: かんき, en: ventilation }

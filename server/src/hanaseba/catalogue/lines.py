@@ -16,9 +16,13 @@ def get_clip_spec(line: content.Line) -> ClipSpec:
     return ClipSpec(line.jp, line.reading, line.accent, line.voice)
 
 
-def get_headword_line(headword: content.Headword, meaning: str) -> content.Line:
+def get_headword_line(headword: content.VocabItem, meaning: str) -> content.Line:
     return content.Line(
-        jp=headword.word, reading=headword.reading, accent=headword.accent, en=meaning
+        jp=headword.word,
+        reading=headword.reading,
+        accent=headword.accent,
+        voice=headword.voice,
+        en=meaning,
     )
 
 

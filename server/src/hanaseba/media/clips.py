@@ -10,8 +10,10 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from hanaseba.database import insert_missing_rows
+from hanaseba.japanese.alignment import ReadingError
 from hanaseba.japanese.annotation import annotate_text
 from hanaseba.japanese.kana import normalise_text, to_hiragana
+from hanaseba.japanese.utterance import build_utterance
 from hanaseba.media.models import AudioClip, AudioClipScope, NativeRecording
 from hanaseba.media.schemas import MEDIA_KEY_DIGIT_COUNT, MEDIA_KEY_SUFFIX, Line
 from hanaseba.media.scopes import AccessScope
@@ -46,6 +48,15 @@ def compute_digest(*values: object) -> str:
 
 def convert_digest_to_key(digest: str) -> str:
     return digest[:MEDIA_KEY_DIGIT_COUNT] + MEDIA_KEY_SUFFIX
+
+
+def choose_headword_spec(word: str, reading: str) -> ClipSpec:
+    """A headword whose reading cannot be aligned with it, such as 宣ふ, is shown in kana."""
+    try:
+        build_utterance(word, reading)
+    except ReadingError:
+        return ClipSpec(reading)
+    return ClipSpec(word, reading)
 
 
 def register_clips(

@@ -83,6 +83,8 @@ class Synthesiser:
         self, utterance: Utterance, phrases: Sequence[AccentPhrase], voice: Voice
     ) -> NDArray[np.float32]:
         labels = pyopenjtalk.make_label(_build_features(utterance, phrases))
+        if voice is Voice.FEMALE:
+            labels = _lengthen_geminates(labels)
         config, engine = self._configs[voice], self._engines[voice]
         with self._locks[voice]:
             engine_sample_rate = engine.get_sampling_frequency()
@@ -109,6 +111,14 @@ def _split_after_questions(phrases: Sequence[AccentPhrase]) -> list[list[AccentP
 def _has_sound(utterance: Utterance, phrases: Sequence[AccentPhrase]) -> bool:
     morae = utterance.morae[phrases[0].start_mora_index : phrases[-1].end_mora_index]
     return any(mora.pronunciation not in (LONG_VOWEL, "ッ") for mora in morae)
+
+
+def _lengthen_geminates(labels: Sequence[str]) -> list[str]:
+    """Repeat the closure of each っ, which adds about 0.11 s.
+
+    The female production voice holds it so briefly that the analyser hears 夫 as おと.
+    """
+    return [label for label in labels for _ in range(2 if "-cl+" in label else 1)]
 
 
 def _build_features(utterance: Utterance, phrases: Sequence[AccentPhrase]) -> list[NJDFeature]:

@@ -69,15 +69,18 @@ def assess_line(analyser: SpeechAnalyser, line: Line, samples: Samples) -> LineA
 
 
 def measure_pitch_contrast(first: SpeechAnalysis, second: SpeechAnalysis) -> float:
-    """Return the semitones by which two recordings' last phrases differ as their accents should.
+    """Return the semitones by which two recordings differ as their accents should.
 
-    This is the gap between them on the morae where first should be highest against second, less
-    the gap where it should be lowest. It is 0 if too little of them is voiced to tell.
+    In the phrases whose accents differ, this is the gap between them on the morae where first
+    should be highest against second, less the gap where it should be lowest. It is 0 if too little
+    of them is voiced to tell.
     """
     gaps_by_level: dict[int, list[float]] = {}
-    for mora, other in zip(_list_last_phrase(first), _list_last_phrase(second), strict=False):
+    pairs = list(zip(_list_target_morae(first), _list_target_morae(second), strict=False))
+    phrase_indices = {mora.phrase_index for mora, other in pairs if mora.is_high != other.is_high}
+    for mora, other in pairs:
         semitones, other_semitones = _list_voiced(mora), _list_voiced(other)
-        if semitones and other_semitones:
+        if mora.phrase_index in phrase_indices and semitones and other_semitones:
             gap = float(np.mean(semitones) - np.mean(other_semitones))
             gaps_by_level.setdefault(mora.is_high - other.is_high, []).append(gap)
     if not gaps_by_level:
@@ -115,13 +118,8 @@ def _find_phrase_end(analysis: SpeechAnalysis, phrase_index: int) -> int:
     return round((max(ends, default=0) + _QUESTION_MARGIN_SECONDS) * SAMPLE_RATE)
 
 
-def _list_last_phrase(analysis: SpeechAnalysis) -> list[MoraFeedback]:
-    return [
-        mora
-        for mora in analysis.morae
-        if mora.phrase_index == analysis.morae[-1].phrase_index
-        and mora.verdict is not MoraVerdict.INSERTED
-    ]
+def _list_target_morae(analysis: SpeechAnalysis) -> list[MoraFeedback]:
+    return [mora for mora in analysis.morae if mora.verdict is not MoraVerdict.INSERTED]
 
 
 def _list_voiced(mora: MoraFeedback) -> list[float]:

@@ -87,6 +87,7 @@ class VocabItem(Headword):
     slug: Slug
     meanings: list[Text] = Field(min_length=1)
     example: TranslatedLine
+    voice: Voice = Voice.FEMALE
 
 
 class Question(ContentModel):

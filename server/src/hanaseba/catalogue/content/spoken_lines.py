@@ -37,7 +37,7 @@ def _list_course_lines(content_directory: Path) -> Iterator[SpokenLine]:
         for path, line in find_models(content, Line):
             yield SpokenLine(file, format_field_path(path), line)
         for path, item in find_models(content, VocabItem):
-            line = Line(jp=item.word, reading=item.reading, accent=item.accent)
+            line = Line(jp=item.word, reading=item.reading, accent=item.accent, voice=item.voice)
             yield SpokenLine(file, format_field_path(path), line)
 
 
