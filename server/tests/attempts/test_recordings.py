@@ -80,6 +80,14 @@ def test_attempt_carries_the_previous_score_of_its_step(learner, analyse_attempt
     assert post_recording(learner, **REPEAT_STEP).json()["previousScore"] == 80
 
 
+def test_slip_is_annotated_with_the_words_of_the_target(subscriber, analysis_job):
+    attempt_id = post_recording(subscriber, targetText="おはようございます").json()["id"]
+    analysis = ANALYSIS.model_copy(update={"transcript": "おはよございます"})
+    replace(analysis_job, analyser=ScriptedAnalyser([analysis])).analyse_attempt(UUID(attempt_id))
+    attempt = subscriber.get(f"/attempts/{attempt_id}").json()
+    assert attempt["annotatedTranscript"]["romaji"] == "ohayo gozaimasu"
+
+
 @pytest.mark.parametrize(("score", "expected_score"), [(140, 100), (-3, 0)])
 def test_score_is_clamped(learner, analyse_attempt, score, expected_score):
     output = ANALYSIS.model_copy(update={"score": score})

@@ -7,7 +7,10 @@ from typing import Protocol
 from pydantic import ValidationError
 
 from hanaseba.attempts.schemas import AttemptOutcome, AttemptResult, Prompt
+from hanaseba.japanese.annotated_text import AnnotatedText
 from hanaseba.japanese.annotation import annotate_text
+from hanaseba.japanese.utterance import build_utterance
+from hanaseba.japanese.variants import annotate_variant
 from hanaseba.speech.analysis import AnalysisOutcome, SpeechAnalysis, SpeechTarget
 from hanaseba.speech.audio import Samples
 
@@ -55,10 +58,19 @@ def _convert_analysis(analysis: SpeechAnalysis, prompt: Prompt) -> AttemptResult
     return AttemptResult(
         outcome=AttemptOutcome(analysis.outcome),
         transcript=analysis.transcript,
-        annotated_transcript=annotate_text(analysis.transcript) if analysis.transcript else None,
+        annotated_transcript=_annotate_transcript(analysis, prompt),
         score=min(100, max(0, analysis.score)) if is_scored else None,
         issues=analysis.issues,
         morae=analysis.morae,
         audio_seconds=analysis.audio_seconds,
         target_index=analysis.target_index,
     )
+
+
+def _annotate_transcript(analysis: SpeechAnalysis, prompt: Prompt) -> AnnotatedText | None:
+    if not analysis.transcript:
+        return None
+    if analysis.outcome is not AnalysisOutcome.MATCHED or analysis.target_index is None:
+        return annotate_text(analysis.transcript)
+    target = prompt.targets[analysis.target_index]
+    return annotate_variant(analysis.transcript, build_utterance(target.text, target.reading))

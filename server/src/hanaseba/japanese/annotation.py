@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from hanaseba.japanese.alignment import align_furigana
+from hanaseba.japanese.alignment import Run, align_furigana
 from hanaseba.japanese.annotated_text import (
     AnnotatedText,
     PitchMora,
@@ -14,23 +14,30 @@ from hanaseba.japanese.grouping import group_inflections, is_phrase_start
 from hanaseba.japanese.romaji import convert_to_romaji
 from hanaseba.japanese.utterance import Utterance, Word, build_utterance
 
+# The name of each Latin letter has at least this many kana: えー, びー.
+_KANA_PER_LETTER = 2
+
 
 def annotate_text(text: str, reading: str | None = None) -> AnnotatedText:
     """Annotate any text. Raises ReadingError if reading is given and does not fit text."""
     utterance = build_utterance(text, reading)
-    phrases: list[TextPhrase] = []
-    previous: Word | None = None
-    for group in group_inflections(utterance.words):
-        if previous is None or is_phrase_start(previous, group[0]):
-            phrases.append(TextPhrase(words=[]))
-        phrases[-1].words.append(_annotate_word(group, is_authored=bool(reading)))
-        previous = group[-1]
     return AnnotatedText(
         text=text,
         reading=reading or utterance.reading,
         romaji=convert_to_romaji(utterance),
-        phrases=phrases,
+        phrases=annotate_words(utterance.words, is_authored=bool(reading)),
     )
+
+
+def annotate_words(words: Sequence[Word], *, is_authored: bool) -> list[TextPhrase]:
+    phrases: list[TextPhrase] = []
+    previous: Word | None = None
+    for group in group_inflections(words):
+        if previous is None or is_phrase_start(previous, group[0]):
+            phrases.append(TextPhrase(words=[]))
+        phrases[-1].words.append(_annotate_word(group, is_authored=is_authored))
+        previous = group[-1]
+    return phrases
 
 
 def list_pitch_morae(utterance: Utterance) -> list[PitchMora]:
@@ -41,11 +48,17 @@ def _annotate_word(group: Sequence[Word], *, is_authored: bool) -> TextWord:
     segments: list[TextSegment] = []
     for word in group:
         for run, reading in align_furigana(word.surface, word.reading):
-            # A predicted reading of English words would spell them out letter by letter.
-            is_predicted_latin = not is_authored and run.text.isascii() and run.text.isalpha()
-            furigana = reading if run.needs_reading and reading and not is_predicted_latin else None
+            furigana = reading if _shows_furigana(run, reading, is_authored=is_authored) else None
             if furigana is None and segments and segments[-1].furigana is None:
                 segments[-1].text += run.text
             else:
                 segments.append(TextSegment(text=run.text, furigana=furigana))
     return TextWord(segments=segments, lemma=None if group[0].is_punctuation else group[0].lemma)
+
+
+def _shows_furigana(run: Run, reading: str, *, is_authored: bool) -> bool:
+    if not (run.text.isascii() and run.text.isalpha()):
+        return run.needs_reading and bool(reading)
+    # A predicted reading spells English out letter by letter, and can be passed back as authored.
+    is_spelled_out = not run.text.isupper() and len(reading) >= _KANA_PER_LETTER * len(run.text)
+    return is_authored and bool(reading) and not is_spelled_out

@@ -216,7 +216,7 @@ def _get_irregular_forms(lemma: str, word_class: WordClass) -> dict[Form, str]:
         return {Form.IMPERATIVE: lemma[:-1]}
     if word_class is WordClass.GODAN and lemma.endswith(_HONORIFIC_SUFFIXES):
         stem = lemma[:-1] + "い"
-        polite_forms = {
+        polite_forms: dict[Form, str] = {
             form: stem + suffix
             for form, suffix in _STEM_SUFFIXES.items()
             if form is not Form.DESIDERATIVE

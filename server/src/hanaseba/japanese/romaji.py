@@ -1,6 +1,7 @@
 """Modified Hepburn romanisation: gakkō e, kin'en, sensei."""
 
 import re
+from collections.abc import Sequence
 
 from hanaseba.japanese.alignment import get_literal_reading
 from hanaseba.japanese.grouping import is_inflection
@@ -20,26 +21,39 @@ _HONORIFIC_SUFFIXES = frozenset({"さん", "さま", "くん", "ちゃん"})
 _MORAIC_NASAL, _GEMINATE = "ン", "ッ"
 _CONTEXT_RULES = (
     # The tokenizer takes set phrases such as おはようございます for one word.
-    (re.compile("(?<=ō)(?=gozai)|(?<=onegai)(?=shi|ita)"), " "),
+    (re.compile("(?<=[oō])(?=gozai)|(?<=onegai)(?=shi|ita)"), " "),
     (re.compile(f"{_MORAIC_NASAL}(?=[aiueoāīūēōy])"), "n'"),
     (re.compile(_MORAIC_NASAL), "n"),
     (re.compile(f"{_GEMINATE}(?=ch)"), "t"),
     (re.compile(f"{_GEMINATE}(?=([b-df-hj-np-tv-z]))"), r"\1"),
     (re.compile(_GEMINATE), ""),
+    # The tokenizer splits these words in two: dōmo, nanka, and dewa or demo starting a clause.
+    (re.compile(r"\b((?:dō|itsu)(?= mo\b)|nan(?= ka\b)|oto(?= toi\b)) "), r"\1"),
+    (re.compile(r"(^|[.,?!] )de (wa|mo)\b"), r"\1de\2"),
 )
 
 
 def convert_to_romaji(utterance: Utterance) -> str:
+    return convert_words_to_romaji(utterance.words, list_word_pronunciations(utterance))
+
+
+def list_word_pronunciations(utterance: Utterance) -> list[list[str]]:
+    pronunciations = [mora.pronunciation for mora in utterance.morae]
+    return [pronunciations[word.start_mora_index : word.end_mora_index] for word in utterance.words]
+
+
+def convert_words_to_romaji(words: Sequence[Word], pronunciations: Sequence[Sequence[str]]) -> str:
+    """pronunciations has, for each word, one for each mora of its reading."""
     romaji = ""
-    for index, word in enumerate(utterance.words):
-        if index > 0 and _needs_space(utterance.words[index - 1], word):
+    for index, word in enumerate(words):
+        if index > 0 and _needs_space(words[index - 1], word):
             romaji += " "
         is_latin = word.surface[0].isalpha() and not contains_japanese(word.surface)
         if not word.reading or (is_latin and word.reading != LONG_VOWEL):
             romaji += (normalise_text(word.surface) or " ").translate(_PUNCTUATION)
             continue
-        for mora in utterance.morae[word.start_mora_index : word.end_mora_index]:
-            romaji = _append_mora(romaji, mora.kana, mora.pronunciation)
+        for mora in zip(split_morae(word.reading), pronunciations[index], strict=True):
+            romaji = _append_mora(romaji, *mora)
     return _apply_context_rules(romaji)
 
 
@@ -66,7 +80,9 @@ def _needs_space(previous: Word, word: Word) -> bool:
     if previous.is_punctuation:
         return True
     if word.part_of_speech == "接尾辞":
-        return word.reading in _HONORIFIC_SUFFIXES
+        # After a common noun the suffix is part of the word: okāsan, minasama.
+        is_name = previous.part_of_speech_details[0] == "固有名詞" or previous.surface.isascii()
+        return is_name and word.reading in _HONORIFIC_SUFFIXES
     has_geminate_between = previous.reading.endswith("っ") or word.reading.startswith("っ")
     return not (has_geminate_between or is_inflection(previous, word))
 

@@ -15,7 +15,7 @@ from hanaseba.japanese.accent import (
     format_accent_notation,
     parse_accent_notation,
 )
-from hanaseba.japanese.alignment import ReadingError, needs_reading
+from hanaseba.japanese.alignment import ReadingError
 from hanaseba.japanese.frontend import PredictedMora, predict_morae
 from hanaseba.japanese.kana import normalise_text, split_morae
 from hanaseba.japanese.pronunciation import (
@@ -25,7 +25,7 @@ from hanaseba.japanese.pronunciation import (
     get_vowel,
     pronounce_reading,
 )
-from hanaseba.japanese.words import Word, apply_reading, split_words
+from hanaseba.japanese.words import Word, apply_reading, join_readings, split_words
 
 __all__ = [
     "AccentError",
@@ -66,11 +66,7 @@ class Utterance:
 
     @property
     def reading(self) -> str:
-        """The text with its kanji, digits and letters replaced by hiragana."""
-        return "".join(
-            word.reading if word.reading and needs_reading(word.surface) else word.surface
-            for word in self.words
-        )
+        return join_readings(self.words)
 
 
 def build_utterance(

@@ -1,5 +1,6 @@
 """Segmentation of text into words, each with its predicted or authored reading."""
 
+import re
 from bisect import bisect_right
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
@@ -19,6 +20,7 @@ from hanaseba.japanese.kana import split_morae
 from hanaseba.japanese.tokenizer import Token, tokenize_text
 
 _COUNTER_TAGS = frozenset({"助数詞", "助数詞可能"})
+_LATIN_NAME_PATTERN = re.compile("[A-Z]?[a-z]{2,}")
 
 
 @dataclass(frozen=True, slots=True)
@@ -82,6 +84,14 @@ def apply_reading(words: Sequence[Word], reading: str) -> list[Word]:
         raise ReadingError(f"reading 「{reading}」 does not fit 「{text}」: {error}") from None
 
 
+def join_readings(words: Sequence[Word]) -> str:
+    """Return the text of words with its kanji, digits and letters replaced by hiragana."""
+    return "".join(
+        word.reading if word.reading and needs_reading(word.surface) else word.surface
+        for word in words
+    )
+
+
 def _merge_numbers(text: str, tokens: Sequence[Token]) -> list[Token]:
     """Join each number with its counter, since they share a reading: 20歳 is はたち."""
     offsets_in_numbers = {
@@ -138,6 +148,9 @@ def _distribute_prediction(block: Sequence[Token], reading: str) -> list[str]:
     predictions = [(token.surface, get_literal_reading(token.reading)) for token in block]
     if not any(needs_reading(token.surface) for token in block):
         return [get_literal_reading(token.surface) for token in block]
+    # Open JTalk spells out a name that it lacks, such as Sam, which Sudachi often knows.
+    if len(block) == 1 and _LATIN_NAME_PATTERN.fullmatch(block[0].surface) and predictions[0][1]:
+        return [predictions[0][1]]
     if len(block) == 1 and reading:
         return [reading]
     try:
