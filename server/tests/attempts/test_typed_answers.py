@@ -72,3 +72,9 @@ def test_romaji_with_or_without_macrons_scores_100(subscriber, target_text, type
 def test_answer_past_300_characters_is_refused(learner):
     message = type_answer(learner, "あ" * 301)["message"]
     assert message == "The answer can have at most 300 characters."
+
+
+def test_mistyped_target_is_pointed_out_at_no_cost(subscriber):
+    attempt = post_attempt(subscriber, targetText="こんにちは", typedText="こにちわ").json()
+    suggestions = [issue["suggestion"] for issue in attempt["issues"]]
+    assert (attempt["score"], suggestions) == (100, ["こんにちは"])

@@ -123,3 +123,8 @@ def test_note_for_text_in_kana_is_in_kana():
 
 def test_error_typed_in_katakana_is_found():
     assert get_outcome("ﾃﾞﾝｼｬｦﾉﾘﾏｽ", None)[1] == ["verb_particle"]
+
+
+def test_note_on_a_casual_adjective_past_names_the_typed_ending():
+    [issue] = check_text("楽しいだった", None).issues
+    assert issue.note == "For the past, the final い becomes かった, with no だった after it."

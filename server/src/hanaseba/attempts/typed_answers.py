@@ -4,7 +4,7 @@ from difflib import SequenceMatcher
 
 from hanaseba.attempts.schemas import AttemptOutcome, AttemptResult, Prompt
 from hanaseba.grammar.checker import check_text
-from hanaseba.issues import IssueType
+from hanaseba.issues import Issue, IssueType
 from hanaseba.japanese.annotation import annotate_text
 from hanaseba.japanese.kana import (
     contains_japanese,
@@ -19,6 +19,7 @@ from hanaseba.japanese.utterance import build_utterance
 from hanaseba.media.schemas import Line
 
 GRAMMAR_ISSUE_PENALTY = 25
+DIFFERENT_WORDING_CODE = "different_wording"
 # An answer is related if it shares a content word with an accepted answer, or this share of its
 # sounds. The second test covers all-kana text, whose words the tokenizer can miss: changing one
 # word of a short answer leaves over half, and unrelated sentences share only scattered morae.
@@ -57,7 +58,22 @@ def assess_typed_answer(typed_text: str, prompt: Prompt) -> AttemptResult:
     result.score = max(0, 100 - GRAMMAR_ISSUE_PENALTY * grammar_issue_count)
     result.issues = check.issues
     result.correction = annotate_text(check.correction) if check.issues else None
+    if prompt.answers and not prompt.is_open_ended and not check.issues:
+        result.issues = [_describe_difference(typed_text, prompt.answers[0])]
     return result
+
+
+def _describe_difference(typed_text: str, target: Line) -> Issue:
+    """Only grammar is scored, but a mistyped target must not pass without a remark."""
+    return Issue(
+        type=IssueType.WORD_CHOICE,
+        issue_code=DIFFERENT_WORDING_CODE,
+        span=typed_text,
+        suggestion=target.text,
+        note="That's a little different from the sentence shown, so compare the two.",
+        start_offset=0,
+        end_offset=len(typed_text),
+    )
 
 
 def _is_same_sentence(text: str, reading: str, answer: Line) -> bool:

@@ -74,7 +74,7 @@ def _apply_rules(rules: Iterable[Rule], words: list[Word]) -> list[Finding]:
         for word in words:
             finding = rule(word)
             if finding and all(
-                finding.end <= kept.start or kept.end <= finding.start for kept in findings
+                finding.end <= other.start or other.end <= finding.start for other in findings
             ):
                 findings.append(finding)
     return sorted(findings, key=lambda finding: finding.start)

@@ -28,7 +28,8 @@ def find_copula_as_adjective_past(word: Word) -> Finding | None:
     first = word.previous if word.is_auxiliary else word
     form = Form.POLITE_PAST if match.group() == "でした" else Form.PAST
     replacement = word.text[first.start : word.start] + word.conjugate(form)
-    note = "For the past, the final い becomes かった, and です stays as it is."
+    ending = "and です stays as it is" if form is Form.POLITE_PAST else "with no だった after it"
+    note = f"For the past, the final い becomes かった, {ending}."
     end = predicate.last.end + match.end()
     return Finding(IssueCode.ADJECTIVE_PAST, first.start, end, replacement, note)
 

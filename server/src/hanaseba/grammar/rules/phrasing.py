@@ -75,8 +75,8 @@ def find_final_farewell(word: Word) -> Finding | None:
 
 def _omit_words(first: Word, last: Word, note: str) -> Finding:
     """Include the word after last, so that the suggestion is not empty."""
-    kept = last.next
-    return replace_words(IssueCode.TEXTBOOK_PHRASING, first, kept, kept.surface, note)
+    next_word = last.next
+    return replace_words(IssueCode.TEXTBOOK_PHRASING, first, next_word, next_word.surface, note)
 
 
 RULES = (find_title_on_own_name, find_second_person_pronoun, find_repeated_first_person)
