@@ -16,13 +16,12 @@ from hanaseba.dictionary.schemas import (
 from hanaseba.dictionary.search import Match
 from hanaseba.dictionary.terms import VERB_PREFIX, get_gloss_term
 from hanaseba.errors import NotFoundError
-from hanaseba.japanese.alignment import ReadingError
 from hanaseba.japanese.annotation import list_pitch_morae
 from hanaseba.japanese.conjugation import Form, WordClass, build_paradigm, can_conjugate
 from hanaseba.japanese.kana import contains_kanji
 from hanaseba.japanese.romaji import convert_kana_to_romaji
 from hanaseba.japanese.utterance import build_utterance
-from hanaseba.media.clips import ClipSpec, build_line, register_clip
+from hanaseba.media.clips import build_line, choose_headword_spec, register_clip
 from hanaseba.media.scopes import OPEN_SCOPE
 
 SUMMARY_GLOSS_COUNT = 3
@@ -62,7 +61,7 @@ def get_entry(session: Session, *, entry_id: int) -> DictionaryEntryResponse:
     entry = index.load_entries(session, [entry_id]).get(entry_id)
     if entry is None:
         raise NotFoundError("We couldn't find that word.")
-    spec = _get_clip_spec(entry)
+    spec = choose_headword_spec(entry.headword.word, entry.headword.reading)
     # The headword of a word that is usually written in kana has no kanji, but its next form does.
     kanji_spelling = next((form.word for form in entry.forms if contains_kanji(form.word)), "")
     meaning = "; ".join(entry.senses[0].glosses[:SUMMARY_GLOSS_COUNT])[:MAX_CARD_MEANING_LENGTH]
@@ -78,15 +77,6 @@ def get_entry(session: Session, *, entry_id: int) -> DictionaryEntryResponse:
         kanji=list(load_kanji(session, kanji_spelling).values()),
         conjugations=_list_conjugations(entry),
     )
-
-
-def _get_clip_spec(entry: Entry) -> ClipSpec:
-    """A headword whose reading cannot be aligned with it, such as a symbol, is shown in kana."""
-    try:
-        build_utterance(entry.headword.word, entry.headword.reading)
-    except ReadingError:
-        return ClipSpec(entry.headword.reading)
-    return ClipSpec(entry.headword.word, entry.headword.reading)
 
 
 def _summarise_entry(entry: Entry, gloss_term: str) -> str:

@@ -15,6 +15,7 @@ from hanaseba.database import insert_missing_rows
 from hanaseba.japanese.annotation import list_pitch_morae
 from hanaseba.japanese.kana import contains_japanese
 from hanaseba.japanese.utterance import build_utterance
+from hanaseba.media.clips import choose_headword_spec
 from hanaseba.media.private_lines import create_private_line, delete_private_clip
 from hanaseba.media.storage import MediaStorage
 from hanaseba.reviews.models import ReviewCard
@@ -52,11 +53,12 @@ def add_custom_card(
         return
     # Some headwords, such as ＣＤ, have no Japanese characters.
     text = request.word if contains_japanese(request.word) else request.reading
+    spec = choose_headword_spec(text, request.reading)
     line = create_private_line(
         session,
         user_id=user_id,
-        text=text,
-        reading=request.reading,
+        text=spec.text,
+        reading=spec.reading,
         meaning=request.meaning,
         record_id=card_id,
     )
@@ -66,7 +68,7 @@ def add_custom_card(
         "custom_reading": request.reading,
         "custom_meaning": request.meaning,
         "custom_line": line,
-        "custom_pitch": list_pitch_morae(build_utterance(text, request.reading)),
+        "custom_pitch": list_pitch_morae(build_utterance(spec.text, spec.reading)),
         "word_digest": compute_word_digest(request.word, request.reading),
         "search_text": build_search_text(request.word, line, [request.meaning]),
     }
