@@ -217,6 +217,8 @@ day: {
   月曜日/月曜: Monday, 火曜日/火曜: Tuesday, 水曜日/水曜: Wednesday, 木曜日/木曜: Thursday,
   金曜日/金曜: Friday, 土曜日/土曜: Saturday, 日曜日/日曜: Sunday, 今夜/今晩: tonight
   }
+# Listed so that they are never taken for a $thing.
+past_day: { 昨日: yesterday, おととい/一昨日: the day before yesterday }
 month: {
   1月/一月/いちがつ: January, 2月/二月/にがつ: February, 3月/三月/さんがつ: March,
   4月/四月/しがつ: April, 5月/五月/ごがつ: May, 6月/六月/ろくがつ: June, 7月/七月/しちがつ: July,

@@ -70,6 +70,10 @@ def test_noun_in_a_reason_is_not_the_answer(play_chat):
     assert "アパート" not in play_chat("food", "アパートが小さいから無理です")[-1].jp
 
 
+def test_time_in_kana_is_not_repeated_as_a_thing(play_chat):
+    assert "一昨日" not in play_chat("food", "おとといの夜からです")[-1].jp
+
+
 def test_past_event_is_not_an_answer_about_a_habit(play_chat):
     assert "落ち着き" not in play_chat("drinks", "コーヒーです", "週末は映画を見ました")[-1].jp
 

@@ -37,6 +37,11 @@ def test_gloss_is_not_spelled_out_in_the_reading(play_chat):
     assert "。「cooking」。" in play_chat("food", "料理ってどういう意味？")[-1].reading
 
 
+@pytest.mark.parametrize("text", ["え、どういう意味？", "それってどういう意味ですか"])
+def test_question_about_the_whole_turn_gets_the_easier_question(play_chat, text):
+    assert play_chat("food", text)[-1].jp.endswith("寿司とラーメン、どっちが好きですか。")
+
+
 def test_unknown_word_gets_no_invented_gloss(play_chat):
     assert "うまく説明できません" in play_chat("hobbies", "ヌポポってどういう意味？")[-1].jp
 

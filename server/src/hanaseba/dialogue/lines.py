@@ -11,7 +11,8 @@ from hanaseba.japanese.register import Register
 _LANGUAGE_SEPARATOR = " | "
 _REGISTER_CHOICE = re.compile(r"\(([^()]*/[^()]*)\)")
 _AUTHORED_READING = re.compile(r"([0-9A-Za-z々ヶ一-鿿]+)《([^》]+)》")
-_QUOTED_ENGLISH_SENTENCE = re.compile("(?<=。)(「[^」ぁ-鿿]+」。)")
+_SENTENCE = re.compile("[^。！？]*[。！？]|[^。！？]+")
+_QUOTED_ENGLISH = re.compile("「[^」ぁ-鿿]+」。")
 _SENTENCE_START = re.compile(r"(?:^|(?<=[.!?] ))[a-z]")
 
 
@@ -23,10 +24,14 @@ class Line:
     en: str
 
     def build_reading(self) -> str:
-        """A sentence of quoted English is kept as written, because its reading would spell it."""
-        parts = _QUOTED_ENGLISH_SENTENCE.split(self.spoken)
-        parts[::2] = [annotate_text(part).reading for part in parts[::2]]
-        return "".join(parts)
+        """Read each sentence alone, so that a repeated one hits the analyser's cache.
+
+        A sentence of quoted English is kept as written, because its reading would spell it out.
+        """
+        return "".join(
+            sentence if _QUOTED_ENGLISH.fullmatch(sentence) else annotate_text(sentence).reading
+            for sentence in _SENTENCE.findall(self.spoken)
+        )
 
 
 def parse_japanese(markup: str, en: str) -> Line:

@@ -20,6 +20,10 @@ _MEANING_QUESTION = re.compile(
 _WHAT_IS_QUESTION = re.compile(
     r"(?P<word>[^、。,.!?「」]{2,20})」?は、?(?:何|なに|なん)(?:ですか|\W|$)"
 )
+# After these, どういう意味 asks about the whole turn.
+_PLACEHOLDER_WORD = re.compile(
+    "[あえん][っー]?|え[えー]?っ?と|あの[うー]?|す[みい]ません|ごめん(?:なさい)?|[こそ]れ|今の|いまの"
+)
 # Three words in a row: one or two are usually a name or a title inside a Japanese sentence.
 _ENGLISH_PHRASE = re.compile(r"(?:[A-Za-z']+[ ,]+){2}[a-z']+")
 _CONTENT_WORDS = frozenset({"名詞", "動詞", "形容詞", "形状詞", "副詞"})
@@ -69,7 +73,7 @@ def suggest_reply(turn: Turn, state: State) -> bool:
 def _find_queried_word(matcher: Matcher, question: str) -> str | None:
     text = matcher.message.text.replace(" ", "")
     if match := _MEANING_QUESTION.search(text):
-        return match["word"]
+        return None if _PLACEHOLDER_WORD.fullmatch(match["word"]) else match["word"]
     # 和室は何ですか asks for a meaning if the partner has just said 和室; 趣味は何ですか does not.
     match = _WHAT_IS_QUESTION.search(text)
     if match and match["word"] in question and not matcher.matches("$vague work"):

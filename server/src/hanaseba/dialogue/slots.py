@@ -92,7 +92,7 @@ def _find_things(
         if noun not in question
         and message.sounds[span.start : span.end] not in question_sounds
         and not _is_in_reason(span, message)
-        and not any(_overlaps(quantity.span, span) for quantity in quantities)
+        and not any(_has_overlap(quantity.span, span) for quantity in quantities)
         and not any(_is_listed(span, word.span) for word in listed_words)
     ]
 
@@ -106,11 +106,11 @@ def _is_in_reason(span: Span, message: Message) -> bool:
     )
 
 
-def _overlaps(span: Span, other_span: Span) -> bool:
+def _has_overlap(span: Span, other_span: Span) -> bool:
     return span.start < other_span.end and other_span.start < span.end
 
 
 def _is_listed(span: Span, word_span: Span) -> bool:
     """Whether span is all or part of word_span. A compound of it, such as 東京駅, is not listed."""
     is_compound = span != word_span and span.start <= word_span.start and word_span.end <= span.end
-    return _overlaps(span, word_span) and not is_compound
+    return _has_overlap(span, word_span) and not is_compound
