@@ -18,6 +18,7 @@ export const test = baseTest.extend<{ learner: Awaited<ReturnType<typeof createL
     await use(page);
   },
   /** A new free beginner who has finished Onboarding. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern
   async learner({}, use) {
     await use(await createLearner());
   },
