@@ -1,5 +1,7 @@
 import { isKana, toKana, toRomaji } from "wanakana";
 
+import type { AnnotatedText } from "@/data/generated";
+
 const ROMAJI_LETTER = /[a-zāīūēōâîûêô]/i;
 /** Latin letters with the spaces and punctuation that belong to them. */
 const ROMAJI_RUN = /[a-zāīūēōâîûêô][a-zāīūēōâîûêô'’\-,.?! ]*/gi;
@@ -25,6 +27,28 @@ export function convertKanaToRomaji(word: string): string | null {
     .replace(/(?<!^は)[はへ]$/, (kana) => FINAL_PARTICLE_SOUNDS[kana]!)
     .replaceAll("を", "お");
   return toRomaji(spelling) || null;
+}
+
+/** In a pitch hint, follows the last high beat. */
+const PITCH_FALL_MARK = "＼";
+
+/** Romanises part of a sentence. Its kanji are read as in `sources`; null if one is not there. */
+export function convertSpanToRomaji(
+  span: string,
+  sources: (AnnotatedText | null)[],
+): string | null {
+  if (span.includes(PITCH_FALL_MARK)) return toRomaji(span);
+  const reading = sources
+    .flatMap((source) => source?.phrases ?? [])
+    .flatMap(({ words }) => words.flatMap(({ segments }) => segments))
+    // Longest first, so that 日 does not replace the end of 今日.
+    .sort((first, second) => second.text.length - first.text.length)
+    .reduce(
+      (text, segment) =>
+        segment.furigana === null ? text : text.replaceAll(segment.text, segment.furigana),
+      span,
+    );
+  return convertKanaToRomaji(reading);
 }
 
 export function containsRomaji(text: string): boolean {

@@ -1,13 +1,15 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AudioButton } from "@/components/ui/AudioButton";
 import { JapaneseText } from "@/components/ui/JapaneseText";
 import { PitchLine } from "@/components/ui/PitchLine";
 import { Tag } from "@/components/ui/Tag";
 import type { DictionaryEntryResponse } from "@/data/generated";
+import { useContentWidth } from "@/hooks/useContentWidth";
 import { useAppTheme } from "@/theme/theme";
-import { GAP, RADIUS, SCREEN_MARGIN } from "@/theme/tokens";
+import { GAP, RADIUS } from "@/theme/tokens";
 
+const AUDIO_BUTTON_SIZE = 56;
 const MAXIMUM_MORA_SPACING = 38;
 /** Below this the kana are too small to read, so a long expression has no pitch line. */
 const MINIMUM_MORA_SPACING = 22;
@@ -17,16 +19,26 @@ type Props = { entry: DictionaryEntryResponse };
 export function EntryHeadword({ entry }: Props) {
   const { line, pitch, isCommon } = entry;
   const { colors } = useAppTheme();
-  const pitchWidth = useWindowDimensions().width - 2 * (SCREEN_MARGIN + GAP);
+  const contentWidth = useContentWidth();
+  const pitchWidth = contentWidth - 2 * GAP;
   const spacing = Math.min(MAXIMUM_MORA_SPACING, pitchWidth / pitch.length);
   return (
     <>
       <View style={styles.row}>
         <View style={styles.word}>
-          <JapaneseText text={line} size={36} script="furigana" />
+          <JapaneseText
+            text={line}
+            size={36}
+            lineWidth={contentWidth - AUDIO_BUTTON_SIZE - GAP}
+            script="furigana"
+          />
           {isCommon && <Tag label="Common" tone="success" />}
         </View>
-        <AudioButton audioKey={line.audioKey} label={`Play ${entry.word}`} size={56} />
+        <AudioButton
+          audioKey={line.audioKey}
+          label={`Play ${entry.word}`}
+          size={AUDIO_BUTTON_SIZE}
+        />
       </View>
       {pitch.length > 0 && spacing >= MINIMUM_MORA_SPACING && (
         <View style={[styles.pitch, { backgroundColor: colors.background }]}>

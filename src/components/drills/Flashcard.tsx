@@ -4,16 +4,14 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-na
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { JapaneseText } from "@/components/ui/JapaneseText";
 import type { KanjiResponse } from "@/data/generated";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useAutoplay } from "@/hooks/useAutoplay";
-import { usePreferencesStore } from "@/stores/preferences";
 
 import { formatMeanings, type DrillItem } from "./drillItems";
 import { KanjiTiles } from "./KanjiTiles";
 import { SayItButton } from "./SayItButton";
-import { getWordSize, WordDetails } from "./WordDetails";
+import { Headword, WordDetails } from "./WordDetails";
 
 type FrontProps = { item: DrillItem; onReveal: () => void };
 type BackProps = { item: DrillItem; kanji: readonly KanjiResponse[] };
@@ -22,14 +20,9 @@ const EDGE_ON_DEGREES = 90;
 const FLIP_MILLISECONDS = 220;
 
 export function FlashcardFront({ item: { line }, onReveal }: FrontProps) {
-  const isKanaOnly = usePreferencesStore(({ script }) => script === "kana");
   return (
     <Card onPress={onReveal} style={styles.front}>
-      <JapaneseText
-        text={line}
-        size={getWordSize(isKanaOnly ? line.reading : line.text)}
-        isCentred
-      />
+      <Headword text={line} />
       <AppText variant="caption" tone="secondary" isCentred>
         Say it aloud. What does it mean?
       </AppText>

@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { JapaneseText } from "@/components/ui/JapaneseText";
+import { useContentWidth } from "@/hooks/useContentWidth";
 import { signalAnswer } from "@/services/haptics";
 import { shuffleItems } from "@/utils/shuffle";
 
@@ -20,12 +21,11 @@ type Side = "word" | "meaning";
 /** Both sides are set only after a mismatch, which stays marked until the next tap. */
 type Selection = Partial<Record<Side, DrillItem>>;
 
-/** At the larger size, only five characters fit a tile on a 320-point screen. */
-function getTileTextSize({ reading }: DrillItem): number {
-  return reading.length > 5 ? 17 : 22;
-}
+/** Half of the gap between tiles, and the padding and border of a tile. */
+const TILE_RESERVED_WIDTH = 21;
 
 export function MatchingBoard({ items, onAttempt, onComplete }: Props) {
+  const lineWidth = useContentWidth() / 2 - TILE_RESERVED_WIDTH;
   const [meaningItems] = useState(() => shuffleItems(items));
   const [selection, setSelection] = useState<Selection>({});
   const [matchedItems, setMatchedItems] = useState<DrillItem[]>([]);
@@ -65,7 +65,7 @@ export function MatchingBoard({ items, onAttempt, onComplete }: Props) {
         return (
           <View key={item.id} style={styles.row}>
             <MatchingTile {...getTileProps("word", item)}>
-              <JapaneseText text={item.line} size={getTileTextSize(item)} isCentred />
+              <JapaneseText text={item.line} size={22} lineWidth={lineWidth} isCentred />
             </MatchingTile>
             <MatchingTile {...getTileProps("meaning", meaningItem)}>
               <AppText isCentred numberOfLines={4}>

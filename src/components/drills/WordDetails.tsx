@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 
@@ -8,7 +8,6 @@ import { JapaneseText } from "@/components/ui/JapaneseText";
 import { PitchLine } from "@/components/ui/PitchLine";
 import { usePreferencesStore } from "@/stores/preferences";
 import { GAP } from "@/theme/tokens";
-import { countCodePoints } from "@/utils/text";
 
 import { formatMeanings, type DrillItem } from "./drillItems";
 
@@ -17,12 +16,10 @@ type Props = { item: DrillItem; action?: ReactNode };
 /** The inner width of a card on a 320-point screen. */
 const CONTENT_WIDTH = 244;
 const MAXIMUM_PITCH_SPACING = 38;
-const WORD_SIZES = { minimum: 28, maximum: 56 };
+const WORD_SIZE = 52;
 
-/** The largest size at which `text` fits one line. */
-export function getWordSize(text: string): number {
-  const size = Math.floor(CONTENT_WIDTH / countCodePoints(text));
-  return Math.max(WORD_SIZES.minimum, Math.min(WORD_SIZES.maximum, size));
+export function Headword(props: Pick<ComponentProps<typeof JapaneseText>, "text" | "script">) {
+  return <JapaneseText {...props} size={WORD_SIZE} lineWidth={CONTENT_WIDTH} isCentred />;
 }
 
 /** A word with its pitch, meaning, audio and example. */
@@ -33,12 +30,7 @@ export function WordDetails({ item, action }: Props) {
     <>
       <View style={styles.word}>
         {/* The pitch line spells out the reading, so furigana would repeat it. */}
-        <JapaneseText
-          text={line}
-          script={isKanaOnly ? "kana" : "kanji"}
-          size={getWordSize(isKanaOnly ? line.reading : line.text)}
-          isCentred
-        />
+        <Headword text={line} script={isKanaOnly ? "kana" : "kanji"} />
         <PitchLine
           morae={pitch}
           spacing={Math.min(MAXIMUM_PITCH_SPACING, CONTENT_WIDTH / pitch.length)}

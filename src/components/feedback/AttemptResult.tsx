@@ -6,6 +6,7 @@ import { ProgressRing } from "@/components/ui/ProgressRing";
 import { prefetchAudio } from "@/data/audio";
 import type { AttemptResponse, Line } from "@/data/generated";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { signalAnswer } from "@/services/haptics";
 import { useAppTheme } from "@/theme/theme";
 
@@ -20,6 +21,7 @@ type Props = { attempt: AttemptResponse; example: Line | undefined };
 export function AttemptResult({ attempt, example }: Props) {
   const { colors } = useAppTheme();
   const { score, audioKey, annotatedTranscript, correction, morae, issues } = attempt;
+  const isShortScreen = useIsShortScreen();
   const tone = getScoreTone(score ?? 0);
   const headline = getHeadline(attempt);
   useAnnouncement(score === null ? headline : `${headline}. Score ${score}.`);
@@ -34,7 +36,7 @@ export function AttemptResult({ attempt, example }: Props) {
             label={`Score ${score} out of 100`}
             text={String(score)}
             fraction={score / 100}
-            size={74}
+            size={isShortScreen ? 56 : 74}
             colour={colors[tone]}
           />
         )}
@@ -48,6 +50,8 @@ export function AttemptResult({ attempt, example }: Props) {
         </View>
       </View>
       {attempt.outcome === "matched" && morae.length > 0 && <MoraStrip morae={morae} />}
+      {/* On a short screen, what to fix would otherwise be out of sight. */}
+      {isShortScreen && <IssueList attempt={attempt} />}
       {example && <ExampleRow line={example} />}
       {annotatedTranscript && (
         <SentenceRow
@@ -62,7 +66,7 @@ export function AttemptResult({ attempt, example }: Props) {
       {correction && (
         <SentenceRow overline="Better" text={correction} icon="check" tone="success" />
       )}
-      <IssueList attempt={attempt} />
+      {!isShortScreen && <IssueList attempt={attempt} />}
     </>
   );
 }

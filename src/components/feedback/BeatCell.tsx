@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
+import { useContentWidth } from "@/hooks/useContentWidth";
 import { usePreferencesStore } from "@/stores/preferences";
 import { getToneColours, useAppTheme } from "@/theme/theme";
 
@@ -8,23 +9,30 @@ import { getBeatRomaji } from "./beatRomaji";
 
 type Props = { kana: string; isCorrect: boolean; isLast: boolean };
 
-export const BEAT_WIDTH = 32;
+const CELL_MARGIN = 1;
+const NARROW_CONTENT_WIDTH = 320;
+
+/** Nine beats fit a line on a 320-point screen. */
+export function useBeatWidth(): number {
+  return useContentWidth() < NARROW_CONTENT_WIDTH ? 28 : 32;
+}
 
 /** A wrong beat has a dashed border as well as a colour. */
 export function BeatCell({ kana, isCorrect, isLast }: Props) {
+  const width = useBeatWidth() - 2 * CELL_MARGIN;
   const isRomajiShown = usePreferencesStore((state) => state.isRomajiShown);
   const { foreground, container } = getToneColours(useAppTheme(), isCorrect ? "success" : "error");
   return (
     <View
       style={[
         styles.cell,
-        { backgroundColor: container, borderColor: foreground },
+        { width, backgroundColor: container, borderColor: foreground },
         !isCorrect && styles.wrong,
       ]}
     >
       <AppText
         allowFontScaling={false}
-        style={{ color: foreground, fontSize: kana.length > 1 ? 13 : 18 }}
+        style={{ color: foreground, fontSize: kana.length > 1 ? width * 0.43 : 18 }}
       >
         {kana}
       </AppText>
@@ -39,9 +47,8 @@ export function BeatCell({ kana, isCorrect, isLast }: Props) {
 
 const styles = StyleSheet.create({
   cell: {
-    width: BEAT_WIDTH - 2,
     minHeight: 36,
-    marginHorizontal: 1,
+    marginHorizontal: CELL_MARGIN,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: 6,

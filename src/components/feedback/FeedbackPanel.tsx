@@ -5,11 +5,13 @@ import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import type { Line } from "@/data/generated";
 import { useAttempt } from "@/hooks/useAttempt";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { markAttemptRead } from "@/stores/attempts";
 import { stopPlayback } from "@/stores/playback";
 import { GAP } from "@/theme/tokens";
 
 import { FeedbackBody } from "./FeedbackBody";
+import { PanelAction } from "./PanelAction";
 import { SavePhraseButton } from "./SavePhraseButton";
 import { getScoreTone } from "./verdict";
 
@@ -34,6 +36,7 @@ export function FeedbackPanel({
   onClose,
 }: Props) {
   const state = useAttempt(attemptId);
+  const isShortScreen = useIsShortScreen();
   const target = (state.status === "done" ? state.attempt.target : null) ?? example;
   const retry = "retry" in state ? state.retry : onRetry;
   const isFinal = state.status === "done" || state.status === "unreadable";
@@ -47,25 +50,23 @@ export function FeedbackPanel({
   useEffect(() => stopPlayback, [attemptId]);
 
   const footer = (
-    <>
-      <View style={styles.actions}>
-        {retry && (
-          <Button
-            label="Retry"
-            icon="refresh"
-            variant={isContinuePrimary ? "tonal" : "filled"}
-            style={styles.action}
-            onPress={retry}
-          />
-        )}
-        {target && <SavePhraseButton key={target.text} line={target} style={styles.action} />}
-      </View>
+    <View style={styles.actions}>
+      {retry && (
+        <PanelAction
+          label="Retry"
+          icon="refresh"
+          variant={isContinuePrimary ? "tonal" : "filled"}
+          onPress={retry}
+        />
+      )}
+      {target && <SavePhraseButton key={target.text} line={target} />}
       <Button
         label="Continue"
         variant={isContinuePrimary ? "filled" : "tonal"}
+        style={isShortScreen ? styles.restOfRow : styles.fullRow}
         onPress={onContinue}
       />
-    </>
+    </View>
   );
 
   return (
@@ -84,5 +85,6 @@ export function FeedbackPanel({
 
 const styles = StyleSheet.create({
   actions: { flexDirection: "row", flexWrap: "wrap", gap: GAP },
-  action: { flexGrow: 1 },
+  restOfRow: { flexGrow: 1 },
+  fullRow: { width: "100%" },
 });

@@ -4,13 +4,19 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
-import type { Issue, IssueType } from "@/data/generated";
+import type { AnnotatedText, Issue, IssueType } from "@/data/generated";
 import { usePreferencesStore } from "@/stores/preferences";
 import { useAppTheme } from "@/theme/theme";
 import { RADIUS } from "@/theme/tokens";
-import { convertKanaToRomaji } from "@/utils/romaji";
+import { convertSpanToRomaji } from "@/utils/romaji";
 
-type Props = { issue: Issue; onPlay?: () => void; children?: ReactNode };
+type Props = {
+  issue: Issue;
+  /** The sentences that give the readings of the issue's kanji. */
+  sources: (AnnotatedText | null)[];
+  onPlay?: () => void;
+  children?: ReactNode;
+};
 
 export const ISSUE_STYLES: Record<IssueType, { label: string; tone: "error" | "warning" }> = {
   pronunciation: { label: "Pronunciation", tone: "error" },
@@ -21,9 +27,9 @@ export const ISSUE_STYLES: Record<IssueType, { label: string; tone: "error" | "w
 };
 const PITCH_STYLE = { label: "Pitch hint", tone: "warning" } as const;
 
-function IssueWord({ text }: { text: string }) {
+function IssueWord({ text, sources }: { text: string } & Pick<Props, "sources">) {
   const isRomajiShown = usePreferencesStore((state) => state.isRomajiShown);
-  const romaji = isRomajiShown ? convertKanaToRomaji(text) : null;
+  const romaji = isRomajiShown ? convertSpanToRomaji(text, sources) : null;
   return (
     <View style={styles.word}>
       <AppText style={styles.japanese}>{text}</AppText>
@@ -36,7 +42,7 @@ function IssueWord({ text }: { text: string }) {
   );
 }
 
-export function IssueCard({ issue, onPlay, children }: Props) {
+export function IssueCard({ issue, sources, onPlay, children }: Props) {
   const { colors } = useAppTheme();
   const { label, tone } =
     issue.issueCode === "pitch_accent" ? PITCH_STYLE : ISSUE_STYLES[issue.type];
@@ -51,11 +57,11 @@ export function IssueCard({ issue, onPlay, children }: Props) {
         {onPlay && <Icon name="play-circle-outline" size={20} colour={colors.onSurfaceVariant} />}
       </View>
       <View style={styles.change}>
-        {span !== "" && <IssueWord text={span} />}
+        {span !== "" && <IssueWord text={span} sources={sources} />}
         {span !== "" && hasSuggestion && (
           <Icon name="arrow-right" size={18} colour={colors.onSurfaceVariant} />
         )}
-        {hasSuggestion && <IssueWord text={suggestion} />}
+        {hasSuggestion && <IssueWord text={suggestion} sources={sources} />}
       </View>
       <AppText tone="secondary">{issue.note}</AppText>
     </>

@@ -24,7 +24,8 @@ function getSpokenClip({ startSeconds, endSeconds }: Issue, audioKey: string | n
   };
 }
 
-export function IssueList({ attempt: { issues, morae, audioKey, target } }: Props) {
+export function IssueList({ attempt }: Props) {
+  const { issues, morae, audioKey, target, annotatedTranscript, correction } = attempt;
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleIssues = isExpanded ? issues : issues.slice(0, INITIAL_ISSUE_COUNT);
   const hiddenCount = issues.length - visibleIssues.length;
@@ -33,7 +34,12 @@ export function IssueList({ attempt: { issues, morae, audioKey, target } }: Prop
       {visibleIssues.map((issue, index) => {
         const clip = getSpokenClip(issue, audioKey);
         return (
-          <IssueCard key={index} issue={issue} onPlay={clip ? () => playClips([clip]) : undefined}>
+          <IssueCard
+            key={index}
+            issue={issue}
+            sources={[target, correction, annotatedTranscript]}
+            onPlay={clip ? () => playClips([clip]) : undefined}
+          >
             {clip && target && LENGTH_ISSUE_CODES.includes(issue.issueCode) && (
               <BeatComparison
                 issue={issue}

@@ -1,12 +1,13 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import type { MoraFeedback } from "@/data/generated";
+import { useContentWidth } from "@/hooks/useContentWidth";
 import { ColourScope } from "@/theme/ColourScope";
 import { useAppTheme } from "@/theme/theme";
-import { RADIUS, SCREEN_MARGIN } from "@/theme/tokens";
+import { RADIUS } from "@/theme/tokens";
 
-import { BEAT_WIDTH, BeatCell } from "./BeatCell";
+import { BeatCell, useBeatWidth } from "./BeatCell";
 import { PitchPlot } from "./PitchPlot";
 
 type Props = { morae: MoraFeedback[] };
@@ -27,7 +28,7 @@ function groupMorae(morae: MoraFeedback[], maximumLength: number): MoraFeedback[
 
 export function MoraStrip({ morae }: Props) {
   const { colors } = useAppTheme();
-  const lineWidth = useWindowDimensions().width - 2 * (SCREEN_MARGIN + PADDING);
+  const beatsPerLine = Math.floor((useContentWidth() - 2 * PADDING) / useBeatWidth());
   const correctCount = morae.filter(({ verdict }) => verdict === "correct").length;
   return (
     // The voice is always indigo, because some unit colours look like the colour of a mistake.
@@ -39,7 +40,7 @@ export function MoraStrip({ morae }: Props) {
         style={[styles.strip, { backgroundColor: colors.background }]}
       >
         <View style={styles.phrases}>
-          {groupMorae(morae, Math.floor(lineWidth / BEAT_WIDTH)).map((group, groupIndex) => (
+          {groupMorae(morae, beatsPerLine).map((group, groupIndex) => (
             <View key={groupIndex}>
               <PitchPlot morae={group} />
               <View style={styles.beats}>

@@ -3,7 +3,7 @@ import Svg, { Circle, Path, Polyline } from "react-native-svg";
 import type { MoraFeedback } from "@/data/generated";
 import { useAppTheme } from "@/theme/theme";
 
-import { BEAT_WIDTH } from "./BeatCell";
+import { useBeatWidth } from "./BeatCell";
 
 type Props = { morae: MoraFeedback[] };
 
@@ -20,10 +20,10 @@ function getSemitoneY(semitone: number): number {
 }
 
 /** An SVG path through the voiced samples, with a gap wherever the voice stops. */
-function buildContourPath(morae: MoraFeedback[]): string {
+function buildContourPath(morae: MoraFeedback[], beatWidth: number): string {
   const points = morae.flatMap(({ semitones }, moraIndex) =>
     (semitones.length > 0 ? semitones : [null]).map((semitone, sampleIndex) => {
-      const x = (moraIndex + (sampleIndex + 0.5) / semitones.length) * BEAT_WIDTH;
+      const x = (moraIndex + (sampleIndex + 0.5) / semitones.length) * beatWidth;
       return semitone === null ? null : `${x.toFixed(1)} ${getSemitoneY(semitone).toFixed(1)}`;
     }),
   );
@@ -35,18 +35,19 @@ function buildContourPath(morae: MoraFeedback[]): string {
 /** The learner's pitch over the target pattern of one phrase. */
 export function PitchPlot({ morae }: Props) {
   const { colors } = useAppTheme();
+  const beatWidth = useBeatWidth();
   const dots = morae.flatMap(({ isHigh, verdict }, index) =>
     verdict === "inserted"
       ? []
       : [
           {
-            x: (index + 0.5) * BEAT_WIDTH,
+            x: (index + 0.5) * beatWidth,
             y: MIDDLE_Y + (isHigh ? -TARGET_AMPLITUDE : TARGET_AMPLITUDE),
           },
         ],
   );
   return (
-    <Svg width={morae.length * BEAT_WIDTH} height={HEIGHT}>
+    <Svg width={morae.length * beatWidth} height={HEIGHT}>
       <Polyline
         points={dots.map(({ x, y }) => `${x},${y}`).join(" ")}
         stroke={colors.outline}
@@ -57,7 +58,7 @@ export function PitchPlot({ morae }: Props) {
         <Circle key={x} cx={x} cy={y} r={4} fill={colors.outline} />
       ))}
       <Path
-        d={buildContourPath(morae)}
+        d={buildContourPath(morae, beatWidth)}
         stroke={colors.primary}
         strokeWidth={3}
         strokeLinecap="round"

@@ -1,13 +1,13 @@
 import { useState } from "react";
-import type { StyleProp, ViewStyle } from "react-native";
 
-import { Button } from "@/components/ui/Button";
 import type { Line } from "@/data/generated";
 import { addSavedPhrase } from "@/stores/phrases";
 
-type Props = { line: Line; style: StyleProp<ViewStyle> };
+import { PanelAction } from "./PanelAction";
 
-export function SavePhraseButton({ line, style }: Props) {
+type Props = { line: Line };
+
+export function SavePhraseButton({ line }: Props) {
   const [isSaved, setIsSaved] = useState(false);
 
   function savePhrase() {
@@ -17,11 +17,10 @@ export function SavePhraseButton({ line, style }: Props) {
   }
 
   return (
-    <Button
+    <PanelAction
       label={isSaved ? "Saved" : "Save phrase"}
       icon={isSaved ? "bookmark-check" : "bookmark-outline"}
       variant="tonal"
-      style={style}
       onPress={savePhrase}
     />
   );

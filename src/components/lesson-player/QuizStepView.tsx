@@ -11,6 +11,7 @@ import { Screen } from "@/components/ui/Screen";
 import type { QuizStep } from "@/data/generated";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useAutoplay } from "@/hooks/useAutoplay";
+import { useContentWidth } from "@/hooks/useContentWidth";
 
 import type { StepProps } from "./stepProps";
 
@@ -19,6 +20,7 @@ type Props = StepProps<QuizStep> & { onAnswer: (choiceIndex: number) => void };
 export function QuizStepView({ step, header, onAnswer, onContinue }: Props) {
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [isTextShown, setIsTextShown] = useState(false);
+  const lineWidth = useContentWidth();
   const isAnswered = selectedIndex !== null;
   const verdict = selectedIndex === step.answerIndex ? "That’s right" : "Not quite";
   useAutoplay([step.audio.audioKey]);
@@ -48,7 +50,7 @@ export function QuizStepView({ step, header, onAnswer, onContinue }: Props) {
         )}
         {!isAnswered &&
           (isTextShown ? (
-            <JapaneseText text={step.audio} size={24} isCentred />
+            <JapaneseText text={step.audio} size={24} lineWidth={lineWidth} isCentred />
           ) : (
             <Button
               label="Can’t listen now"

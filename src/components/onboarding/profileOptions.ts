@@ -28,8 +28,8 @@ export const GOAL_OPTIONS: RadioOption<ProfileRequest["dailyGoalMin"]>[] = [
 ];
 
 export const REGISTER_OPTIONS: RadioOption<RegisterPreference>[] = [
-  { value: "casual", label: "Casual", description: "With friends: 何食べる？" },
-  { value: "polite", label: "Polite", description: "With everyone else: 何を食べますか。" },
+  { value: "casual", label: "Casual", description: "With friends: “Arigatō”" },
+  { value: "polite", label: "Polite", description: "With everyone else: “Arigatō gozaimasu”" },
   { value: "mixed", label: "A mix", description: "Switch between the two, as people do" },
 ];
 

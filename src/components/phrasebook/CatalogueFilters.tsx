@@ -29,7 +29,7 @@ export function CatalogueFilters({ filters, resultCount, onChange }: Props) {
   return (
     <View style={styles.filters}>
       <FilterMenu
-        name="Register"
+        name="Style"
         options={REGISTER_OPTIONS}
         value={filters.register}
         onChange={(register) => onChange({ ...filters, register })}

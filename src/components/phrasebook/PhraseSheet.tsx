@@ -10,6 +10,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
 import { Sheet } from "@/components/ui/Sheet";
 import type { SavedPhrase } from "@/data/operations/phrases";
+import { useContentWidth } from "@/hooks/useContentWidth";
 import { useHasSubscription } from "@/hooks/useHasSubscription";
 import { useSavedPhrases } from "@/hooks/useSavedPhrases";
 import { convertCataloguePhrase, removeSavedPhrase, storeSavedPhrase } from "@/stores/phrases";
@@ -24,6 +25,7 @@ type Props = { initialPhrase: SavedPhrase; onClose: () => void };
 
 export function PhraseSheet({ initialPhrase, onClose }: Props) {
   const navigation = useNavigation();
+  const lineWidth = useContentWidth();
   const hasSubscription = useHasSubscription();
   const { icon, startPractice } = usePhrasePractice();
   const [selectedPhrase, setSelectedPhrase] = useState(initialPhrase);
@@ -85,7 +87,7 @@ export function PhraseSheet({ initialPhrase, onClose }: Props) {
     <Sheet title="Phrase" isTitleHidden onClose={onClose} footer={footer}>
       <View style={styles.phrase}>
         {line ? (
-          <LookupText text={line} size={28} isCentred />
+          <LookupText text={line} size={28} lineWidth={lineWidth} isCentred />
         ) : (
           <AppText variant="title" isCentred>
             {phrase.jp}

@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { JapaneseText } from "@/components/ui/JapaneseText";
 import type { Line } from "@/data/generated";
+import { useContentWidth } from "@/hooks/useContentWidth";
 import { useIsShortScreen } from "@/hooks/useIsShortScreen";
-import { SCREEN_MARGIN } from "@/theme/tokens";
 import { countCodePoints } from "@/utils/text";
 
 import { LineCard } from "./LineCard";
@@ -26,18 +26,10 @@ export type SpeakTask = {
 type Props = { task: SpeakTask; isTyped: boolean };
 
 const LONG_TEXT_LENGTH = 16;
-const MINIMUM_TEXT_SIZE = 24;
 
-/** The largest size at which the longest phrase fits on one line. A glyph is one em wide. */
-function getTextSize({ text, phrases }: Line, lineWidth: number, isShortScreen: boolean): number {
-  const phraseLengths = phrases.map(({ words }) =>
-    countCodePoints(
-      words.flatMap(({ segments }) => segments.map((segment) => segment.text)).join(""),
-    ),
-  );
-  const preferredSize = countCodePoints(text) > LONG_TEXT_LENGTH ? 32 : 36;
-  const fittingSize = Math.floor(lineWidth / Math.max(...phraseLengths));
-  return Math.max(MINIMUM_TEXT_SIZE, Math.min(isShortScreen ? 28 : preferredSize, fittingSize));
+function getTextSize({ text }: Line, isShortScreen: boolean): number {
+  if (isShortScreen) return 28;
+  return countCodePoints(text) > LONG_TEXT_LENGTH ? 32 : 36;
 }
 
 export function SpeakPrompt({
@@ -46,7 +38,7 @@ export function SpeakPrompt({
 }: Props) {
   const [isRevealed, setIsRevealed] = useState(false);
   const isShortScreen = useIsShortScreen();
-  const lineWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const lineWidth = useContentWidth();
   // Typing a sentence that is on the screen would practise nothing.
   const isExampleShown = isRevealed || (cue === undefined && !isTyped);
   const verb = isTyped ? "Type it" : "Say it";
@@ -67,7 +59,8 @@ export function SpeakPrompt({
       {isExampleShown && (
         <JapaneseText
           text={example}
-          size={getTextSize(example, lineWidth, isShortScreen)}
+          size={getTextSize(example, isShortScreen)}
+          lineWidth={lineWidth}
           isCentred
         />
       )}

@@ -17,7 +17,7 @@ export function TypedAnswerForm({ value, onChange, onSubmit }: Props) {
         label="Your answer"
         isLabelHidden
         value={value}
-        hint="Typed answers are checked for grammar only."
+        hint="Checked for grammar, not sound."
         error={isTooLong ? `Use at most ${MAXIMUM_ANSWER_LENGTH} characters.` : undefined}
         onChangeText={onChange}
         returnKeyType="done"

@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, Text, View } from "react-native";
+import { Pressable, StyleSheet, Text, useWindowDimensions, View } from "react-native";
 
 import type { AnnotatedText, TextSegment, TextWord } from "@/data/generated";
 import { usePreferencesStore, type Script } from "@/stores/preferences";
@@ -6,10 +6,13 @@ import { useAppTheme } from "@/theme/theme";
 import { JAPANESE_FONT, MAXIMUM_FONT_SCALE } from "@/theme/tokens";
 
 import { AppText } from "./AppText";
+import { attachPunctuation, fitFontSize, FURIGANA_RATIO, type WordRun } from "./japaneseLayout";
 
 type Props = {
   text: AnnotatedText;
   size?: number;
+  /** The available width. When given, the text shrinks rather than wrap inside a phrase. */
+  lineWidth?: number;
   colour?: string;
   isCentred?: boolean;
   /** Overrides the learner's script setting. */
@@ -21,31 +24,31 @@ type Props = {
   onWordPress?: (word: TextWord) => void;
 };
 
-const FURIGANA_RATIO = 0.5;
 const MINIMUM_FURIGANA_SIZE = 10;
-/** Larger text is already readable, and at 200% one phrase would not fit a line. */
 const LARGE_TEXT_SIZE = 28;
-
-/** Groups each word with the punctuation after it, so that a long phrase never wraps before 。 */
-function attachPunctuation(words: TextWord[]): TextWord[][] {
-  const runs: TextWord[][] = [];
-  for (const word of words) {
-    const previousRun = runs.at(-1);
-    if (word.lemma === null && previousRun) previousRun.push(word);
-    else runs.push([word]);
-  }
-  return runs;
-}
+/** Text this large is already readable, and beyond it few phrases would fit a line. */
+const MAXIMUM_SCALED_SIZE = 36;
+const LARGE_TEXT_SCALE = 1.25;
 
 /** Draws annotated Japanese in the learner's script, wrapping between phrases. */
-export function JapaneseText({ text, size = 18, colour, isCentred, onWordPress, ...props }: Props) {
+export function JapaneseText({ text, lineWidth, colour, isCentred, onWordPress, ...props }: Props) {
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const preferences = usePreferencesStore();
   const script = props.script ?? preferences.script;
   const isRomajiShown = props.isRomajiShown ?? preferences.isRomajiShown;
   const color = colour ?? colors.onSurface;
+  const preferredSize = props.size ?? 18;
+  const maxFontSizeMultiplier = Math.min(
+    MAXIMUM_FONT_SCALE,
+    Math.max(LARGE_TEXT_SCALE, MAXIMUM_SCALED_SIZE / preferredSize),
+  );
+  const scale = Math.min(fontScale, maxFontSizeMultiplier);
+  const size =
+    lineWidth === undefined
+      ? preferredSize
+      : fitFontSize(text, script, preferredSize, lineWidth / scale);
   const furiganaSize = Math.max(MINIMUM_FURIGANA_SIZE, Math.min(size * FURIGANA_RATIO, 15));
-  const maxFontSizeMultiplier = size >= LARGE_TEXT_SIZE ? 1.25 : MAXIMUM_FONT_SCALE;
   const baseStyle = [styles.japanese, { color, fontSize: size, lineHeight: size * 1.35 }];
   const markedStyle = [styles.marked, { color: colors.error }];
   const furiganaStyle = [
@@ -61,7 +64,9 @@ export function JapaneseText({ text, size = 18, colour, isCentred, onWordPress, 
     { text: surface, furigana }: TextSegment,
     index: number,
     isMarked: boolean,
+    punctuation = "",
   ) {
+    const label = script === "kana" ? (furigana ?? surface) : surface;
     return (
       <View key={index} style={styles.segment}>
         {script === "furigana" && furigana !== null && (
@@ -69,21 +74,28 @@ export function JapaneseText({ text, size = 18, colour, isCentred, onWordPress, 
             {furigana}
           </Text>
         )}
-        <Text
-          maxFontSizeMultiplier={maxFontSizeMultiplier}
-          style={[baseStyle, isMarked && markedStyle]}
-        >
-          {script === "kana" ? (furigana ?? surface) : surface}
+        <Text maxFontSizeMultiplier={maxFontSizeMultiplier} style={baseStyle}>
+          {isMarked ? <Text style={markedStyle}>{label}</Text> : label}
+          {punctuation}
         </Text>
       </View>
     );
   }
 
-  function renderWord(word: TextWord, index: number) {
+  function renderWord({ word, punctuation }: WordRun, index: number) {
     const isMarked = props.markedWords?.includes(word) ?? false;
+    // Punctuation wraps with the kana before it, but would push furigana off centre.
+    const inlineIndex = word.segments.at(-1)?.furigana === null ? word.segments.length - 1 : null;
     const segments = word.segments.map((segment, segmentIndex) =>
-      renderSegment(segment, segmentIndex, isMarked),
+      renderSegment(
+        segment,
+        segmentIndex,
+        isMarked,
+        segmentIndex === inlineIndex ? punctuation : "",
+      ),
     );
+    if (inlineIndex === null && punctuation !== "")
+      segments.push(renderSegment({ text: punctuation, furigana: null }, segments.length, false));
     if (!onWordPress || word.lemma === null) {
       return (
         <View key={index} style={styles.word}>
@@ -124,17 +136,13 @@ export function JapaneseText({ text, size = 18, colour, isCentred, onWordPress, 
       >
         {text.phrases.map((phrase, index) => (
           <View key={index} style={[styles.row, styles.phrase, isCentred && styles.centred]}>
-            {attachPunctuation(phrase.words).map((words, runIndex) => (
-              <View key={runIndex} style={styles.word}>
-                {words.map(renderWord)}
-              </View>
-            ))}
+            {attachPunctuation(phrase.words).map(renderWord)}
           </View>
         ))}
       </View>
       {isRomajiShown && (
         <AppText
-          variant={size >= LARGE_TEXT_SIZE ? "body" : "caption"}
+          variant={preferredSize >= LARGE_TEXT_SIZE ? "body" : "caption"}
           isCentred={isCentred}
           style={{ color: colour ?? colors.onSurfaceVariant }}
         >

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { updatePreferences, usePreferencesStore } from "@/stores/preferences";
+import { updatePreferences, usePreferencesStore, type Script } from "@/stores/preferences";
 
 import { AppText } from "./AppText";
 import { ListGroup } from "./ListGroup";
@@ -12,6 +12,12 @@ const SCRIPT_OPTIONS = [
   { value: "kana", label: "Kana" },
   { value: "kanji", label: "Kanji" },
 ] as const;
+
+const SCRIPT_DESCRIPTIONS: Record<Script, string> = {
+  furigana: "Kanji, with small kana above to read them by",
+  kana: "Sounds only, with no kanji",
+  kanji: "As written in Japan, with no reading help",
+};
 
 const SPEED_OPTIONS = [
   { value: "normal", label: "Normal" },
@@ -31,9 +37,13 @@ export function PreferenceControls() {
           value={script}
           onChange={(value) => updatePreferences({ script: value })}
         />
+        <AppText variant="caption" tone="secondary">
+          {SCRIPT_DESCRIPTIONS[script]}
+        </AppText>
       </View>
       <SwitchRow
         title="Show romaji"
+        description="Japanese in English letters"
         value={isRomajiShown}
         onChange={(value) => updatePreferences({ isRomajiShown: value })}
       />

@@ -10,6 +10,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-na
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useFocusedInputScroll } from "@/hooks/useFocusedInputScroll";
+import { useIsOnline } from "@/stores/connection";
 import { ColourScope } from "@/theme/ColourScope";
 import { useAppTheme } from "@/theme/theme";
 import { GAP, SCREEN_MARGIN, SHEET_RADIUS } from "@/theme/tokens";
@@ -32,6 +33,8 @@ const ENTRY_OFFSET = 160;
 const ENTRY_MILLISECONDS = 180;
 const DISMISS_DISTANCE = 80;
 const HEADER_HEIGHT = 60;
+/** Offline, the banner pushes the header down, so the sheet covers the header entirely. */
+const BANNER_HEIGHT = 44;
 
 /** A bottom sheet that is open while it is mounted and its screen is on top. */
 export function Sheet(props: Props) {
@@ -58,6 +61,7 @@ export function Sheet(props: Props) {
 function SheetContent({ title, isTitleHidden, isTall, onClose, footer, children }: Props) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const topMargin = useIsOnline() ? HEADER_HEIGHT : BANNER_HEIGHT;
   const scrollProps = useFocusedInputScroll();
   const offset = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -76,7 +80,7 @@ function SheetContent({ title, isTitleHidden, isTall, onClose, footer, children 
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
-      style={[styles.frame, { paddingTop: insets.top + HEADER_HEIGHT }]}
+      style={[styles.frame, { paddingTop: insets.top + topMargin }]}
     >
       <Pressable
         role="button"

@@ -1,4 +1,4 @@
-import { convertKanaToRomaji, convertRomajiToKana } from "../romaji";
+import { convertKanaToRomaji, convertRomajiToKana, convertSpanToRomaji } from "../romaji";
 
 it.each([
   ["hon", "ほん"],
@@ -31,4 +31,22 @@ it.each([
   ["待って", null],
 ])("romanises %s as %s", (word, expectedRomaji) => {
   expect(convertKanaToRomaji(word)).toBe(expectedRomaji);
+});
+
+describe("convertSpanToRomaji", () => {
+  const segments = [
+    { text: "日", furigana: "ひ" },
+    { text: "今日", furigana: "きょう" },
+    { text: "寒", furigana: "さむ" },
+  ];
+  const sources = [null, { phrases: [{ words: [{ segments }] }] }];
+
+  it.each([
+    ["寒かった", "samukatta"],
+    ["今日は", "kyouwa"],
+    ["あ＼め", "a＼me"],
+    ["暑かった", null],
+  ])("converts %s to %s", (span, expected) => {
+    expect(convertSpanToRomaji(span, sources)).toBe(expected);
+  });
 });

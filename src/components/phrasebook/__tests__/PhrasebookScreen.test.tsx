@@ -40,7 +40,7 @@ describe("the catalogue", () => {
   it("filters by register", async () => {
     await openCatalogue();
 
-    await pressButton("Register: any");
+    await pressButton("Style: any");
     await userEvent.press(screen.getByRole("radio", { name: /Casual/ }));
 
     expect(await screen.findByText("1 phrase")).toBeOnTheScreen();
