@@ -5,27 +5,28 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { Confetti } from "@/components/ui/Confetti";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { JapaneseText } from "@/components/ui/JapaneseText";
-import { ListGroup } from "@/components/ui/ListGroup";
-import { ListRow } from "@/components/ui/ListRow";
 import { ProgressRing } from "@/components/ui/ProgressRing";
 import { Screen } from "@/components/ui/Screen";
 import { findLesson } from "@/data/course";
 import type { LessonResponse } from "@/data/generated";
 import { progressOperation } from "@/data/operations/learner";
 import { useCourse } from "@/hooks/useCourse";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { useToday } from "@/hooks/useToday";
 import { signalAnswer } from "@/services/haptics";
 import { usePendingWrites } from "@/stores/outbox/outbox";
 import { formatCount } from "@/utils/text";
 
-type Props = { lesson: LessonResponse; isRedo: boolean };
+import { StreakCard } from "./StreakCard";
 
-const RING_SIZE = 132;
+type Props = { lesson: LessonResponse; isRedo: boolean };
 
 export function LessonSummary({ lesson, isRedo }: Props) {
   const navigation = useNavigation();
+  const ringSize = useIsShortScreen() ? 96 : 132;
   const units = useCourse().data?.units ?? [];
   const today = useToday().data;
   // The outbox keeps order, so the lesson's answers are sent once its last progress write is.
@@ -46,51 +47,29 @@ export function LessonSummary({ lesson, isRedo }: Props) {
       }
     >
       <View style={styles.result}>
-        {score === null ? (
-          <IconBadge name="check-bold" size={RING_SIZE} />
-        ) : (
-          <ProgressRing
-            label={`Lesson score ${score} out of 100`}
-            text={String(score)}
-            fraction={score / 100}
-            size={RING_SIZE}
-          />
-        )}
+        <View>
+          <Confetti />
+          {score === null ? (
+            <IconBadge name="check-bold" size={ringSize} />
+          ) : (
+            <ProgressRing
+              label={`Lesson score ${score} out of 100`}
+              text={String(score)}
+              fraction={score / 100}
+              size={ringSize}
+            />
+          )}
+        </View>
         <AppText role="heading" variant="display" isCentred>
           Lesson complete
         </AppText>
         <AppText isCentred>
           {isPending
             ? "Your score is pending until your answers sync."
-            : `お疲れさま！ You finished “${lesson.title}”.`}
+            : `Well done! You finished “${lesson.title}”.`}
         </AppText>
       </View>
-      {today && (
-        <ListGroup>
-          {today.streak > 0 && (
-            <ListRow
-              leading={<IconBadge name="fire" />}
-              title={`${today.streak}-day streak`}
-              description={
-                today.streak === 1
-                  ? "Day one. Come back tomorrow for two."
-                  : "You kept it going today."
-              }
-            />
-          )}
-          <ListRow
-            leading={
-              <IconBadge name={today.minutes >= today.goalMinutes ? "trophy" : "timer-outline"} />
-            }
-            title={
-              today.minutes >= today.goalMinutes
-                ? "Daily goal reached"
-                : `${today.minutes} of ${today.goalMinutes} minutes`
-            }
-            description={`${formatCount(today.minutes, "minute")} of practice today`}
-          />
-        </ListGroup>
-      )}
+      {today && <StreakCard today={today} />}
       <Card>
         <AppText variant="overline">
           {isRedo ? `${wordCount} in your deck` : `${wordCount} added to review`}

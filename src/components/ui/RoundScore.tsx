@@ -5,6 +5,7 @@ import { useAppTheme } from "@/theme/theme";
 import { GAP } from "@/theme/tokens";
 
 import { AppText } from "./AppText";
+import { Confetti } from "./Confetti";
 import { ProgressRing } from "./ProgressRing";
 
 type Props = {
@@ -30,13 +31,16 @@ export function RoundScore({ correctCount, totalCount, outcome, detail }: Props)
   useAnnouncement(score);
   return (
     <View style={styles.result}>
-      <ProgressRing
-        label={score}
-        text={String(correctCount)}
-        fraction={fraction}
-        size={128}
-        colour={fraction >= GOOD_FRACTION ? colors.success : colors.primary}
-      />
+      <View>
+        {fraction >= GOOD_FRACTION && <Confetti />}
+        <ProgressRing
+          label={score}
+          text={String(correctCount)}
+          fraction={fraction}
+          size={128}
+          colour={fraction >= GOOD_FRACTION ? colors.success : colors.primary}
+        />
+      </View>
       <AppText role="heading" variant="display" isCentred>
         {getHeadline(fraction)}
       </AppText>
