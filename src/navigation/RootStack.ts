@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { OnboardingScreen } from "@/components/onboarding/OnboardingScreen";
 import { ProfileLoadingScreen } from "@/components/onboarding/ProfileLoadingScreen";
+import { renderScreenLayout } from "@/components/ui/ScreenErrorBoundary";
 import { WelcomeScreen } from "@/components/welcome/WelcomeScreen";
 import { useProfile } from "@/hooks/useProfile";
 import { useSessionStore } from "@/stores/session";
@@ -32,6 +33,7 @@ const useIsLearning = () => useStage() === "learning";
 
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
+  screenLayout: renderScreenLayout,
   screens: {
     Welcome: { if: useIsSignedOut, screen: WelcomeScreen },
     ProfileLoading: { if: useIsLoadingProfile, screen: ProfileLoadingScreen },
