@@ -8,7 +8,7 @@ import { useIsOnline } from "@/stores/connection";
 import { useOutboxStore } from "@/stores/outbox/items";
 import { retryWrite } from "@/stores/outbox/outbox";
 
-export const OFFLINE_MESSAGE = "You're offline — recording saved, will analyse when connected";
+const OFFLINE_MESSAGE = "You're offline — recording saved, will analyse when connected";
 const OFFLINE_TYPED_MESSAGE = "You're offline — answer saved, will check when connected";
 const BUSY_MESSAGE = "Feedback busy, try again shortly";
 

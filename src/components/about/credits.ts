@@ -51,7 +51,7 @@ export const CREDIT_GROUPS: { title: string; credits: Credit[] }[] = [
       { name: "Mei, with pitch and speed adjusted", creator: MMDAGENT, licence: "CC BY 3.0" },
       {
         name: "Open JTalk and HTS Engine",
-        creator: "Nagoya Institute of Technology",
+        creator: "Nagoya Institute of Technology and Tokyo Institute of Technology",
         licence: "BSD 3-Clause",
       },
       { name: "pyopenjtalk-plus", creator: "Ryuichi Yamamoto and tsukumijima", licence: "MIT" },

@@ -5,6 +5,7 @@ import { AudioButton } from "@/components/ui/AudioButton";
 import { JapaneseText } from "@/components/ui/JapaneseText";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Line } from "@/data/generated";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { useAppTheme } from "@/theme/theme";
 import { MINIMUM_TARGET, SCREEN_MARGIN } from "@/theme/tokens";
 
@@ -16,12 +17,15 @@ const MAXIMUM_WIDTH_RATIO = 0.8;
 /** One scrolling row, so that the last correction and reply stay on the screen. */
 export function HintList({ hints, onSelect }: Props) {
   const { colors } = useAppTheme();
+  const isShortScreen = useIsShortScreen();
   const maxWidth = useWindowDimensions().width * MAXIMUM_WIDTH_RATIO;
   return (
     <View style={styles.section}>
-      <AppText role="heading" variant="overline" tone="secondary">
-        You could say
-      </AppText>
+      {!isShortScreen && (
+        <AppText role="heading" variant="overline" tone="secondary">
+          You could say
+        </AppText>
+      )}
       <ScrollView
         horizontal
         tabIndex={0}

@@ -2,6 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import type { Issue } from "@/data/generated";
+import { usePreferencesStore } from "@/stores/preferences";
+import { convertKanaToRomaji } from "@/utils/romaji";
 
 type Props = { issue: Issue };
 
@@ -14,6 +16,8 @@ function describeIssue({ span, suggestion, note }: Issue): string {
 /** Drawn on the warning container. */
 export function IssueNote({ issue }: Props) {
   const { span, suggestion, note } = issue;
+  const isRomajiShown = usePreferencesStore((state) => state.isRomajiShown);
+  const romaji = isRomajiShown ? convertKanaToRomaji(suggestion) : null;
   return (
     <View accessible role="group" aria-label={describeIssue(issue)} style={styles.note}>
       <AppText tone="warning" style={styles.change}>
@@ -22,6 +26,7 @@ export function IssueNote({ issue }: Props) {
         </AppText>
         {span !== "" && suggestion !== "" && " → "}
         {suggestion}
+        {romaji !== null && ` (${romaji})`}
       </AppText>
       <AppText variant="caption" tone="warning">
         {note}

@@ -4,7 +4,8 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
-import { OFFLINE_MESSAGE, useAttempt, type AttemptState } from "@/hooks/useAttempt";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useAttempt, type AttemptState } from "@/hooks/useAttempt";
 import { markAttemptRead } from "@/stores/attempts";
 import { appendToDraft, discardRecording } from "@/stores/conversationDrafts";
 import { useAppTheme } from "@/theme/theme";
@@ -12,12 +13,14 @@ import { GAP } from "@/theme/tokens";
 
 type Props = { sessionId: string; attemptId: string };
 
+const ANALYSING_MESSAGE = "Listening closely…";
+
 function getNotice(state: AttemptState): Parameters<typeof Notice>[0] | null {
   switch (state.status) {
     case "analysing":
       return null;
     case "offline":
-      return { icon: "cloud-off-outline", tone: "primary", message: OFFLINE_MESSAGE };
+      return { icon: "cloud-off-outline", tone: "primary", message: state.message };
     case "rate_limited":
       return { icon: "timer-sand", tone: "warning", message: state.message };
     case "failed":
@@ -39,6 +42,7 @@ export function PendingRecording({ sessionId, attemptId }: Props) {
   const notice = getNotice(state);
   const isFinal = state.status === "done" || state.status === "unreadable";
   const discard = () => discardRecording(attemptId);
+  useAnnouncement(state.status === "analysing" ? ANALYSING_MESSAGE : null);
 
   useEffect(() => {
     if (transcript === "") return;
@@ -50,8 +54,8 @@ export function PendingRecording({ sessionId, attemptId }: Props) {
     return (
       <View style={styles.progress}>
         <ActivityIndicator color={colors.primary} aria-hidden />
-        <AppText variant="label" aria-live="polite" style={styles.label}>
-          Listening closely…
+        <AppText variant="label" style={styles.label}>
+          {ANALYSING_MESSAGE}
         </AppText>
         <Button label="Cancel" variant="text" isCompact onPress={discard} />
       </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { TextField } from "@/components/ui/TextField";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { containsRomaji } from "@/utils/romaji";
 import { countCodePoints } from "@/utils/text";
 
@@ -22,6 +23,7 @@ type Props = {
 
 const MAXIMUM_TURN_LENGTH = 300;
 const COUNTER_START_LENGTH = 250;
+const TRANSCRIPT_MESSAGE = "We heard · edit it or send it";
 
 /** The field has no maxLength and its text is never rewritten: either would break an IME. */
 export function TextComposer({ value, isTranscript, onChange, onSend, ...props }: Props) {
@@ -30,6 +32,8 @@ export function TextComposer({ value, isTranscript, onChange, onSend, ...props }
   const isTooLong = length > MAXIMUM_TURN_LENGTH;
   const canSend = jp !== "" && !isTooLong && !props.isSendDisabled;
   const isPreviewShown = containsRomaji(value) && jp !== value.trim();
+  useAnnouncement(isTranscript ? TRANSCRIPT_MESSAGE : null);
+  useAnnouncement(isTooLong ? "Too long to send" : null);
 
   function sendText() {
     if (canSend) onSend(jp);
@@ -38,8 +42,8 @@ export function TextComposer({ value, isTranscript, onChange, onSend, ...props }
   return (
     <View style={styles.composer}>
       {isTranscript && (
-        <AppText variant="overline" tone="secondary" aria-live="polite">
-          We heard · edit it or send it
+        <AppText variant="overline" tone="secondary">
+          {TRANSCRIPT_MESSAGE}
         </AppText>
       )}
       {isPreviewShown && (
@@ -80,12 +84,7 @@ export function TextComposer({ value, isTranscript, onChange, onSend, ...props }
         )}
       </View>
       {length >= COUNTER_START_LENGTH && (
-        <AppText
-          variant="caption"
-          tone={isTooLong ? "error" : "secondary"}
-          aria-live="polite"
-          style={styles.counter}
-        >
+        <AppText variant="caption" tone={isTooLong ? "error" : "secondary"} style={styles.counter}>
           {`${isTooLong ? "Too long to send · " : ""}${length} / ${MAXIMUM_TURN_LENGTH}`}
         </AppText>
       )}

@@ -5,6 +5,7 @@ import { Button } from "@/components/ui/Button";
 import { createTranslationQuery } from "@/data/conversations";
 import { describeError } from "@/data/errors";
 import type { TurnResponse } from "@/data/generated";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 type Props = { turn: TurnResponse };
 
@@ -12,6 +13,7 @@ type Props = { turn: TurnResponse };
 export function Translation({ turn }: Props) {
   const query = useQuery({ ...createTranslationQuery(turn), enabled: turn.en === null });
   const english = turn.en ?? query.data?.en;
+  useAnnouncement(english ?? null);
   if (english === undefined && query.error && !query.isFetching) {
     return (
       <>
@@ -32,7 +34,7 @@ export function Translation({ turn }: Props) {
     ? "The translation will load when you’re connected."
     : "Translating…";
   return (
-    <AppText variant="caption" tone="secondary" aria-live="polite">
+    <AppText variant="caption" tone="secondary">
       {english ?? status}
     </AppText>
   );

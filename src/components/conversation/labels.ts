@@ -2,7 +2,7 @@ import type { SessionOverview } from "@/data/generated";
 import { capitaliseText } from "@/utils/text";
 
 export const SCRIPTED_PARTNER_NOTE =
-  "Your partner is Hanaseba’s built-in, scripted one. Short, everyday replies work best.";
+  "Your built-in partner follows a script, so short, everyday replies work best.";
 
 export function describeTurns({ register, turnCount, maxTurnCount }: SessionOverview): string {
   return `${capitaliseText(register)} · ${turnCount} of ${maxTurnCount} turns`;

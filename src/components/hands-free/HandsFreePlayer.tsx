@@ -78,7 +78,7 @@ export function HandsFreePlayer({ unit, items }: Props) {
           <AppText variant="caption" style={styles.positionText}>
             {`Line ${lineIndex + 1} of ${items.length}`}
             {lessonCount < unit.lessons.length &&
-              ` · ${lessonCount} of ${unit.lessons.length} lessons available`}
+              ` · ${lessonCount} of ${unit.lessons.length} lessons`}
           </AppText>
           <IconButton
             icon="playlist-play"

@@ -13,7 +13,7 @@ export function describeSubscription(
 ): SubscriptionStatus {
   const free = { icon: "lock-outline", tone: "primary", title: "Free plan" } as const;
   if (plan === null || expiresAt === null)
-    return { ...free, description: "The first unit, and one lesson of every other." };
+    return { ...free, description: "All of unit 1, and one lesson from each other unit." };
   const date = format(expiresAt, "d MMMM yyyy");
   if (!hasSubscription) return { ...free, description: `Your subscription ended on ${date}.` };
   const title = `Full course · ${PLAN_MONTHS[plan]}-month plan`;

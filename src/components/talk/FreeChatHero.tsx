@@ -57,7 +57,7 @@ export function FreeChatHero({ freeChat, hasActiveChat }: Props) {
           <IconButton
             icon="tune-variant"
             label="Change topic or style"
-            variant="tonal"
+            variant="filled"
             size={52}
             onPress={() => setIsSheetOpen(true)}
           />
@@ -66,7 +66,6 @@ export function FreeChatHero({ freeChat, hasActiveChat }: Props) {
         <Button
           label="Unlock free chat"
           icon="lock-outline"
-          variant="tonal"
           onPress={() => navigation.navigate("Paywall", {})}
         />
       )}

@@ -14,7 +14,7 @@ type Props = { scenario: ScenarioResponse; isLocked: boolean; onPress: () => voi
 
 export function ScenarioRow({ scenario, isLocked, onPress }: Props) {
   const { colors } = useAppTheme();
-  const { title, register, bestGoalCount, goalLabels } = scenario;
+  const { title, description, register, bestGoalCount, goalLabels } = scenario;
   const isCompleted = bestGoalCount >= goalLabels.length;
   const details = [capitaliseText(register)];
   if (bestGoalCount > 0) details.push(`${bestGoalCount} of ${goalLabels.length} goals`);
@@ -24,7 +24,10 @@ export function ScenarioRow({ scenario, isLocked, onPress }: Props) {
       <CoverBadge kanji={scenario.coverKanji} colour={scenario.colour} />
       <View style={styles.text}>
         <AppText variant="heading">{title}</AppText>
-        <AppText variant="caption" tone="secondary">
+        <AppText variant="caption" tone="secondary" numberOfLines={2}>
+          {description}
+        </AppText>
+        <AppText variant="footnote" tone="primary">
           {details.join(" · ")}
         </AppText>
       </View>

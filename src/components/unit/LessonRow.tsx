@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListRow } from "@/components/ui/ListRow";
-import type { CourseLesson, LessonLocation, LessonStatus } from "@/data/course";
+import type { CourseLesson, LessonLocation } from "@/data/course";
 import { useOpenLesson } from "@/hooks/useOpenLesson";
 import { useAppTheme } from "@/theme/theme";
 import { capitaliseText } from "@/utils/text";
@@ -26,10 +26,11 @@ function describeLesson({ status, progress, order, register, canTryFree }: Cours
   return `${description} · ${capitaliseText(register)}`;
 }
 
-function StatusBadge({ status }: { status: LessonStatus }) {
+function StatusBadge({ lesson: { status, canTryFree } }: { lesson: CourseLesson }) {
   const { colors } = useAppTheme();
   switch (status) {
     case "locked":
+      if (canTryFree) return <IconBadge name="gift-outline" size={BADGE_SIZE} />;
       return <IconBadge name="lock-outline" tone="neutral" size={BADGE_SIZE} />;
     case "not_reached":
       return <IconBadge name="timer-sand-empty" tone="neutral" size={BADGE_SIZE} />;
@@ -52,7 +53,7 @@ export function LessonRow({ location }: Props) {
     <ListRow
       title={lesson.title}
       description={describeLesson(lesson)}
-      leading={<StatusBadge status={lesson.status} />}
+      leading={<StatusBadge lesson={lesson} />}
       trailing={lesson.status === "locked" ? undefined : <DownloadButton lesson={lesson} />}
       onPress={() => openLesson(location)}
     />

@@ -27,7 +27,7 @@ function LineSection({ title, lines }: { title: string; lines: RoundLine[] }) {
       <ListGroup>
         {lines.map((line) => (
           <View key={line.text} style={styles.line}>
-            <JapaneseText text={line} isRomajiShown={false} />
+            <JapaneseText text={line} />
             {line.meaning !== null && (
               <AppText variant="caption" tone="secondary">
                 {line.meaning}

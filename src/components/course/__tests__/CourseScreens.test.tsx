@@ -226,6 +226,6 @@ describe("Listen hands-free", () => {
 
     await pressButton(/Listen hands-free/);
 
-    expect(await screen.findByText("Line 1 of 3 · 1 of 2 lessons available")).toBeOnTheScreen();
+    expect(await screen.findByText("Line 1 of 3 · 1 of 2 lessons")).toBeOnTheScreen();
   });
 });
