@@ -1,6 +1,7 @@
 import { usePrefetchQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 
+import { kanaChartQuery } from "@/data/listening";
 import { savedPhrasesQuery } from "@/data/phrases";
 import { useDailyReminder } from "@/hooks/useDailyReminder";
 import { useDownloadSync } from "@/hooks/useDownloadSync";
@@ -21,7 +22,8 @@ export function SessionEffects() {
   useDailyReminder(openToday);
   useDownloadSync();
   useEntitlementSync();
-  // Makes saved phrases readable offline, even if the phrasebook has never been opened.
+  // Makes these readable offline, even if their screens have never been opened.
+  usePrefetchQuery(kanaChartQuery);
   usePrefetchQuery(savedPhrasesQuery);
 
   const level = useProfile()?.level;

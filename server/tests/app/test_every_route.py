@@ -90,6 +90,7 @@ def test_routes_to_paid_content_require_payment(learner, subscriber):
     responses = call_private_routes(learner, add_records(subscriber))
 
     assert {name for name, response in responses.items() if response.status_code == 402} == {
+        "create_listening_round",
         "create_session",
         "get_lesson",
         "list_lesson_kanji",

@@ -30,7 +30,7 @@ async function uploadRecordingFile(id: string, recordingPath: string): Promise<s
 
 export const attemptOperation = defineOperation<QueuedAttempt>({
   kind: "attempt",
-  noun: "recording",
+  noun: "answer",
   schema: z.object({ request: zAttemptRequest, recordingPath: z.string().nullable() }),
   async send({ request, recordingPath }) {
     const audioKey =
