@@ -34,16 +34,20 @@ async function sendRequest(
   return response;
 }
 
+export function createFetchWithTimeout(timeoutMilliseconds: number): typeof fetch {
+  return (input) => sendRequest(input, timeoutMilliseconds);
+}
+
 /** The `fetch` option of an upload. Up to 120 kB, about 15 s of speech, it has the usual timeout. */
 export function createUploadFetch(byteCount: number): typeof fetch {
   const uploadMilliseconds = Math.ceil(byteCount / SLOWEST_UPLOAD_BYTES_PER_MILLISECOND);
-  return (input) => sendRequest(input, Math.max(TIMEOUT_MILLISECONDS, uploadMilliseconds));
+  return createFetchWithTimeout(Math.max(TIMEOUT_MILLISECONDS, uploadMilliseconds));
 }
 
 export function configureClient(): void {
   client.setConfig({
     baseUrl: getServices().apiUrl,
-    fetch: (input) => sendRequest(input, TIMEOUT_MILLISECONDS),
+    fetch: createFetchWithTimeout(TIMEOUT_MILLISECONDS),
     auth: () => getCredentials()?.tokens.accessToken,
   });
   client.interceptors.error.clear();
