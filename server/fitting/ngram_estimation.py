@@ -103,7 +103,7 @@ def _compute_backoffs(
     lower: Probabilities,
     is_selected: NDArray[np.bool_],
 ) -> Probabilities:
-    """Return the weight that normalises each context of order when only the selected n-grams remain."""
+    """Return the weight that normalises each context of order over the selected n-grams."""
     mass = np.bincount(order.contexts, probabilities * is_selected, minlength=len(lower))
     lower_mass = np.bincount(
         order.contexts, lower[order.suffixes] * is_selected, minlength=len(lower)

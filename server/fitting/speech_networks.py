@@ -80,17 +80,22 @@ def fit_family(family: Family, trials: Sequence[Trial]) -> FittedFamily:
     def fit_rows(is_selected: NDArray[np.bool_]) -> Classifier:
         return _fit_ensemble(names, inputs[is_selected], labels[is_selected], weights[is_selected])
 
-    confidences = np.full(len(trials), -np.inf)
+    held_out_outputs = np.zeros(len(rows))
     for fold in range(_FOLD_COUNT):
         is_held_out = folds[trial_indices] == fold
-        outputs = fit_rows(~is_held_out & (weights > 0)).compute_outputs(inputs[is_held_out])
-        np.maximum.at(confidences, trial_indices[is_held_out], outputs)
+        fold_classifier = fit_rows(~is_held_out & (weights > 0))
+        held_out_outputs[is_held_out] = fold_classifier.compute_outputs(inputs[is_held_out])
+    confidences = np.full(len(trials), -np.inf)
+    np.maximum.at(confidences, trial_indices, held_out_outputs)
     reference = confidences[[is_reference(trial) for trial in trials]]
     threshold = float(np.quantile(reference, 1 - _FALSE_ALARM_RATES[family], method="higher"))
+
     classifier = fit_rows(weights > 0)
-    return FittedFamily(
-        replace(classifier, output_bias=classifier.output_bias - threshold), confidences - threshold
-    )
+    # Outputs drift by up to a logit from one fit to the next. The threshold carries over once the
+    # final classifier scores slips as the folds' classifiers did.
+    drift = float(np.median(classifier.compute_outputs(inputs[labels]) - held_out_outputs[labels]))
+    output_bias = classifier.output_bias - drift - threshold
+    return FittedFamily(replace(classifier, output_bias=output_bias), confidences - threshold)
 
 
 def is_reference(trial: Trial) -> bool:
