@@ -27,12 +27,12 @@ async function startDrill(page: Page, name: RegExp) {
 test("kana chart and locked drills", async ({ page, learner }) => {
   await signIn(page, learner.email);
   await page.getByRole("tab", { name: "Study" }).click();
-  await pressButtons(page, "Kana chart", "か, ka");
+  await pressButtons(page, /^Kana chart/, "か, ka");
   await captureScreen(page, "kana-chart");
   await page.getByRole("radio", { name: /Katakana/ }).click();
   await pressButtons(page, "ピョ, pyo");
   await captureScreen(page, "kana-chart-combined");
-  await pressButtons(page, /^Back$/, "Listening drills");
+  await pressButtons(page, /^Back$/, /^Listening drills/);
   await captureScreen(page, "listening-menu-locked");
   await pressButtons(page, /^Prices/);
   await captureScreen(page, "listening-locked");
@@ -43,7 +43,7 @@ test("listening drills", async ({ page, learner }) => {
   await runCommand("entitlement", "grant", learner.email);
   await signIn(page, learner.email);
   await page.getByRole("tab", { name: "Study" }).click();
-  await pressButtons(page, "Listening drills");
+  await pressButtons(page, /^Listening drills/);
   const answerQuestion = await startDrill(page, /^Long vowels/);
   await captureScreen(page, "listening-question");
   for (let index = 0; index < 10; index++) {

@@ -71,12 +71,12 @@
     - { jp: 学生がいない。, reading: がくせいがいない。, en: There are no students. }
     - { jp: 学生でもない。, reading: がくせいでもない。, en: I'm not a student either. }
   note: じゃ (ja) is short for では (de wa).
-- audio: { jp: 読んどいて。, reading: よんどいて。, en: Read it beforehand. }
+- audio: { jp: 見といて。, reading: みといて。, en: Look at it beforehand. }
   options:
-    - { jp: 読んでおいて。, reading: よんでおいて。, en: Read it beforehand. }
-    - { jp: 読んでいて。, reading: よんでいて。, en: Keep reading. }
-    - { jp: 読んでみて。, reading: よんでみて。, en: Try reading it. }
-  note: 〜どいて (doite) is short for 〜でおいて (de oite).
+    - { jp: 見ておいて。, reading: みておいて。, en: Look at it beforehand. }
+    - { jp: 見ていて。, reading: みていて。, en: Keep watching. }
+    - { jp: 見てみて。, reading: みてみて。, en: Take a look. }
+  note: 〜といて (toite) is short for 〜ておいて (te oite).
 - audio: { jp: まだ食べてない。, reading: まだたべてない。, en: I haven't eaten yet. }
   options:
     - { jp: まだ食べていない。, reading: まだたべていない。, en: I haven't eaten yet. }

@@ -12,8 +12,8 @@ from hanaseba.speech.audio import SAMPLE_RATE, decode_audio
 from hanaseba.speech.encoding import resample_audio, write_aac
 from hanaseba.speech.synthesis import (
     SYNTHESIS_SAMPLE_RATE,
-    SynthesisError,
     Synthesiser,
+    SynthesisError,
     Voice,
     VoiceConfig,
 )

@@ -30,12 +30,6 @@ type Props = {
 /** Two tiles fit a 320-point screen at this width, and one once the text is enlarged. */
 const TILE_WIDTH = 130;
 
-function describeOption({ line, pitch }: ListeningOption, optionStyle: OptionStyle): string {
-  if (optionStyle === "figure") return line.meaning ?? line.text;
-  const tune = pitch.map(({ isHigh }) => (isHigh ? "high" : "low")).join(" ");
-  return [line.romaji, tune, line.meaning].filter(Boolean).join(", ");
-}
-
 export function OptionCard({ option, optionStyle, isAnswered, result, onPress }: Props) {
   const theme = useAppTheme();
   const { fontScale } = useWindowDimensions();
@@ -47,12 +41,9 @@ export function OptionCard({ option, optionStyle, isAnswered, result, onPress }:
     ? getToneColours(theme, mark.tone)
     : { foreground: theme.colors.onSurface, container: theme.colors.surface };
   const isTile = optionStyle === "kana" || optionStyle === "pitch";
-  const description = describeOption(option, optionStyle);
-  const label = [isAnswered ? `Play ${description}` : description, mark?.label].filter(Boolean);
   return (
     <Card
       onPress={onPress}
-      accessibilityLabel={label.join(", ")}
       style={[
         styles.card,
         isTile ? [styles.tile, { flexBasis: TILE_WIDTH * fontScale }] : styles.row,
@@ -63,8 +54,16 @@ export function OptionCard({ option, optionStyle, isAnswered, result, onPress }:
         <OptionContent option={option} optionStyle={optionStyle} colour={foreground} />
       </View>
       <View style={styles.icons}>
-        {mark && <Icon name={mark.icon} colour={foreground} />}
-        {isAnswered && <Icon name="volume-high" colour={foreground} />}
+        {mark && (
+          <View role="img" aria-label={mark.label}>
+            <Icon name={mark.icon} colour={foreground} />
+          </View>
+        )}
+        {isAnswered && (
+          <View role="img" aria-label="Play">
+            <Icon name="volume-high" colour={foreground} />
+          </View>
+        )}
       </View>
     </Card>
   );

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { AudioButton } from "@/components/ui/AudioButton";
+import { IconBadge } from "@/components/ui/IconBadge";
 import { JapaneseText } from "@/components/ui/JapaneseText";
 import type { ListeningDrill, ListeningQuestion } from "@/data/generated";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -105,6 +106,13 @@ function Verdict({ drill, question, isCorrect }: StageProps & { isCorrect: boole
   useAnnouncement([title, note].filter(Boolean).join(". "));
   return (
     <>
+      {!isShortScreen && !isPromptShown && (
+        <IconBadge
+          name={isCorrect ? "check" : "ear-hearing"}
+          tone={isCorrect ? "success" : "error"}
+          size={88}
+        />
+      )}
       <AppText
         role="heading"
         variant={isShortScreen ? "title" : "display"}

@@ -7,7 +7,10 @@ from hanaseba.japanese.romaji import convert_kana_to_romaji
 from hanaseba.listening.schemas import KanaCell, KanaChart, KanaSection
 from hanaseba.media.clips import ClipSpec, register_clips
 from hanaseba.media.scopes import OPEN_SCOPE
+from hanaseba.speech.synthesis import Voice
 
+# Of the 104 sounds, the analyser scores 82 at 85 or more in this voice, and 66 in the other.
+_VOICE = Voice.MALE
 _GAP = "・"
 _ROWS_BY_TITLE: dict[str, list[list[str]]] = {
     "Basic sounds": [
@@ -27,7 +30,7 @@ _ROWS_BY_TITLE: dict[str, list[list[str]]] = {
 def build_kana_chart(session: Session) -> KanaChart:
     # Katakana, because a lone は or へ would be read as the particle.
     specs_by_kana = {
-        kana: ClipSpec(to_katakana(kana))
+        kana: ClipSpec(to_katakana(kana), voice=_VOICE)
         for rows in _ROWS_BY_TITLE.values()
         for row in rows
         for kana in row

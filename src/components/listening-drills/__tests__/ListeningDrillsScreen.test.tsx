@@ -6,8 +6,8 @@ import { createListeningRoutes } from "@dev/api/listening";
 import { renderApp } from "@dev/testing/renderApp";
 
 const SUBSCRIBED_ROUTE = defineRoute("GET", "/entitlement", () => ACTIVE_ENTITLEMENT);
-const RIGHT_OPTION = "otto, husband";
-const WRONG_OPTION = "oto, sound";
+const RIGHT_OPTION = /husband/;
+const WRONG_OPTION = /sound/;
 
 function renderDrills(params, ...extraRoutes) {
   const routes = [...createListeningRoutes(), SUBSCRIBED_ROUTE, ...extraRoutes];
@@ -63,7 +63,7 @@ describe("Listening drills", () => {
   it("scores the first answer, whichever option is replayed", async () => {
     await renderDrills({ issueCode: "geminate" });
 
-    await pressButtons(WRONG_OPTION, /^Play otto/, "Continue", RIGHT_OPTION, "Continue");
+    await pressButtons(WRONG_OPTION, RIGHT_OPTION, "Continue", RIGHT_OPTION, "Continue");
 
     expect(await screen.findByText("1 of 2 heard right.")).toBeOnTheScreen();
   });
