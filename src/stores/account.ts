@@ -1,6 +1,7 @@
 import { format } from "date-fns/format";
 import { z } from "zod";
 
+import { createFetchWithTimeout } from "@/data/client";
 import {
   deleteAccount,
   deleteRecordings,
@@ -18,6 +19,9 @@ import { discardWrite } from "./outbox/outbox";
 import { dismissPasswordOffer, signOut, updateAccount, useSessionStore } from "./session";
 
 const EXPORT_DIRECTORY = "export";
+/** Three years of records are 32 MB to send and over 100,000 rows to delete: too slow for 15 s. */
+const ALL_RECORDS_TIMEOUT_MILLISECONDS = 120_000;
+const allRecordsOptions = { fetch: createFetchWithTimeout(ALL_RECORDS_TIMEOUT_MILLISECONDS) };
 
 export async function savePassword(body: PasswordRequest): Promise<void> {
   await setPassword({ body });
@@ -30,7 +34,7 @@ export async function savePassword(body: PasswordRequest): Promise<void> {
 export async function shareExport(): Promise<void> {
   const { cache, sharing } = getServices();
   // Read as text: years of records are tens of megabytes, which nothing here needs parsed.
-  const content = z.string().parse(await exportAccount({ parseAs: "text" }));
+  const content = z.string().parse(await exportAccount({ ...allRecordsOptions, parseAs: "text" }));
   const path = `${EXPORT_DIRECTORY}/hanaseba-${format(new Date(), "yyyy-MM-dd")}.json`;
   await cache.removeDirectory(EXPORT_DIRECTORY);
   await cache.writeFile(path, content);
@@ -41,7 +45,7 @@ export async function shareExport(): Promise<void> {
 
 /** Also discards the recordings in the outbox, which would otherwise be uploaded afterwards. */
 export async function eraseRecordings(): Promise<void> {
-  await deleteRecordings();
+  await deleteRecordings(allRecordsOptions);
   for (const { id, kind, payload } of useOutboxStore.getState().items) {
     if (kind !== attemptOperation.kind) continue;
     if (!attemptOperation.schema.safeParse(payload).data?.recordingPath) continue;
@@ -51,6 +55,6 @@ export async function eraseRecordings(): Promise<void> {
 }
 
 export async function eraseAccount(body: IdentityConfirmation): Promise<void> {
-  await deleteAccount({ body });
+  await deleteAccount({ ...allRecordsOptions, body });
   await signOut();
 }
