@@ -72,13 +72,17 @@ def get_entitled_until(entitlement: Entitlement | None) -> datetime | None:
 
 
 def load_access(session: Session, *, user_id: UUID) -> Access:
-    preview_rows = session.execute(select(Lesson.id, Unit.id).join(Unit).where(Unit.free_preview))
-    trial_lesson_ids = session.scalars(
-        select(LessonTrial.lesson_id).where(LessonTrial.user_id == user_id)
+    trial_lesson_ids = select(LessonTrial.lesson_id).where(LessonTrial.user_id == user_id)
+    free_lesson_rows = session.execute(
+        select(Lesson.id, Unit.id, Unit.free_preview)
+        .join(Unit)
+        .where(Unit.free_preview | Lesson.id.in_(trial_lesson_ids))
     )
-    free_scopes = {OPEN_SCOPE, *map(get_lesson_scope, trial_lesson_ids)}
-    for lesson_id, unit_id in preview_rows:
-        free_scopes |= {get_lesson_scope(lesson_id), get_unit_scope(unit_id)}
+    free_scopes = {OPEN_SCOPE}
+    for lesson_id, unit_id, is_free_preview in free_lesson_rows:
+        free_scopes.add(get_lesson_scope(lesson_id))
+        if is_free_preview:
+            free_scopes.add(get_unit_scope(unit_id))
     return Access(
         user_id=user_id,
         entitled_until=get_entitled_until(session.get(Entitlement, user_id)),
