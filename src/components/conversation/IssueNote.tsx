@@ -1,11 +1,15 @@
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import type { Issue } from "@/data/generated";
+import type { AnnotatedText, Issue } from "@/data/generated";
 import { usePreferencesStore } from "@/stores/preferences";
-import { convertKanaToRomaji } from "@/utils/romaji";
+import { convertSpanToRomaji } from "@/utils/romaji";
 
-type Props = { issue: Issue };
+type Props = {
+  issue: Issue;
+  /** Supplies the readings of the suggestion's kanji. */
+  sentence: AnnotatedText;
+};
 
 function describeIssue({ span, suggestion, note }: Issue): string {
   if (span === "") return `Add ${suggestion}. ${note}`;
@@ -14,10 +18,10 @@ function describeIssue({ span, suggestion, note }: Issue): string {
 }
 
 /** Drawn on the warning container. */
-export function IssueNote({ issue }: Props) {
+export function IssueNote({ issue, sentence }: Props) {
   const { span, suggestion, note } = issue;
   const isRomajiShown = usePreferencesStore((state) => state.isRomajiShown);
-  const romaji = isRomajiShown ? convertKanaToRomaji(suggestion) : null;
+  const romaji = isRomajiShown ? convertSpanToRomaji(suggestion, [sentence]) : null;
   return (
     <View accessible role="group" aria-label={describeIssue(issue)} style={styles.note}>
       <AppText tone="warning" style={styles.change}>

@@ -62,7 +62,7 @@ export function SummaryDetails({ session, summary }: Props) {
         <Card key={line.text}>
           <View style={[styles.issues, { backgroundColor: colors.warningContainer }]}>
             {issues.map((issue, index) => (
-              <IssueNote key={index} issue={issue} />
+              <IssueNote key={index} issue={issue} sentence={line} />
             ))}
           </View>
           <SummaryLine line={line} />

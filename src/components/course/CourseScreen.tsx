@@ -33,7 +33,16 @@ function UnitGrid({ units }: { units: CourseUnit[] }) {
           .filter((unit) => unit.level === level)
           .map((unit) => (
             <ColourScope key={unit.id} unitColour={unit.colour}>
-              <UnitTile unit={unit} width={tileWidth} />
+              <UnitTile
+                id={unit.id}
+                title={unit.title}
+                coverKanji={unit.coverKanji}
+                themeWord={unit.themeWord}
+                lessonCount={unit.lessons.length}
+                completedCount={unit.lessons.filter(({ progress }) => progress?.isCompleted).length}
+                isLocked={unit.lessons.some(({ status }) => status === "locked")}
+                width={tileWidth}
+              />
             </ColourScope>
           ))}
       </View>

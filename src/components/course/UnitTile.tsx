@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -13,7 +14,13 @@ import { formatCount } from "@/utils/text";
 
 import { CoverKanji } from "./CoverKanji";
 
-type Props = { unit: CourseUnit; width: number };
+/** Values that keep their identity when the course is rebuilt, which each lesson step does. */
+type Props = Pick<CourseUnit, "id" | "title" | "coverKanji" | "themeWord"> & {
+  lessonCount: number;
+  completedCount: number;
+  isLocked: boolean;
+  width: number;
+};
 
 /** Keeps a long theme word's line clear of the lock on the narrowest tile. */
 const MAXIMUM_PITCH_WIDTH = 84;
@@ -25,13 +32,17 @@ function describeProgress(completedCount: number, lessonCount: number): string {
 }
 
 /** Rendered inside the unit's colour scope. */
-export function UnitTile({ unit, width }: Props) {
+export const UnitTile = memo(function UnitTile({
+  lessonCount,
+  completedCount,
+  isLocked,
+  width,
+  ...unit
+}: Props) {
   const { colors } = useAppTheme();
   const navigation = useNavigation();
-  const completedCount = unit.lessons.filter(({ progress }) => progress?.isCompleted).length;
-  const isLocked = unit.lessons.some(({ status }) => status === "locked");
   const { pitch } = unit.themeWord;
-  const progress = describeProgress(completedCount, unit.lessons.length);
+  const progress = describeProgress(completedCount, lessonCount);
   return (
     <Card
       style={[styles.tile, { width, backgroundColor: colors.primaryContainer }]}
@@ -56,7 +67,7 @@ export function UnitTile({ unit, width }: Props) {
       <View aria-hidden>
         <ProgressBar
           label={`Progress in ${unit.title}`}
-          fraction={completedCount / unit.lessons.length}
+          fraction={completedCount / lessonCount}
           trackColour={colors.surface}
         />
       </View>
@@ -67,7 +78,7 @@ export function UnitTile({ unit, width }: Props) {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { gap: 8, paddingHorizontal: GAP, paddingTop: 18, paddingBottom: 14 },

@@ -11,6 +11,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import type { CourseUnit } from "@/data/course";
+import { useContentWidth } from "@/hooks/useContentWidth";
 import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { GAP } from "@/theme/tokens";
 
@@ -24,6 +25,7 @@ type Props = { unit: CourseUnit; items: QueueItem[] };
 
 export function HandsFreePlayer({ unit, items }: Props) {
   const isShortScreen = useIsShortScreen();
+  const lineWidth = useContentWidth();
   const { playback, trackIndex, isPlaying, isFinished } = usePlayback(items, unit.title);
   const [openSheet, setOpenSheet] = useState<"lessons" | "options" | null>(null);
   const lineIndex = getLineIndex(trackIndex);
@@ -101,7 +103,12 @@ export function HandsFreePlayer({ unit, items }: Props) {
         <>
           <PhaseIndicator trackIndex={trackIndex} />
           <View style={styles.line}>
-            <JapaneseText text={line} size={isShortScreen ? 24 : 32} isCentred />
+            <JapaneseText
+              text={line}
+              lineWidth={lineWidth}
+              size={isShortScreen ? 24 : 32}
+              isCentred
+            />
             {line.meaning !== null && (
               <AppText variant="heading" isCentred>
                 {line.meaning}

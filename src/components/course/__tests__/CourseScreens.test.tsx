@@ -201,6 +201,8 @@ describe("Listen hands-free", () => {
         setElapsedSeconds(seconds);
         playlist.emitStatus({});
       }
+      // The query cache's throttle would wait for the real clock to reach the mocked time.
+      setElapsedSeconds(0);
     });
 
     await pressButton("Close");
