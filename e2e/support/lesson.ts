@@ -31,7 +31,7 @@ async function completeStep(page: Page, step) {
   await page.getByLabel("Your answer").fill(step.answers[0].romaji);
   await getButton(page, "Check").click();
   await getFeedbackPanel(page)
-    .getByText(/Spot on|Saved for later/)
+    .getByText(/Spot on|That’s it|Saved for later/)
     .waitFor();
   await getButton(getFeedbackPanel(page), "Continue").click();
 }

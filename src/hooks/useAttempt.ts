@@ -14,7 +14,7 @@ const BUSY_MESSAGE = "Feedback busy, try again shortly";
 
 export type AttemptState =
   | { status: "analysing" }
-  | { status: "offline"; message: string }
+  | { status: "offline"; message: string; typedText: string | null }
   | { status: "rate_limited" | "failed"; message: string; retry: () => void }
   /** The audio cannot be analysed, so only a new recording helps. */
   | { status: "unreadable" }
@@ -37,9 +37,10 @@ export function useAttempt(attemptId: string): AttemptState {
 
   if (attempt?.status === "done") return { status: "done", attempt };
   if (!isOnline) {
-    const isTyped =
-      attemptOperation.schema.safeParse(queuedItem?.payload).data?.recordingPath === null;
-    return { status: "offline", message: isTyped ? OFFLINE_TYPED_MESSAGE : OFFLINE_MESSAGE };
+    const typedText =
+      attemptOperation.schema.safeParse(queuedItem?.payload).data?.request.typedText ?? null;
+    const message = typedText === null ? OFFLINE_MESSAGE : OFFLINE_TYPED_MESSAGE;
+    return { status: "offline", message, typedText };
   }
   if (queuedItem) {
     const retry = () => void retryWrite(attemptId);

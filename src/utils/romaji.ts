@@ -61,6 +61,8 @@ function convertWord(word: string, isFirstWord: boolean): string {
   const spelling = word
     .normalize("NFD")
     .replace(/([aiueo])[\u0304\u0302]/g, (_, vowel: string) => LONG_VOWELS[vowel]!)
+    // The u of desu and masu is barely voiced, so learners who type what they hear leave it out.
+    .replace(/(des|mas)$/, "$1u")
     .replace(/m(?=[bp])/g, "n")
     .replaceAll("tch", "cch")
     // An IME's "nn" for ん; before a vowel or y it is ん followed by a mora of the な row.

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -11,6 +11,9 @@ import { BeatCell } from "./BeatCell";
 
 type Props = { issue: Issue; morae: MoraFeedback[]; spokenClip: Clip; exampleAudioKey: string };
 
+/** Fits the longer label, so that the two rows of beats line up. */
+const LABEL_WIDTH = 112;
+
 const ROWS = [
   { label: "Target", field: "kana" },
   { label: "You", field: "recognisedKana" },
@@ -19,6 +22,7 @@ const ROWS = [
 /** For a slip of length: the beats of the word as it is and as it was said. */
 export function BeatComparison({ issue, morae, spokenClip, exampleAudioKey }: Props) {
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const startSeconds = issue.startSeconds ?? 0;
   const endSeconds = issue.endSeconds ?? Infinity;
   const wordMorae = morae.filter(
@@ -30,17 +34,23 @@ export function BeatComparison({ issue, morae, spokenClip, exampleAudioKey }: Pr
         const beats = wordMorae.filter((mora) => mora[field] !== "");
         return (
           <View key={label} style={styles.row}>
-            <AppText variant="caption" tone="secondary" style={styles.label}>
+            <AppText
+              variant="caption"
+              tone="secondary"
+              style={{ minWidth: LABEL_WIDTH * fontScale }}
+            >
               {label} · {formatCount(beats.length, "beat")}
             </AppText>
-            {beats.map((mora, index) => (
-              <BeatCell
-                key={index}
-                kana={mora[field]}
-                isCorrect={mora.verdict === "correct"}
-                isLast={index === beats.length - 1}
-              />
-            ))}
+            <View style={styles.row}>
+              {beats.map((mora, index) => (
+                <BeatCell
+                  key={index}
+                  kana={mora[field]}
+                  isCorrect={mora.verdict === "correct"}
+                  isLast={index === beats.length - 1}
+                />
+              ))}
+            </View>
           </View>
         );
       })}
@@ -67,6 +77,5 @@ export function BeatComparison({ issue, morae, spokenClip, exampleAudioKey }: Pr
 const styles = StyleSheet.create({
   comparison: { gap: 4, paddingHorizontal: 14, paddingBottom: 14 },
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", rowGap: 2 },
-  label: { minWidth: 112 },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: 8, marginTop: 6 },
 });

@@ -3,6 +3,7 @@ import { Skeleton } from "@/components/ui/Skeleton";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import type { AttemptOutcome, Line } from "@/data/generated";
 import type { AttemptState } from "@/hooks/useAttempt";
+import { isSpellingOf } from "@/utils/spelling";
 
 import { AttemptResult } from "./AttemptResult";
 import { ExampleRow } from "./ExampleRow";
@@ -34,10 +35,23 @@ const UNSCORED_OUTCOMES: Partial<Record<AttemptOutcome, Status>> = {
   },
 };
 
-function getStatus(state: AttemptState): Status | undefined {
+/** Offline, only an answer that spells the example can be judged. Any other may be right too. */
+function isExampleTyped(typedText: string | null, example: Line | undefined): boolean {
+  if (typedText === null || !example) return false;
+  return [example.text, example.reading].some((text) => isSpellingOf(typedText, text));
+}
+
+function getStatus(state: AttemptState, example: Line | undefined): Status | undefined {
   switch (state.status) {
     case "offline":
-      return { icon: "cloud-off-outline", title: "Saved for later", message: state.message };
+      return isExampleTyped(state.typedText, example)
+        ? {
+            icon: "check-bold",
+            tone: "success",
+            title: "That’s it",
+            message: "Your score will follow when you’re back online.",
+          }
+        : { icon: "cloud-off-outline", title: "Saved for later", message: state.message };
     case "rate_limited":
       return {
         icon: "timer-sand",
@@ -65,7 +79,7 @@ function getStatus(state: AttemptState): Status | undefined {
 }
 
 export function FeedbackBody({ state, example, onConfirmText }: Props) {
-  const status = getStatus(state);
+  const status = getStatus(state, example);
   if (status) {
     return (
       <>

@@ -84,7 +84,7 @@ export function FeedbackPanel({
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: GAP },
+  actions: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: GAP },
   restOfRow: { flexGrow: 1 },
   fullRow: { width: "100%" },
 });

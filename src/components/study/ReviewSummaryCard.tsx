@@ -5,7 +5,9 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { PitchLine } from "@/components/ui/PitchLine";
+import { progressOperation } from "@/data/operations/learner";
 import type { DueSummary } from "@/hooks/useDueCards";
+import { usePendingWrites } from "@/stores/outbox/outbox";
 import { GAP } from "@/theme/tokens";
 import { formatCount } from "@/utils/text";
 
@@ -15,13 +17,21 @@ type Props = { due: DueSummary };
 const ORNAMENT_MORAE = [false, true, true, true].map((isHigh) => ({ kana: "", isHigh }));
 const PREVIEW_WORD_COUNT = 3;
 
-function describeDeck({ dueCards, dueCount, cardCount, nextReviewDescription }: DueSummary) {
+function describeDeck(
+  { dueCards, dueCount, cardCount, nextReviewDescription }: DueSummary,
+  hasUnsentLesson: boolean,
+) {
   if (dueCount > 0) {
     const words = dueCards.slice(0, PREVIEW_WORD_COUNT).map(({ word }) => word);
     const remainder = dueCount > words.length ? ` and ${dueCount - words.length} more` : "";
     const message = words.length > 0 ? words.join("、") + remainder : "They’ll load once you sync.";
     return { title: `${formatCount(dueCount, "word")} due`, message };
   }
+  if (hasUnsentLesson)
+    return {
+      title: "New words are on their way",
+      message: "They’ll be here once your lesson syncs.",
+    };
   if (cardCount > 0) return { title: "All caught up", message: nextReviewDescription };
   return {
     title: "No words to review yet",
@@ -31,7 +41,10 @@ function describeDeck({ dueCards, dueCount, cardCount, nextReviewDescription }: 
 
 export function ReviewSummaryCard({ due }: Props) {
   const navigation = useNavigation();
-  const { title, message } = describeDeck(due);
+  const hasUnsentLesson = usePendingWrites(progressOperation).some(
+    ({ state }) => state === "completed",
+  );
+  const { title, message } = describeDeck(due, hasUnsentLesson);
   return (
     <Card style={styles.card}>
       <View aria-hidden>

@@ -55,7 +55,7 @@ export function GoalCard({ today }: Props) {
             </AppText>
           </View>
         </View>
-        <WeekMarks today={today} />
+        <WeekMarks today={today} idleColour={isReached ? colors.surface : undefined} />
       </Card>
       {isCelebrating && <Confetti />}
     </View>

@@ -33,7 +33,7 @@ export function UnreadFeedbackCard() {
           <ListRow
             leading={<IconBadge name="message-check" tone="success" />}
             title="Your feedback is ready"
-            description={`${formatCount(readyIds.length, "answer")} checked since you moved on`}
+            description={`${formatCount(readyIds.length, "answer")} to look back at`}
             onPress={() => setOpenAttemptId(readyIds[0]!)}
           />
         </ListGroup>

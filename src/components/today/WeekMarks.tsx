@@ -7,17 +7,19 @@ import { Icon } from "@/components/ui/Icon";
 import type { Today } from "@/hooks/useToday";
 import { useAppTheme } from "@/theme/theme";
 
-type Props = { today: Today };
+type Props = { today: Today; /** The colour of a day without practice. */ idleColour?: string };
 
 /** Monday to Sunday, with a tick on each practice day. */
-export function WeekMarks({ today: { week, localDate } }: Props) {
+export function WeekMarks({ today: { week, localDate }, idleColour }: Props) {
   const { colors } = useAppTheme();
   return (
     <View style={styles.week}>
       {week.map((day) => {
         const date = parseISO(day.localDate);
         const markStyle = {
-          backgroundColor: day.isPracticeDay ? colors.primary : colors.outlineVariant,
+          backgroundColor: day.isPracticeDay
+            ? colors.primary
+            : (idleColour ?? colors.outlineVariant),
           borderColor: day.localDate === localDate ? colors.primary : "transparent",
         };
         return (

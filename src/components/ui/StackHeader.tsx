@@ -19,6 +19,9 @@ type Props = {
   children?: ReactNode;
 };
 
+/** The header does not scroll, so a wrapped title would take its height from the content. */
+const MAXIMUM_TITLE_SCALE = 1.3;
+
 const EXIT_BUTTONS = {
   back: { icon: "chevron-left", label: "Back" },
   close: { icon: "close", label: "Close" },
@@ -31,12 +34,22 @@ export function StackHeader({ title, subtitle, exit = "back", onExit, action, ch
       <IconButton {...EXIT_BUTTONS[exit]} onPress={onExit ?? (() => navigation.goBack())} />
       <View style={styles.centre}>
         {title !== undefined && (
-          <AppText role="heading" variant="heading" isCentred>
+          <AppText
+            role="heading"
+            variant="heading"
+            isCentred
+            maxFontSizeMultiplier={MAXIMUM_TITLE_SCALE}
+          >
             {title}
           </AppText>
         )}
         {subtitle !== undefined && (
-          <AppText variant="footnote" tone="secondary" isCentred>
+          <AppText
+            variant="footnote"
+            tone="secondary"
+            isCentred
+            maxFontSizeMultiplier={MAXIMUM_TITLE_SCALE}
+          >
             {subtitle}
           </AppText>
         )}

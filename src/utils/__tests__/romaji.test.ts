@@ -5,6 +5,8 @@ it.each([
   ["HON", "ほん"],
   ["ｈｏｎ", "ほん"],
   ["honn", "ほん"],
+  ["gozaimas", "ございます"],
+  ["genki des ka", "げんきですか"],
   ["onna", "おんな"],
   ["ge-mu", "げーむ"],
   ["konnichiwa", "こんにちは"],

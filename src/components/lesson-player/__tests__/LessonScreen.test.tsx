@@ -331,6 +331,16 @@ describe("typed answers", () => {
     expect(await screen.findByText(/answer saved, will check when connected/)).toBeOnTheScreen();
   });
 
+  it("confirms offline that a typed answer spells the example", async () => {
+    const { services } = await renderStep("repeat", { prepare: denyMicrophone });
+    await userEvent.paste(await screen.findByLabelText("Your answer"), "chotto matte kudasai");
+    await act(() => services.network.setConnection({ isOnline: false }));
+
+    await pressButton("Check");
+
+    expect(await screen.findByText("That’s it")).toBeOnTheScreen();
+  });
+
   it("sends romaji as kana", async () => {
     const { api } = await renderStep("respond");
     await pressButton("Can’t speak now");
