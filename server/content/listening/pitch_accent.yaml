@@ -36,9 +36,6 @@
     - { jp: 天, reading: てん, accent: て'ん, en: heaven }
     - { jp: 点, reading: てん, accent: てん, en: dot }
 - options:
-    - { jp: 用意, reading: ようい, accent: よ'うい, en: preparation }
-    - { jp: 容易, reading: ようい, accent: ようい, en: easy }
-- options:
     - { jp: 郊外, reading: こうがい, accent: こ'うがい, en: the suburbs }
     - { jp: 公害, reading: こうがい, accent: こうがい, en: pollution }
 - options:

@@ -99,3 +99,21 @@ def test_aac_file_has_its_index_before_its_data(tmp_path):
 
     data = (tmp_path / "clip.m4a").read_bytes()
     assert data.index(b"moov") < data.index(b"mdat")
+
+
+def test_female_voice_holds_a_geminate_for_a_whole_beat(synthesiser):
+    long, short = (
+        synthesiser.synthesise_speech(build_utterance(text, accent=text), Voice.FEMALE)
+        for text in ("おっと", "おと")
+    )
+
+    assert (len(long) - len(short)) / SYNTHESIS_SAMPLE_RATE > 0.15
+
+
+def test_long_vowel_mark_after_a_question_is_not_spoken(synthesiser):
+    question, marked = (
+        synthesiser.synthesise_speech(build_utterance(text), Voice.FEMALE)
+        for text in ("なに？", "なに？ー")
+    )
+
+    assert len(marked) == len(question)
