@@ -68,7 +68,8 @@ def get_fold(recording: Recording) -> int:
 
 def fit_model(examples: Sequence[Example]) -> AccentModel:
     """Fit on every example, with thresholds from cross-validation."""
-    word_probabilities, sentence_probabilities = [], []
+    word_probabilities: list[float] = []
+    sentence_probabilities: list[float] = []
     for fold in range(FOLD_COUNT):
         model = fit_classifier([example for example in examples if example.fold != fold])
         for example in (example for example in examples if example.fold == fold):
