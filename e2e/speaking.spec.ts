@@ -3,10 +3,11 @@ import { getButton, getFeedbackPanel, openFirstSpeakStep, readScore } from "./su
 import { recordClip } from "./support/microphone";
 import { expect, test } from "./support/test";
 
-function waitForAttemptRequest(page) {
-  return page.waitForRequest(
-    (request) => request.method() === "POST" && request.url().endsWith("/attempts"),
+async function waitForAttemptId(page) {
+  const response = await page.waitForResponse(
+    (reply) => reply.status() === 201 && reply.url().endsWith("/attempts"),
   );
+  return (await response.json()).id;
 }
 
 function collectUploads(page) {
@@ -27,7 +28,7 @@ test("acceptance 5: a recording gets a transcript, a score and issues", async ({
   page,
   learner,
 }) => {
-  const attemptRequest = waitForAttemptRequest(page);
+  const attemptId = waitForAttemptId(page);
 
   await recordClip(page, "ohayou-gozaimasu.flac", 5000);
 
@@ -35,10 +36,7 @@ test("acceptance 5: a recording gets a transcript, a score and issues", async ({
   await expect(getFeedbackPanel(page).getByText("We heard").locator("..")).toContainText(
     "おはようございます",
   );
-  const attempt = await learner.callApi(
-    "GET",
-    `/attempts/${(await attemptRequest).postDataJSON().id}`,
-  );
+  const attempt = await learner.callApi("GET", `/attempts/${await attemptId}`);
   expect(attempt).toMatchObject({ status: "done", issues: expect.any(Array) });
 });
 
