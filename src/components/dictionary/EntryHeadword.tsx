@@ -4,6 +4,7 @@ import { AudioButton } from "@/components/ui/AudioButton";
 import { JapaneseText } from "@/components/ui/JapaneseText";
 import { PitchLine } from "@/components/ui/PitchLine";
 import { Tag } from "@/components/ui/Tag";
+import { VoiceNote } from "@/components/ui/VoiceNote";
 import type { DictionaryEntryResponse } from "@/data/generated";
 import { useContentWidth } from "@/hooks/useContentWidth";
 import { useAppTheme } from "@/theme/theme";
@@ -32,7 +33,10 @@ export function EntryHeadword({ entry }: Props) {
             lineWidth={contentWidth - AUDIO_BUTTON_SIZE - GAP}
             script="furigana"
           />
-          {isCommon && <Tag label="Common" tone="success" />}
+          <View style={styles.notes}>
+            {isCommon && <Tag label="Common" tone="success" />}
+            <VoiceNote line={line} />
+          </View>
         </View>
         <AudioButton
           audioKey={line.audioKey}
@@ -52,5 +56,6 @@ export function EntryHeadword({ entry }: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: GAP },
   word: { flex: 1, alignItems: "flex-start", gap: 6 },
+  notes: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
   pitch: { borderRadius: RADIUS, paddingTop: 16, paddingBottom: 8 },
 });

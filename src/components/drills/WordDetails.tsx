@@ -6,6 +6,7 @@ import { AppText } from "@/components/ui/AppText";
 import { AudioButton } from "@/components/ui/AudioButton";
 import { JapaneseText } from "@/components/ui/JapaneseText";
 import { PitchLine } from "@/components/ui/PitchLine";
+import { VoiceNote } from "@/components/ui/VoiceNote";
 import { usePreferencesStore } from "@/stores/preferences";
 import { GAP } from "@/theme/tokens";
 
@@ -42,6 +43,7 @@ export function WordDetails({ item, action }: Props) {
           <AudioButton audioKey={line.audioKey} label="Listen" isLabelShown />
           {action}
         </View>
+        <VoiceNote line={line} isCentred />
       </View>
       {example && (
         <>

@@ -49,7 +49,7 @@ function getStatus(state: AttemptState, example: Line | undefined): Status | und
             icon: "check-bold",
             tone: "success",
             title: "That’s it",
-            message: "Your score will follow when you’re back online.",
+            message: "Your score follows once you’re online.",
           }
         : { icon: "cloud-off-outline", title: "Saved for later", message: state.message };
     case "rate_limited":

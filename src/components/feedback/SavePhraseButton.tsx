@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import type { Line } from "@/data/generated";
+import { useSavedPhrases } from "@/hooks/useSavedPhrases";
 import { addSavedPhrase } from "@/stores/phrases";
 
 import { PanelAction } from "./PanelAction";
@@ -8,11 +9,14 @@ import { PanelAction } from "./PanelAction";
 type Props = { line: Line };
 
 export function SavePhraseButton({ line }: Props) {
-  const [isSaved, setIsSaved] = useState(false);
+  // The list has no data offline before its first load, so the press is remembered as well.
+  const [isPressed, setIsPressed] = useState(false);
+  const savedPhrases = useSavedPhrases().data ?? [];
+  const isSaved = isPressed || savedPhrases.some(({ jp }) => jp === line.text);
 
   function savePhrase() {
     if (isSaved) return;
-    setIsSaved(true);
+    setIsPressed(true);
     void addSavedPhrase({ jp: line.text, reading: line.reading, meaning: line.meaning });
   }
 

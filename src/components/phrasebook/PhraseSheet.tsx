@@ -9,6 +9,7 @@ import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
 import { Sheet } from "@/components/ui/Sheet";
+import { VoiceNote } from "@/components/ui/VoiceNote";
 import type { SavedPhrase } from "@/data/operations/phrases";
 import { useContentWidth } from "@/hooks/useContentWidth";
 import { useHasSubscription } from "@/hooks/useHasSubscription";
@@ -102,7 +103,12 @@ export function PhraseSheet({ initialPhrase, onClose }: Props) {
           </AppText>
         )}
       </View>
-      {line && !isLocked && <ListenButtons audioKey={line.audioKey} />}
+      {line && !isLocked && (
+        <>
+          <ListenButtons audioKey={line.audioKey} />
+          <VoiceNote line={line} isCentred />
+        </>
+      )}
       {isLocked && (
         <Button
           label="Subscribe to listen"

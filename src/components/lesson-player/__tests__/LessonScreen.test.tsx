@@ -89,6 +89,16 @@ describe("steps", () => {
     ).toBeOnTheScreen();
   });
 
+  it("confines a render error to the screen", async () => {
+    const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
+
+    // Without its params, the screen throws while rendering.
+    await renderApp({ route: ["Lesson"] });
+
+    expect(await screen.findByText("Something went wrong")).toBeOnTheScreen();
+    consoleError.mockRestore();
+  });
+
   it("offers Retry when audio cannot be fetched", async () => {
     await renderStep("repeat", {
       routes: [defineRoute("GET", "/media/{key}", () => Promise.reject(new Error("timeout")))],
