@@ -4,6 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import { AudioButton } from "@/components/ui/AudioButton";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { JapaneseText } from "@/components/ui/JapaneseText";
+import { VoiceNote } from "@/components/ui/VoiceNote";
 import type { ListeningDrill, ListeningQuestion } from "@/data/generated";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useAutoplay } from "@/hooks/useAutoplay";
@@ -89,9 +90,7 @@ function Prompt({ drill, question: { prompt } }: StageProps) {
         />
         <AudioButton audioKey={prompt.audioKey} label="Slow" speed="slow" isLabelShown />
       </View>
-      <AppText variant="footnote" tone="secondary">
-        {prompt.isSynthetic ? "Synthetic voice" : "Recorded voice"}
-      </AppText>
+      <VoiceNote line={prompt} />
     </>
   );
 }
