@@ -148,6 +148,7 @@
   meaning: I don't know.
   casual:
     jp: わかんない。
+    voice: male
     en: No idea.
   polite:
     jp: ちょっとわかりません。

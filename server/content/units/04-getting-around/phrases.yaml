@@ -71,6 +71,7 @@
   polite:
     jp: まっすぐ行ってください。
     reading: まっすぐいってください。
+    voice: male
   formal:
     jp: このまままっすぐお進みください。
     reading: このまままっすぐおすすみください。

@@ -105,6 +105,7 @@
   casual:
     jp: うち、来ない？
     reading: うち、こない？
+    voice: male
   polite:
     jp: うちに来ませんか。
     reading: うちにきませんか。

@@ -149,6 +149,7 @@
   formal:
     jp: ぜんそくの持病がございます。
     reading: ぜんそくのじびょうがございます。
+    voice: male
 - intent: ask-for-ambulance
   meaning: Call an ambulance.
   casual:

@@ -87,6 +87,7 @@
   casual:
     jp: ごめん、脱線した。
     reading: ごめん、だっせんした。
+    voice: male
   polite:
     jp: 話がそれちゃいましたね。
     reading: はなしがそれちゃいましたね。
@@ -153,6 +154,7 @@
   casual:
     jp: うわ、懐かしいなあ。
     reading: うわ、なつかしいなあ。
+    voice: male
   polite:
     jp: 昔を思い出しますね。
     reading: むかしをおもいだしますね。

@@ -155,6 +155,7 @@
   meaning: I'd be glad to.
   casual:
     jp: いいよ、それくらい。
+    voice: male
   polite:
     jp: 喜んで引き受けます。
     reading: よろこんでひきうけます。

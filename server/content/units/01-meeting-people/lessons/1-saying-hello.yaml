@@ -163,6 +163,7 @@ vocabulary:
   - slug: ii
     word: いい
     reading: いい
+    voice: male
     meanings:
       - good
       - nice

@@ -98,6 +98,7 @@ steps:
     answers:
       - jp: いいえ、学生です。
         reading: いいえ、がくせいです。
+        voice: male
         en: No, I'm a student.
       - jp: いえ、学生です。
         reading: いえ、がくせいです。
@@ -175,6 +176,7 @@ vocabulary:
   - slug: sensei
     word: 先生
     reading: せんせい
+    voice: male
     meanings:
       - teacher
     example:
@@ -211,6 +213,7 @@ vocabulary:
   - slug: iie
     word: いいえ
     reading: いいえ
+    voice: male
     meanings:
       - 'no'
       - not at all

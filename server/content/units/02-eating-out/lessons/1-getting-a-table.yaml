@@ -201,6 +201,7 @@ vocabulary:
   - slug: menyuu
     word: メニュー
     reading: メニュー
+    voice: male
     meanings:
       - menu
     example:
@@ -210,6 +211,7 @@ vocabulary:
   - slug: koko
     word: ここ
     reading: ここ
+    voice: male
     meanings:
       - here
     example:

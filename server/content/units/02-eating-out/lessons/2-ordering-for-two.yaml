@@ -170,6 +170,7 @@ vocabulary:
   - slug: teishoku
     word: 定食
     reading: ていしょく
+    voice: male
     meanings:
       - set meal
     example:

@@ -201,6 +201,7 @@ vocabulary:
     example:
       jp: このスープ、辛いですね。
       reading: このスープ、からいですね。
+      voice: male
       en: This soup is spicy, isn't it?
   - slug: oishii
     word: おいしい

@@ -142,7 +142,9 @@ steps:
         reading: うん、たべたい。
       - jp: うん、食べるよ。
         reading: うん、たべるよ。
+        voice: male
       - jp: うん。
+        voice: male
   - type: vocab
     slug: words
 vocabulary:
@@ -171,6 +173,7 @@ vocabulary:
       - beer
     example:
       jp: このビール、おいしい。
+      voice: male
       en: This beer is good.
   - slug: toriaezu
     word: とりあえず

@@ -182,6 +182,7 @@ vocabulary:
   - slug: ogoru
     word: おごる
     reading: おごる
+    voice: male
     meanings:
       - to treat someone
     example:

@@ -157,6 +157,7 @@ vocabulary:
     example:
       jp: このお弁当、おいしいですよ。
       reading: このおべんとう、おいしいですよ。
+      voice: male
       en: This boxed lunch is really good.
   - slug: atatameru
     word: 温める
@@ -180,6 +181,7 @@ vocabulary:
   - slug: iru-need
     word: 要る
     reading: いる
+    voice: male
     meanings:
       - to need
     example:

@@ -167,6 +167,7 @@ vocabulary:
   - slug: ookii
     word: 大きい
     reading: おおきい
+    voice: male
     meanings:
       - big
     example:
@@ -185,6 +186,7 @@ vocabulary:
   - slug: kuro
     word: 黒
     reading: くろ
+    voice: male
     meanings:
       - black
     example:

@@ -196,6 +196,7 @@ vocabulary:
   - slug: ryouhou
     word: 両方
     reading: りょうほう
+    voice: male
     meanings:
       - both
     example:

@@ -193,6 +193,7 @@ vocabulary:
   - slug: toire
     word: トイレ
     reading: トイレ
+    voice: male
     meanings:
       - toilet
     example:

@@ -162,6 +162,7 @@ vocabulary:
   - slug: noru
     word: 乗る
     reading: のる
+    voice: male
     meanings:
       - to get on
       - to ride
@@ -199,6 +200,7 @@ vocabulary:
   - slug: tsugi
     word: 次
     reading: つぎ
+    voice: male
     meanings:
       - next
     example:

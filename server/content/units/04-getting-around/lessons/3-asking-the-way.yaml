@@ -102,6 +102,7 @@ steps:
         en: Go straight on, then left.
       - jp: まっすぐ行って、左に曲がってください。
         reading: まっすぐいって、ひだりにまがってください。
+        voice: male
       - jp: まっすぐ行って、左に曲がります。
         reading: まっすぐいって、ひだりにまがります。
       - jp: この道をまっすぐ行って、左です。
@@ -155,6 +156,7 @@ vocabulary:
   - slug: massugu
     word: まっすぐ
     reading: まっすぐ
+    voice: male
     meanings:
       - straight on
     example:

@@ -214,6 +214,7 @@ vocabulary:
   - slug: doa
     word: ドア
     reading: ドア
+    voice: male
     meanings:
       - door
     example:

@@ -194,6 +194,7 @@ vocabulary:
   - slug: hima
     word: 暇
     reading: ひま
+    voice: male
     meanings:
       - free
       - with nothing to do

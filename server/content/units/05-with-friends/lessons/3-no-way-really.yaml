@@ -58,6 +58,7 @@ steps:
     examples:
       - jp: タピオカって何？
         reading: タピオカってなに？
+        voice: male
         en: What's tapioca?
       - jp: ミカって誰？
         reading: ミカってだれ？

@@ -100,6 +100,7 @@ steps:
     answers:
       - jp: 映画、見ない？
         reading: えいが、みない？
+        voice: male
         en: Want to watch a film?
       - jp: 一緒に映画見ない？
         reading: いっしょにえいがみない？
@@ -109,8 +110,10 @@ steps:
         reading: えいがをみない？
       - jp: 映画、見ようよ。
         reading: えいが、みようよ。
+        voice: male
       - jp: じゃあ、映画見ない？
         reading: じゃあ、えいがみない？
+        voice: male
       - jp: 一緒に映画を見ない？
         reading: いっしょにえいがをみない？
   - type: quiz
@@ -138,6 +141,7 @@ steps:
     answers:
       - jp: いいね。行こう。
         reading: いいね。いこう。
+        voice: male
         en: Sounds good. Let's go.
       - jp: うん、行く。
         reading: うん、いく。
@@ -155,6 +159,7 @@ vocabulary:
   - slug: kuru
     word: 来る
     reading: くる
+    voice: male
     meanings:
       - to come
     example:
@@ -192,11 +197,13 @@ vocabulary:
   - slug: heya
     word: 部屋
     reading: へや
+    voice: male
     meanings:
       - room
     example:
       jp: いい部屋だね。
       reading: いいへやだね。
+      voice: male
       en: Nice room.
   - slug: kowai
     word: 怖い

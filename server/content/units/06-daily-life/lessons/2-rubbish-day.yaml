@@ -220,6 +220,7 @@ vocabulary:
   - slug: yoru-night
     word: 夜
     reading: よる
+    voice: male
     meanings:
       - night
       - evening

@@ -165,6 +165,7 @@ vocabulary:
   - slug: tsukuru
     word: 作る
     reading: つくる
+    voice: male
     meanings:
       - to make
       - to cook
@@ -198,6 +199,7 @@ vocabulary:
     example:
       jp: 冷蔵庫のプリン、食べた？
       reading: れいぞうこのプリン、たべた？
+      voice: male
       en: Did you eat the pudding in the fridge?
   - slug: suupaa
     word: スーパー

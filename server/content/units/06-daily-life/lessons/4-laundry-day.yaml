@@ -110,6 +110,7 @@ steps:
         reading: たべちゃった。
       - jp: ごめん、プリン、食べちゃった。
         reading: ごめん、プリン、たべちゃった。
+        voice: male
       - jp: ごめん、食べた。
         reading: ごめん、たべた。
   - type: quiz

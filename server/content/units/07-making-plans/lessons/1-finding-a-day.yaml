@@ -157,6 +157,7 @@ vocabulary:
   - slug: donichi
     word: 土日
     reading: どにち
+    voice: male
     meanings:
       - Saturday and Sunday
     example:

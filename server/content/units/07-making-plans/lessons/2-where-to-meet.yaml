@@ -147,6 +147,7 @@ vocabulary:
   - slug: shuugou
     word: 集合
     reading: しゅうごう
+    voice: male
     meanings:
       - gathering
       - meeting as a group
@@ -167,6 +168,7 @@ vocabulary:
   - slug: hiroba
     word: 広場
     reading: ひろば
+    voice: male
     meanings:
       - square
       - plaza

@@ -181,6 +181,7 @@ vocabulary:
     example:
       jp: 幹事は誰ですか。
       reading: かんじはだれですか。
+      voice: male
       en: Who's organising it?
   - slug: youi
     word: 用意

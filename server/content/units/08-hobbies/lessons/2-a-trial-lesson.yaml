@@ -160,6 +160,7 @@ vocabulary:
   - slug: keiken
     word: 経験
     reading: けいけん
+    voice: male
     meanings:
       - experience
     example:
@@ -178,6 +179,7 @@ vocabulary:
   - slug: narau
     word: 習う
     reading: ならう
+    voice: male
     meanings:
       - to learn
       - to take lessons in
@@ -207,6 +209,7 @@ vocabulary:
   - slug: sadou
     word: 茶道
     reading: さどう
+    voice: male
     meanings:
       - tea ceremony
     example:

@@ -80,6 +80,7 @@ steps:
     target:
       jp: 何か楽器弾ける？
       reading: なにかがっきひける？
+      voice: male
       en: Can you play any instruments?
     tip: Hold a silent beat in gakki. Gaki is a rude word for a child.
   - type: speak
@@ -215,6 +216,7 @@ vocabulary:
   - slug: onchi
     word: 音痴
     reading: おんち
+    voice: male
     meanings:
       - tone-deaf
     example:

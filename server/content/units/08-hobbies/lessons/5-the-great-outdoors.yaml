@@ -166,6 +166,7 @@ vocabulary:
   - slug: noboru
     word: 登る
     reading: のぼる
+    voice: male
     meanings:
       - to climb
     example:
@@ -203,6 +204,7 @@ vocabulary:
   - slug: ryukku
     word: リュック
     reading: リュック
+    voice: male
     meanings:
       - rucksack
     example:

@@ -200,6 +200,7 @@ vocabulary:
   - slug: meibutsu
     word: 名物
     reading: めいぶつ
+    voice: male
     meanings:
       - local speciality
     example:

@@ -180,6 +180,7 @@ vocabulary:
   - slug: henkou
     word: 変更
     reading: へんこう
+    voice: male
     meanings:
       - change
       - alteration
@@ -208,6 +209,7 @@ vocabulary:
   - slug: kuukou
     word: 空港
     reading: くうこう
+    voice: male
     meanings:
       - airport
     example:

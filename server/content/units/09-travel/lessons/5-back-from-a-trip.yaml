@@ -169,6 +169,7 @@ vocabulary:
     example:
       jp: 一人旅は気楽ですよ。
       reading: ひとりたびはきらくですよ。
+      voice: male
       en: Travelling alone is so easy-going.
   - slug: omoide
     word: 思い出
@@ -210,6 +211,7 @@ vocabulary:
   - slug: buji
     word: 無事
     reading: ぶじ
+    voice: male
     meanings:
       - safe and sound
     example:

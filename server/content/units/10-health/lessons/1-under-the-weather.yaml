@@ -69,6 +69,7 @@ steps:
     target:
       jp: 早めに病院に行ったほうがいいよ。
       reading: はやめにびょういんにいったほうがいいよ。
+      voice: male
       en: You'd better see a doctor sooner rather than later.
     tip: Byō is one sound, held long. Biyōin would send your friend to the hairdresser.
   - type: quiz
@@ -159,12 +160,14 @@ vocabulary:
   - slug: guai
     word: 具合
     reading: ぐあい
+    voice: male
     meanings:
       - condition
       - how one feels
     example:
       jp: 具合、どう？
       reading: ぐあい、どう？
+      voice: male
       en: How are you feeling?
   - slug: karada
     word: 体

@@ -143,6 +143,7 @@ vocabulary:
   - slug: nodo
     word: 喉
     reading: のど
+    voice: male
     meanings:
       - throat
     example:
@@ -198,6 +199,7 @@ vocabulary:
   - slug: zutsuu
     word: 頭痛
     reading: ずつう
+    voice: male
     meanings:
       - headache
     example:
@@ -207,6 +209,7 @@ vocabulary:
   - slug: memai
     word: めまい
     reading: めまい
+    voice: male
     meanings:
       - dizziness
     example:

@@ -171,6 +171,7 @@ vocabulary:
   - slug: zukizuki
     word: ずきずき
     reading: ずきずき
+    voice: male
     meanings:
       - throbbing
     example:
@@ -189,6 +190,7 @@ vocabulary:
   - slug: shippu
     word: 湿布
     reading: しっぷ
+    voice: male
     meanings:
       - pain relief patch
       - compress

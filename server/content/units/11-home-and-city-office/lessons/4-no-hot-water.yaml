@@ -152,6 +152,7 @@ vocabulary:
   - slug: kyuutouki
     word: 給湯器
     reading: きゅうとうき
+    voice: male
     meanings:
       - water heater
       - boiler
@@ -190,6 +191,7 @@ vocabulary:
   - slug: gyousha
     word: 業者
     reading: ぎょうしゃ
+    voice: male
     meanings:
       - contractor
       - tradesperson
@@ -200,6 +202,7 @@ vocabulary:
   - slug: shuuri
     word: 修理
     reading: しゅうり
+    voice: male
     meanings:
       - repair
     example:
@@ -209,6 +212,7 @@ vocabulary:
   - slug: hiyou
     word: 費用
     reading: ひよう
+    voice: male
     meanings:
       - cost
       - expense

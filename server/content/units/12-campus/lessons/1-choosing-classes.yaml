@@ -111,6 +111,7 @@ steps:
     answers:
       - jp: 学部、どこ？
         reading: がくぶ、どこ？
+        voice: male
         en: Which faculty are you in?
       - jp: 何学部？
         reading: なにがくぶ？
@@ -216,6 +217,7 @@ vocabulary:
   - slug: jugyou
     word: 授業
     reading: じゅぎょう
+    voice: male
     meanings:
       - class
       - lesson

@@ -140,6 +140,7 @@ vocabulary:
   - slug: shinnyuusei
     word: 新入生
     reading: しんにゅうせい
+    voice: male
     meanings:
       - new student
       - fresher

@@ -144,6 +144,7 @@ vocabulary:
   - slug: zemi
     word: ゼミ
     reading: ゼミ
+    voice: male
     meanings:
       - seminar group
     example:
@@ -181,6 +182,7 @@ vocabulary:
   - slug: teishutsu
     word: 提出
     reading: ていしゅつ
+    voice: male
     meanings:
       - handing in
     example:

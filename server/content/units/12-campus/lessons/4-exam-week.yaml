@@ -57,6 +57,7 @@ steps:
     target:
       jp: 試験の範囲、どこまでだっけ？
       reading: しけんのはんい、どこまでだっけ？
+      voice: male
       en: How much does the exam cover again?
     tip: Han'i is three beats, ha-n-i. Keep your tongue down so that it doesn't become ha-ni.
   - type: speak

@@ -67,6 +67,7 @@ steps:
     target:
       jp: 卒業したら、どうするつもり？
       reading: そつぎょうしたら、どうするつもり？
+      voice: male
       en: What do you plan to do after you graduate?
     tip: Start tsumori with the ts of cats, not with a plain s.
   - type: speak
@@ -159,6 +160,7 @@ vocabulary:
   - slug: sotsugyou
     word: 卒業
     reading: そつぎょう
+    voice: male
     meanings:
       - graduation
     example:
@@ -205,6 +207,7 @@ vocabulary:
   - slug: senkou
     word: 専攻
     reading: せんこう
+    voice: male
     meanings:
       - main subject of study
     example:

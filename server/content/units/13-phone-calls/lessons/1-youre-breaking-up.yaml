@@ -206,6 +206,7 @@ vocabulary:
   - slug: kengai
     word: 圏外
     reading: けんがい
+    voice: male
     meanings:
       - out of range
       - no service

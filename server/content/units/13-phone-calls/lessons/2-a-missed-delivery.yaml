@@ -161,6 +161,7 @@ vocabulary:
   - slug: denpyou
     word: 伝票
     reading: でんぴょう
+    voice: male
     meanings:
       - slip
       - docket

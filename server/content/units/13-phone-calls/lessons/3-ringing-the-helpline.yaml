@@ -210,6 +210,7 @@ vocabulary:
   - slug: tenmetsu
     word: 点滅
     reading: てんめつ
+    voice: male
     meanings:
       - flashing
       - blinking

@@ -221,6 +221,7 @@ vocabulary:
   - slug: rusuden
     word: 留守電
     reading: るすでん
+    voice: male
     meanings:
       - voicemail
     example:

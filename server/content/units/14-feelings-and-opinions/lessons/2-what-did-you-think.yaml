@@ -141,6 +141,7 @@ vocabulary:
   - slug: kandou
     word: 感動
     reading: かんどう
+    voice: male
     meanings:
       - being moved
     example:

@@ -176,6 +176,7 @@ vocabulary:
     example:
       jp: うちの猫、わがままなんだ。
       reading: うちのねこ、わがままなんだ。
+      voice: male
       en: My cat is so spoilt.
   - slug: genkai
     word: 限界

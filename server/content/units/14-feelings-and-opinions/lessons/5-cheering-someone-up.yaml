@@ -152,6 +152,7 @@ vocabulary:
   - slug: kokuhaku
     word: 告白
     reading: こくはく
+    voice: male
     meanings:
       - declaring your feelings
       - confession
@@ -171,6 +172,7 @@ vocabulary:
   - slug: yuuki
     word: 勇気
     reading: ゆうき
+    voice: male
     meanings:
       - courage
     example:

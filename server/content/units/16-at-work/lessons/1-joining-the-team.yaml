@@ -60,6 +60,7 @@ steps:
     target:
       jp: このたび、営業部に配属されました。
       reading: このたび、えいぎょうぶにはいぞくされました。
+      voice: male
       en: I have just been assigned to Sales.
     tip: 'Eigyō is two long sounds in a row: e-e-gyo-o.'
   - type: speak
@@ -150,6 +151,7 @@ vocabulary:
   - slug: chourei
     word: 朝礼
     reading: ちょうれい
+    voice: male
     meanings:
       - morning meeting
     example:
@@ -177,6 +179,7 @@ vocabulary:
   - slug: keiri
     word: 経理
     reading: けいり
+    voice: male
     meanings:
       - accounts
       - accounting
@@ -197,6 +200,7 @@ vocabulary:
   - slug: hikitsugu
     word: 引き継ぐ
     reading: ひきつぐ
+    voice: male
     meanings:
       - to take over
       - to hand over
@@ -216,12 +220,14 @@ vocabulary:
   - slug: gyoumu
     word: 業務
     reading: ぎょうむ
+    voice: male
     meanings:
       - duties
       - work
     example:
       jp: 本日の業務は終了いたしました。
       reading: ほんじつのぎょうむはしゅうりょういたしました。
+      voice: male
       en: We have closed for the day.
   - slug: haizoku
     word: 配属

@@ -150,6 +150,7 @@ vocabulary:
   - slug: gidai
     word: 議題
     reading: ぎだい
+    voice: male
     meanings:
       - agenda item
     example:

@@ -151,6 +151,7 @@ vocabulary:
   - slug: zangyou
     word: 残業
     reading: ざんぎょう
+    voice: male
     meanings:
       - overtime
     example:
@@ -169,6 +170,7 @@ vocabulary:
   - slug: shutchou
     word: 出張
     reading: しゅっちょう
+    voice: male
     meanings:
       - business trip
     example:

@@ -166,6 +166,7 @@ vocabulary:
   - slug: sewa
     word: 世話
     reading: せわ
+    voice: male
     meanings:
       - looking after
       - care
@@ -194,6 +195,7 @@ vocabulary:
   - slug: tsuideni
     word: ついでに
     reading: ついでに
+    voice: male
     meanings:
       - while you're at it
     example:

@@ -152,6 +152,7 @@ vocabulary:
   - slug: futegiwa
     word: 不手際
     reading: ふてぎわ
+    voice: male
     meanings:
       - mishandling
       - blunder
@@ -199,6 +200,7 @@ vocabulary:
   - slug: teisei
     word: 訂正
     reading: ていせい
+    voice: male
     meanings:
       - correction
     example:

@@ -206,6 +206,7 @@ vocabulary:
   - slug: heisha
     word: 弊社
     reading: へいしゃ
+    voice: male
     meanings:
       - our company (humble)
     example:

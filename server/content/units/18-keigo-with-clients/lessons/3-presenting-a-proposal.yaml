@@ -142,6 +142,7 @@ vocabulary:
   - slug: gaiyou
     word: 概要
     reading: がいよう
+    voice: male
     meanings:
       - outline
       - overview

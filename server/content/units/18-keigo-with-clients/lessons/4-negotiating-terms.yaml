@@ -213,6 +213,7 @@ vocabulary:
   - slug: nouhin
     word: 納品
     reading: のうひん
+    voice: male
     meanings:
       - delivery of goods
     example:
@@ -222,6 +223,7 @@ vocabulary:
   - slug: ryoushou
     word: 了承
     reading: りょうしょう
+    voice: male
     meanings:
       - understanding
       - consent

@@ -19,8 +19,10 @@ MIN_PASSING_SHARE = 0.97
 MAX_PITCH_HINT_SHARE = 0.1
 # A whole tone, which is well above the pitch tracker's error on synthetic speech.
 MIN_AUDIBLE_SEMITONES = 2.0
-# A question's vowel outlasts its aligned end by up to this much, and a pause of 0.24 s follows.
-_QUESTION_MARGIN_SECONDS = 0.15
+# Half of the synthesiser's shortest pause after a question.
+_HALF_PAUSE_SECONDS = 0.12
+# Longer than most morae, and shorter than a mora with that pause.
+_LAST_MORA_SECONDS = 0.3
 
 
 @dataclass(frozen=True)
@@ -114,8 +116,18 @@ def _build_line_utterance(line: Line) -> Utterance:
 
 
 def _find_phrase_end(analysis: SpeechAnalysis, phrase_index: int) -> int:
-    ends = [mora.end_seconds for mora in analysis.morae if mora.phrase_index == phrase_index]
-    return round((max(ends, default=0) + _QUESTION_MARGIN_SECONDS) * SAMPLE_RATE)
+    """Return a sample index in the pause after a phrase.
+
+    The alignment gives the pause to the mora on either side of it, which makes one of the two
+    estimates too early.
+    """
+    starts = [mora.start_seconds for mora in analysis.morae if mora.phrase_index == phrase_index]
+    next_starts = [it.start_seconds for it in analysis.morae if it.phrase_index > phrase_index]
+    seconds = max(
+        max(starts, default=0) + _LAST_MORA_SECONDS,
+        min(next_starts, default=0) - _HALF_PAUSE_SECONDS,
+    )
+    return round(seconds * SAMPLE_RATE)
 
 
 def _list_target_morae(analysis: SpeechAnalysis) -> list[MoraFeedback]:
