@@ -49,7 +49,7 @@ test("a different sentence scores low", async ({ page }) => {
 test("acceptance 6: a recording of half a second is refused and not stored", async ({ page }) => {
   const uploadUrls = collectUploads(page);
 
-  // The helper needs about 300 ms to notice that recording has started.
+  // recordClip needs about 300 ms to notice that recording has started.
   await recordClip(page, "hai.flac", 200);
 
   await expect(page.getByText("Too short, hold to speak")).toBeVisible();

@@ -9,7 +9,7 @@ from hanaseba.speech.alignment import AlignedMora, Alignment
 from hanaseba.speech.edits import Edit, EditKind
 from hanaseba.speech.mora_feedback import list_spoken_morae
 from hanaseba.speech.timeline import Timeline
-from hanaseba.speech.word_feedback import describe_slip, list_spoken_words
+from hanaseba.speech.word_feedback import describe_slip, describe_slips, list_spoken_words
 
 
 def align_evenly(text):
@@ -138,3 +138,20 @@ def test_set_phrase_is_narrowed_to_the_part_with_the_slip():
     issue = describe("おはようございます", Edit(EditKind.SHORTENED_VOWEL, 3, 4, ()))
 
     assert (issue.span, issue.start_offset, issue.end_offset) == ("おはよ", 0, 4)
+
+
+def test_missing_particle_after_a_bracket_is_shown_with_its_word():
+    issue = describe("「雨」が好き", Edit(EditKind.DROPPED_PARTICLE, 2, 3, ()))
+
+    assert (issue.span, issue.suggestion) == ("あめ", "あめが")
+    assert (issue.start_offset, issue.end_offset) == (1, 4)
+
+
+def test_same_slip_twice_in_one_word_is_one_issue():
+    slips = [Edit(EditKind.DROPPED_NASAL, 1, 2, ()), Edit(EditKind.DROPPED_NASAL, 3, 4, ())]
+    alignment = align_evenly("簡単")
+    words = list_spoken_words(alignment.utterance, list_spoken_morae(alignment, slips))
+
+    issues = describe_slips(slips, alignment, words, Timeline(np.arange(200) / 100))
+
+    assert [(issue.span, issue.suggestion) for issue in issues] == [("かた", "かんたん")]

@@ -30,7 +30,8 @@ class SpeechAnalyser:
     ) -> SpeechAnalysis:
         """Judges samples against the closest of targets, or transcribes them if there is none.
 
-        Raises ValueError for a target that has nothing to pronounce or whose overrides do not fit.
+        Raises ValueError for a target that is too long, has nothing to pronounce or whose overrides
+        do not fit. Silent samples give NO_SPEECH before targets are validated.
         """
         if not has_speech_dynamics(samples):
             return _build_plain_analysis(samples, AnalysisOutcome.NO_SPEECH)

@@ -120,7 +120,7 @@ def is_paused_after(alignment: Alignment, position: int) -> bool:
     return not is_inside or morae[position].end_frame < morae[position + 1].start_frame - 0.5
 
 
-def _may_draw_out(alignment: Alignment, position: int) -> bool:
+def _may_lengthen_vowel(alignment: Alignment, position: int) -> bool:
     """Speakers hold the end of a phrase at will, as in そうですねー, but not a lone noun's."""
     words = [word for word in alignment.utterance.words if word.reading]
     free_endings = ("感動詞",) if len(words) == 1 else ("感動詞", "助詞", "助動詞")
@@ -191,7 +191,7 @@ def _list_insertions(alignment: Alignment, position: int) -> Iterator[Edit]:
         last_phone in VOWELS
         and last_phone != next_phone
         and not is_long
-        and not _may_draw_out(alignment, position)
+        and not _may_lengthen_vowel(alignment, position)
     ):
         yield Edit(EditKind.LENGTHENED_VOWEL, after, after, (LONG_VOWEL,))
     for mora in (*_list_audible_syllables(alignment, position), *_VOWEL_MORAE):
@@ -203,7 +203,7 @@ def _list_glide_edits(alignment: Alignment, position: int) -> Iterator[Edit]:
     """Lists びょ said as びよ, and the reverse."""
     spelling = [aligned.mora.pronunciation for aligned in alignment.morae[position : position + 2]]
     for small, full_size in _GLIDE_MORAE.items():
-        if spelling[0].endswith(small) and spelling[0][0] not in "デ":
+        if spelling[0].endswith(small) and spelling[0][0] != "デ":
             yield Edit(EditKind.SPLIT_GLIDE, position, position + 1, (spelling[0][0], full_size))
         elif spelling[1:] == [full_size] and spelling[0] + small in MORA_PHONES:
             yield Edit(EditKind.MERGED_GLIDE, position, position + 2, (spelling[0] + small,))
@@ -215,9 +215,9 @@ def _list_particle_edits(alignment: Alignment, position: int) -> Iterator[Edit]:
     if not is_sentence_particle(word) or aligned.index != word.start_mora_index:
         return
     end = position + word.end_mora_index - word.start_mora_index
-    own = "".join(other.mora.pronunciation for other in alignment.morae[position:end])
+    expected = "".join(other.mora.pronunciation for other in alignment.morae[position:end])
     for particle in PARTICLES:
-        if particle != own:
+        if particle != expected:
             yield Edit(EditKind.WRONG_PARTICLE, position, end, tuple(split_morae(particle)))
 
 

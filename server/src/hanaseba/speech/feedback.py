@@ -8,11 +8,11 @@ from hanaseba.speech.front_end import Frames
 from hanaseba.speech.mora_feedback import SpokenMora, list_spoken_morae
 from hanaseba.speech.pitch.feedback import analyse_pitch
 from hanaseba.speech.scoring import Match, compute_score
-from hanaseba.speech.slip_detection import find_suspects
+from hanaseba.speech.slip_detection import find_probable_edits
 from hanaseba.speech.timeline import Timeline
 from hanaseba.speech.word_feedback import (
     describe_skipped_words,
-    describe_slip,
+    describe_slips,
     list_spoken_words,
     write_transcript,
 )
@@ -22,13 +22,13 @@ def build_feedback(
     samples: Samples, frames: Frames, alignment: Alignment, match: Match, target_index: int
 ) -> SpeechAnalysis:
     timeline = frames.timeline
-    suspects = find_suspects(frames, alignment)
-    slips = [suspect.edit for suspect in suspects if suspect.confidence > 0]
+    scored_edits = find_probable_edits(frames, alignment)
+    slips = [scored_edit.edit for scored_edit in scored_edits if scored_edit.confidence > 0]
     spoken_morae = list_spoken_morae(alignment, slips)
     words = list_spoken_words(alignment.utterance, spoken_morae)
     corrections = [
         *describe_skipped_words(alignment, words, timeline),
-        *(describe_slip(slip, alignment, words, timeline) for slip in slips),
+        *describe_slips(slips, alignment, words, timeline),
     ]
 
     morae = [_describe_mora(spoken, timeline) for spoken in spoken_morae]
@@ -52,7 +52,7 @@ def build_feedback(
     return SpeechAnalysis(
         outcome=AnalysisOutcome.MATCHED,
         transcript=write_transcript(words),
-        score=compute_score(match, suspects),
+        score=compute_score(match, scored_edits),
         issues=[*corrections, *pitch_hints, *find_fluency_issues(frames, alignment, words)],
         target_index=target_index,
         morae=morae,

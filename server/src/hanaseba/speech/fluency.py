@@ -9,7 +9,7 @@ from hanaseba.japanese.grouping import is_phrase_start
 from hanaseba.speech.alignment import AlignedMora, Alignment, Segment
 from hanaseba.speech.front_end import Frames
 from hanaseba.speech.phones import BLANK_COLUMN, GEMINATE, PAUSE, TRANSITIONS
-from hanaseba.speech.word_feedback import SpokenWord, build_issue, find_word
+from hanaseba.speech.word_feedback import SpokenWord, build_issue, find_word_index
 
 # Longer than any consonant of careful speech, so that only a hesitation is reported.
 _MIN_PAUSE_SECONDS = 0.6
@@ -34,8 +34,8 @@ def list_extra_phones(frames: Frames, pause: Segment) -> list[str]:
 def find_fluency_issues(
     frames: Frames, alignment: Alignment, words: Sequence[SpokenWord]
 ) -> list[Issue]:
-    def describe(code: str, note: str, first: AlignedMora, last: AlignedMora) -> Issue:
-        covered = words[find_word(words, first.mora) : find_word(words, last.mora) + 1]
+    def build_fluency_issue(code: str, note: str, first: AlignedMora, last: AlignedMora) -> Issue:
+        covered = words[find_word_index(words, first.mora) : find_word_index(words, last.mora) + 1]
         return build_issue(IssueType.FLUENCY, code, note, covered, frames.timeline)
 
     morae = alignment.morae
@@ -47,12 +47,12 @@ def find_fluency_issues(
         before, after = morae[max(position - 1, 0)], morae[position]
         seconds = frames.timeline.measure_seconds(pause.start_frame, pause.end_frame)
         if _is_restart(list_extra_phones(frames, pause), morae, position):
-            issues.append(describe("restart", _RESTART_NOTE, after, after))
+            issues.append(build_fluency_issue("restart", _RESTART_NOTE, after, after))
         elif seconds > _MIN_PAUSE_SECONDS and _is_inside_phrase(alignment, before, after):
-            issues.append(describe("pause", _PAUSE_NOTE, before, after))
+            issues.append(build_fluency_issue("pause", _PAUSE_NOTE, before, after))
     seconds = sum(frames.timeline.measure_seconds(it.start_frame, it.end_frame) for it in morae)
     if len(morae) >= _MIN_MORAE_FOR_RATE and len(morae) < _MIN_MORAE_PER_SECOND * seconds:
-        issues.append(describe("slow_speech", _SLOW_NOTE, morae[0], morae[-1]))
+        issues.append(build_fluency_issue("slow_speech", _SLOW_NOTE, morae[0], morae[-1]))
     return issues
 
 

@@ -53,7 +53,6 @@ _PHONES_BY_CLASS = {
     GEMINATE: GEMINATE,
     PAUSE: PAUSE,
 }
-PHONE_CLASSES = tuple(_PHONES_BY_CLASS)
 _CLASSES_BY_PHONE = {
     phone: name for name, phones in _PHONES_BY_CLASS.items() for phone in phones.split()
 }

@@ -8,7 +8,7 @@ from hanaseba.speech.alignment import Alignment
 from hanaseba.speech.fluency import list_extra_phones
 from hanaseba.speech.front_end import Frames
 from hanaseba.speech.phones import PAUSE
-from hanaseba.speech.slip_detection import Suspect
+from hanaseba.speech.slip_detection import ScoredEdit
 
 # On the fit split the mismatch per mora is below 3 for 92% of correct sentences, which these
 # values score at 87, and around 10 for unrelated text.
@@ -52,6 +52,6 @@ def measure_match(frames: Frames, alignment: Alignment) -> Match:
     return Match(fit * phone_count / (phone_count + excess_count), coverage)
 
 
-def compute_score(match: Match, suspects: Sequence[Suspect] = ()) -> int:
-    factors = (1 - _SLIP_COST * (1 + math.tanh(it.confidence)) / 2 for it in suspects)
+def compute_score(match: Match, scored_edits: Sequence[ScoredEdit] = ()) -> int:
+    factors = (1 - _SLIP_COST * (1 + math.tanh(it.confidence)) / 2 for it in scored_edits)
     return round(100 * match.similarity * match.coverage * math.prod(factors))

@@ -14,13 +14,13 @@ _MIN_CONFIDENCE = -3.0
 
 
 @dataclass(frozen=True)
-class Suspect:
+class ScoredEdit:
     edit: Edit
     # Log-odds relative to the reporting threshold: a positive value is reported as a slip.
     confidence: float
 
 
-def find_suspects(frames: Frames, alignment: Alignment) -> list[Suspect]:
+def find_probable_edits(frames: Frames, alignment: Alignment) -> list[ScoredEdit]:
     """Returns the likeliest edit of each neighbourhood, most confident first."""
     candidates = list_candidates(alignment, range(len(alignment.morae)))
     features = extract_features(frames, alignment, candidates)
@@ -32,23 +32,23 @@ def find_suspects(frames: Frames, alignment: Alignment) -> list[Suspect]:
             (float(it), candidates[i]) for i, it in zip(indices, confidences, strict=True)
         ]
 
-    suspects = []
+    scored_edits = []
     remaining.sort(key=lambda item: -item[0])
     while remaining and remaining[0][0] > _MIN_CONFIDENCE:
         confidence, best = remaining[0]
-        rivals = [it for _, it in remaining if it.edit.is_adjacent(best.edit)]
-        edit = _name_edit(best, rivals)
-        suspects.append(Suspect(edit, confidence))
+        adjacent_candidates = [it for _, it in remaining if it.edit.is_adjacent(best.edit)]
+        edit = _choose_edit(best, adjacent_candidates)
+        scored_edits.append(ScoredEdit(edit, confidence))
         remaining = [
             (other_confidence, it)
             for other_confidence, it in remaining[1:]
-            if it not in rivals and not it.edit.is_adjacent(edit)
+            if it not in adjacent_candidates and not it.edit.is_adjacent(edit)
         ]
-    return suspects
+    return scored_edits
 
 
-def _name_edit(best: Candidate, rivals: list[Candidate]) -> Edit:
+def _choose_edit(best: Candidate, adjacent_candidates: list[Candidate]) -> Edit:
     """The classifier says that a sound was wrong, and the acoustic model says which was made."""
     if get_family(best.edit) != Family.SOUND:
         return best.edit
-    return max(rivals, key=lambda it: it.margin).edit
+    return max(adjacent_candidates, key=lambda it: it.margin).edit

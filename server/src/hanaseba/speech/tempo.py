@@ -13,7 +13,7 @@ from hanaseba.speech.phones import BLANK_COLUMN
 
 # The median interval between transitions in native read speech.
 _NATIVE_PHONE_FRAMES = 7.0
-# Shorter intervals are rival tokens of one transition, and longer ones are pauses.
+# Shorter intervals are competing tokens of one transition, and longer ones are pauses.
 _MIN_PHONE_FRAMES, _MAX_PHONE_FRAMES = 3, 40
 
 _HOP_SAMPLES = 200

@@ -89,7 +89,7 @@ def _split_by_phrase(word: SpokenWord) -> list[SpokenWord]:
     return parts
 
 
-def find_word(words: Sequence[SpokenWord], mora: Mora) -> int:
+def find_word_index(words: Sequence[SpokenWord], mora: Mora) -> int:
     """Returns the index of the word that has mora. Equal morae can occur in several words."""
     return next(i for i, word in enumerate(words) if any(it.mora is mora for it in word.morae))
 
@@ -102,14 +102,22 @@ def write_transcript(words: Sequence[SpokenWord]) -> str:
     )
 
 
+def describe_slips(
+    slips: Sequence[Edit], alignment: Alignment, words: Sequence[SpokenWord], timeline: Timeline
+) -> list[Issue]:
+    """Returns the distinct issues: the same slip twice in one word gives two equal ones."""
+    issues = [describe_slip(slip, alignment, words, timeline) for slip in slips]
+    return [issue for index, issue in enumerate(issues) if issue not in issues[:index]]
+
+
 def describe_slip(
     slip: Edit, alignment: Alignment, words: Sequence[SpokenWord], timeline: Timeline
 ) -> Issue:
-    start = find_word(words, alignment.morae[slip.position].mora)
-    end = find_word(words, alignment.morae[slip.end - 1].mora) + 1
+    start = find_word_index(words, alignment.morae[slip.position].mora)
+    end = find_word_index(words, alignment.morae[slip.end - 1].mora) + 1
     # A missing particle has no text or sound of its own, so it is shown with the word before it.
     if slip.kind == EditKind.DROPPED_PARTICLE:
-        start = max(start - 1, 0)
+        start = max((index for index in range(start) if words[index].morae), default=start)
     code = ISSUE_CODES[slip.kind]
     issue_type = IssueType.GRAMMAR if code == "particle" else IssueType.PRONUNCIATION
     note = write_note(slip, alignment.morae)

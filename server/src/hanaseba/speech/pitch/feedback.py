@@ -74,7 +74,7 @@ def _mark_fall(morae: Sequence[str], accent_position: int) -> str:
 
 def _write_note(morae: Sequence[str], accent_position: int) -> str:
     if accent_position == 0:
-        return "Start a little low, step up, then stay level. Don't stress any beat."
+        return "Start a little low, step up, then stay level. Don’t stress any beat."
     high_part = "".join(morae[:accent_position])
     label = f"{high_part} ({convert_kana_to_romaji(high_part)})"
     if accent_position == 1:
