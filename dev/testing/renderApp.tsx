@@ -1,3 +1,4 @@
+import { CommonActions } from "@react-navigation/native";
 import { act, render, screen } from "@testing-library/react-native";
 
 import { App } from "@/App";
@@ -19,7 +20,7 @@ export async function renderApp({ route, prepare, ...contextOptions }: Options =
   await render(<App services={context.services} />);
   if (route) {
     await screen.findByRole("tab", { name: "Today" });
-    await act(() => navigationRef.navigate(route[0], route[1]));
+    await act(() => navigationRef.dispatch(CommonActions.navigate(route[0], route[1])));
   }
   return context;
 }
