@@ -26,6 +26,7 @@
   casual:
     jp: ここ、座っていい？
     reading: ここ、すわっていい？
+    voice: male
   polite:
     jp: ここ、座ってもいいですか。
     reading: ここ、すわってもいいですか。
@@ -117,6 +118,7 @@
   casual:
     jp: 肉、だめなんだ。
     reading: にく、だめなんだ。
+    voice: male
   polite:
     jp: 肉は食べられません。
     reading: にくはたべられません。
@@ -129,6 +131,7 @@
   casual:
     jp: 嫌いな食べ物、ある？
     reading: きらいなたべもの、ある？
+    voice: male
   polite:
     jp: 苦手な食べ物はありますか。
     reading: にがてなたべものはありますか。

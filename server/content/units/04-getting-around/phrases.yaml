@@ -14,6 +14,7 @@
   casual:
     jp: 駅、どっち？
     reading: えき、どっち？
+    voice: male
   polite:
     jp: 駅はどっちですか。
     reading: えきはどっちですか。
@@ -147,6 +148,7 @@
   casual:
     jp: 終電、何時？
     reading: しゅうでん、なんじ？
+    voice: male
   polite:
     jp: 終電は何時ですか。
     reading: しゅうでんはなんじですか。
@@ -158,9 +160,11 @@
   casual:
     jp: ここ、座って。
     reading: ここ、すわって。
+    voice: male
   polite:
     jp: どうぞ、座ってください。
     reading: どうぞ、すわってください。
+    voice: male
   formal:
     jp: よろしければ、おかけください。
 - intent: say-getting-off

@@ -103,9 +103,11 @@
   polite:
     jp: もうご飯は食べましたか。
     reading: もうごはんはたべましたか。
+    voice: male
   formal:
     jp: お食事はもうお済みですか。
     reading: おしょくじはもうおすみですか。
+    voice: male
 - intent: announce-meal
   meaning: The meal is ready.
   casual:

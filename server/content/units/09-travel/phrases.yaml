@@ -58,6 +58,7 @@
   casual:
     jp: この辺、何が有名？
     reading: このへん、なにがゆうめい？
+    voice: male
   polite:
     jp: この辺の見どころはどこですか。
     reading: このへんのみどころはどこですか。

@@ -36,6 +36,7 @@
   casual:
     jp: 熱、出ちゃった。
     reading: ねつ、でちゃった。
+    voice: male
   polite:
     jp: 熱があるんです。
     reading: ねつがあるんです。
@@ -78,6 +79,7 @@
   casual:
     jp: 病院、行きなよ。
     reading: びょういん、いきなよ。
+    voice: male
   polite:
     jp: 病院に行ったほうがいいですよ。
     reading: びょういんにいったほうがいいですよ。

@@ -189,6 +189,7 @@
   casual:
     jp: 卒業おめでとう！
     reading: そつぎょうおめでとう！
+    voice: male
   polite:
     jp: 卒業おめでとうございます。
     reading: そつぎょうおめでとうございます。

@@ -43,6 +43,7 @@
   meaning: I'm disappointed.
   casual:
     jp: がっかりだよ。
+    voice: male
   polite:
     jp: 正直、がっかりしました。
     reading: しょうじき、がっかりしました。
@@ -127,6 +128,7 @@
   casual:
     jp: 何とも言えないなあ。
     reading: なんともいえないなあ。
+    voice: male
   polite:
     jp: どちらとも言えません。
     reading: どちらともいえません。
@@ -166,6 +168,7 @@
   formal:
     jp: お気持ち、お察しいたします。
     reading: おきもち、おさっしいたします。
+    voice: male
 - intent: feeling-dont-lose-heart
   meaning: Don't lose heart.
   casual:

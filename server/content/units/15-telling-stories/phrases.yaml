@@ -79,6 +79,7 @@
   polite:
     jp: 簡単に言うと、こうなんです。
     reading: かんたんにいうと、こうなんです。
+    voice: male
   formal:
     jp: かいつまんで申し上げます。
     reading: かいつまんでもうしあげます。

@@ -57,6 +57,7 @@ steps:
         reading: さむいですね。
         en: Cold, isn't it?
       - jp: いいですね。
+        voice: male
         en: That's nice, isn't it?
   - type: speak
     slug: nice-weather
@@ -151,6 +152,7 @@ vocabulary:
     accent_position: 0
     example:
       jp: サムさん、こんばんは。
+      voice: male
       en: Good evening, Sam.
   - slug: hai
     word: はい

@@ -220,6 +220,7 @@ vocabulary:
     example:
       jp: いいえ、違います。
       reading: いいえ、ちがいます。
+      voice: male
       en: No, that's not right.
   - slug: yoroshiku
     word: よろしく

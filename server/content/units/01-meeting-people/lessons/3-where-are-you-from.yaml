@@ -205,6 +205,7 @@ vocabulary:
     example:
       jp: わあ、上手ですね。
       reading: わあ、じょうずですね。
+      voice: male
       en: Wow, you're good.
   - slug: madamada
     word: まだまだ

@@ -138,6 +138,7 @@ steps:
       - jp: 食べる。
         reading: たべる。
       - jp: うん、ありがとう。
+        voice: male
       - jp: うん、食べたい。
         reading: うん、たべたい。
       - jp: うん、食べるよ。

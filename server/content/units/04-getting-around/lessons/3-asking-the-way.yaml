@@ -109,6 +109,7 @@ steps:
         reading: このみちをまっすぐいって、ひだりです。
       - jp: まっすぐ行って、左に行ってください。
         reading: まっすぐいって、ひだりにいってください。
+        voice: male
   - type: quiz
     slug: distance
     audio:

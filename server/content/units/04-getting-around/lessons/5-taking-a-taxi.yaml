@@ -109,6 +109,7 @@ steps:
         reading: くうこうにいきたいんですけど。
       - jp: 空港まで。
         reading: くうこうまで。
+        voice: male
       - jp: 空港に行きたいです。
         reading: くうこうにいきたいです。
   - type: quiz

@@ -138,6 +138,7 @@ steps:
         reading: えっ、ほんとう？
       - jp: えっ、ほんと？
       - jp: へえ、すごい！
+        voice: male
       - jp: うそ！
       - jp: 本当？
         reading: ほんとう？

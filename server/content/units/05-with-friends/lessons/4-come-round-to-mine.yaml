@@ -174,6 +174,7 @@ vocabulary:
     example:
       jp: この映画、前に見たっけ？
       reading: このえいが、まえにみたっけ？
+      voice: male
       en: Have we seen this film before?
   - slug: minna
     word: みんな

@@ -218,6 +218,7 @@ vocabulary:
     example:
       jp: この牛乳、いつ買ったっけ？
       reading: このぎゅうにゅう、いつかったっけ？
+      voice: male
       en: When did we buy this milk again?
   - slug: tamanegi
     word: 玉ねぎ

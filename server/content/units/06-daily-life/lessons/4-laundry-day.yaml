@@ -104,10 +104,13 @@ steps:
         accent: ごめん/た'べちゃった
       - jp: 食べちゃった。ごめん。
         reading: たべちゃった。ごめん。
+        voice: male
       - jp: ごめんね、食べちゃった。
         reading: ごめんね、たべちゃった。
+        voice: male
       - jp: 食べちゃった。
         reading: たべちゃった。
+        voice: male
       - jp: ごめん、プリン、食べちゃった。
         reading: ごめん、プリン、たべちゃった。
         voice: male

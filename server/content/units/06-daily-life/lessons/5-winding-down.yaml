@@ -188,6 +188,7 @@ vocabulary:
     example:
       jp: 朝、シャワーを浴びます。
       reading: あさ、シャワーをあびます。
+      voice: male
       en: I shower in the morning.
   - slug: sumaho
     word: スマホ

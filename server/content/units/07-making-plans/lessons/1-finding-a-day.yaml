@@ -113,8 +113,10 @@ steps:
         en: Are you free tomorrow?
       - jp: 明日、暇？
         reading: あした、ひま？
+        voice: male
       - jp: 明日、時間ある？
         reading: あした、じかんある？
+        voice: male
       - jp: 明日は空いてる？
         reading: あしたはあいてる？
       - jp: 明日は暇？

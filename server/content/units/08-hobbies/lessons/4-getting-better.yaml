@@ -119,6 +119,7 @@ steps:
         reading: どっちがかったの？
       - jp: 誰が勝った？
         reading: だれがかった？
+        voice: male
       - jp: 試合、どっちが勝った？
         reading: しあい、どっちがかった？
       - jp: 誰が勝ったの？

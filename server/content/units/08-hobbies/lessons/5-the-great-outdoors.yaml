@@ -191,6 +191,7 @@ vocabulary:
     example:
       jp: ここ、景色いいね。
       reading: ここ、けしきいいね。
+      voice: male
       en: Nice view from here.
   - slug: kouyou
     word: 紅葉

@@ -101,6 +101,7 @@ steps:
         en: Window, please.
       - jp: 窓側がいいです。
         reading: まどがわがいいです。
+        voice: male
       - jp: 窓側をお願いします。
         reading: まどがわをおねがいします。
       - jp: 窓側にします。

@@ -203,6 +203,7 @@ vocabulary:
     example:
       jp: 奨学金、申し込んだ？
       reading: しょうがくきん、もうしこんだ？
+      voice: male
       en: Have you applied for the scholarship?
   - slug: senkou
     word: 専攻

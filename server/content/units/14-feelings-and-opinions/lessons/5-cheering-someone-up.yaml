@@ -159,6 +159,7 @@ vocabulary:
     example:
       jp: どっちから告白したの？
       reading: どっちからこくはくしたの？
+      voice: male
       en: Who asked who out?
   - slug: koukai
     word: 後悔

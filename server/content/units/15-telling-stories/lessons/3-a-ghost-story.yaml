@@ -56,6 +56,7 @@ steps:
         en: The moment I turned round, the sound stopped.
       - jp: 顔を見たとたん、ぞっとしたよ。
         reading: かおをみたとたん、ぞっとしたよ。
+        voice: male
         en: The moment I saw the face, my blood ran cold.
   - type: speak
     slug: dead-of-night

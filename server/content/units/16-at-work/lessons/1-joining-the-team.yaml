@@ -51,6 +51,7 @@ steps:
         en: I am being transferred to Osaka.
       - jp: 私が業務を引き継ぐことになりました。
         reading: わたくしがぎょうむをひきつぐことになりました。
+        voice: male
         en: I will be taking over the work.
       - jp: 来月から研修を受けることになりました。
         reading: らいげつからけんしゅうをうけることになりました。
