@@ -10,18 +10,12 @@ import uvicorn
 
 from dev import logins
 from dev.dictionary_import import run_dictionary_import
-from dev.mailer import ConsoleMailer
 from dev.preparation import check_redis, prepare_database
-from dev.purchases import FakePurchaseVerifier
+from dev.services import create_dev_services
 from dev.settings import DevSettings
-from dev.voices import create_dev_synthesiser
 from hanaseba.app import create_app
-from hanaseba.dialogue.factory import PartnerSettings, create_partner
-from hanaseba.dialogue.library import load_dialogue_library
 from hanaseba.logs import configure_logging
-from hanaseba.services import Services
 from hanaseba.settings import SERVER_DIRECTORY, load_settings
-from hanaseba.task_queue import CeleryTaskQueue, create_celery
 
 
 @contextmanager
@@ -43,16 +37,7 @@ def run_worker(settings: DevSettings) -> Iterator[None]:
 def run_server(settings: DevSettings) -> None:
     check_redis(settings)
     prepare_database(settings)
-    dialogue_library = load_dialogue_library(settings.content_directory)
-    services = Services(
-        settings=settings,
-        mailer=ConsoleMailer(settings.data_directory / "mail"),
-        synthesiser=create_dev_synthesiser(settings.female_voice_path, settings.male_voice_path),
-        task_queue=CeleryTaskQueue(create_celery(settings)),
-        purchase_verifier=FakePurchaseVerifier(),
-        dialogue_library=dialogue_library,
-        partner=create_partner(dialogue_library, load_settings(PartnerSettings)),
-    )
+    services = create_dev_services(settings)
     configure_logging()
     print(
         f"Test logins: {logins.FREE_EMAIL} and {logins.SUBSCRIBED_EMAIL}, "

@@ -1,27 +1,12 @@
 import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
-import { ATTEMPT, LESSON, PROGRESS } from "@dev/api/course";
-import { createErrorResponse, defineRoute } from "@dev/api/inMemoryApi";
+import { LESSON } from "@dev/api/course";
+import { defineRoute } from "@dev/api/inMemoryApi";
 import { holdRecordButton, pressButton } from "@dev/testing/actions";
 import { renderApp } from "@dev/testing/renderApp";
 
-const STEP_INDEXES = { listen: 0, repeat: 1, grammar: 2, respond: 3, quiz: 4, vocab: 5 };
-
-function renderStep(stepName, { routes = [], prepare = undefined } = {}) {
-  const progressRoute = defineRoute("GET", "/progress", () => [
-    { ...PROGRESS, stepIndex: STEP_INDEXES[stepName] },
-  ]);
-  return renderApp({
-    route: ["Lesson", { lessonId: LESSON.id }],
-    routes: [progressRoute, ...routes],
-    prepare,
-  });
-}
-
-function createAttemptRoute(fields) {
-  return defineRoute("POST", "/attempts", ({ body }) => ({ ...ATTEMPT, id: body.id, ...fields }));
-}
+import { renderStep, STEP_INDEXES } from "./renderStep";
 
 function denyMicrophone({ services }) {
   services.recorder.getPermission.mockResolvedValue("denied");
@@ -153,160 +138,6 @@ describe("recording", () => {
 
     await pressButton("Tap to speak");
     await pressButton("Tap to check");
-
-    expect(await screen.findByLabelText("Score 82 out of 100")).toBeOnTheScreen();
-  });
-});
-
-describe("feedback", () => {
-  it("plays the stretch of the recording that an issue names", async () => {
-    const { services } = await renderStep("repeat");
-    await holdRecordButton();
-
-    await pressButton(/Hold a silent beat/);
-
-    await waitFor(() =>
-      expect(services.player.play.mock.lastCall[1]).toEqual({
-        rate: 1,
-        startSeconds: expect.closeTo(0.42),
-        endSeconds: expect.closeTo(0.88),
-      }),
-    );
-  });
-
-  it("compares the beats of a length issue", async () => {
-    const timing = {
-      phraseIndex: 0,
-      isHigh: false,
-      startSeconds: 0.6,
-      endSeconds: 0.7,
-      semitones: [],
-    };
-    const morae = [
-      { ...timing, kana: "ま", recognisedKana: "ま", verdict: "correct" },
-      { ...timing, kana: "っ", recognisedKana: "", verdict: "deleted" },
-      { ...timing, kana: "て", recognisedKana: "て", verdict: "correct" },
-    ];
-    await renderStep("repeat", { routes: [createAttemptRoute({ morae })] });
-
-    await holdRecordButton();
-
-    expect(await screen.findByText("Target · 3 beats")).toBeOnTheScreen();
-    expect(screen.getByText("You · 2 beats")).toBeOnTheScreen();
-  });
-
-  it("shows a beginner the romaji of a correction", async () => {
-    await renderStep("repeat");
-
-    await holdRecordButton();
-
-    expect(await screen.findByText("matte")).toBeOnTheScreen();
-  });
-
-  it("shows three issues until more are requested", async () => {
-    await renderStep("repeat", {
-      routes: [createAttemptRoute({ issues: Array(5).fill(ATTEMPT.issues[0]) })],
-    });
-
-    await holdRecordButton();
-
-    expect(await screen.findByRole("button", { name: "Show 2 more" })).toBeOnTheScreen();
-    expect(screen.getAllByText("Pronunciation")).toHaveLength(3);
-  });
-
-  it("saves the target as a phrase", async () => {
-    const { api } = await renderStep("repeat");
-    await holdRecordButton();
-
-    await pressButton("Save phrase");
-
-    await waitFor(() =>
-      expect(api.listRequests("PUT", "/saved-phrases/{saved_phrase_id}")[0].body.jp).toBe(
-        "ちょっとまってください。",
-      ),
-    );
-  });
-
-  it.each([
-    ["no speech", { outcome: "no_speech", score: null }, "We didn't hear you"],
-    [
-      "an unreadable recording",
-      { status: "failed", failureReason: "unreadable_audio" },
-      "Try again",
-    ],
-    ["no issues", { score: 97, issues: [] }, "Spot on"],
-  ])("has a state for %s", async (_name, fields, title) => {
-    await renderStep("repeat", { routes: [createAttemptRoute(fields)] });
-
-    await holdRecordButton();
-
-    expect(await screen.findByRole("heading", { name: title })).toBeOnTheScreen();
-  });
-
-  it("says that feedback is busy when rate limited", async () => {
-    const route = defineRoute("POST", "/attempts", () =>
-      createErrorResponse(429, "feedback_busy", "Busy."),
-    );
-    await renderStep("repeat", { routes: [route] });
-
-    await holdRecordButton();
-
-    expect(await screen.findByText("Feedback busy, try again shortly")).toBeOnTheScreen();
-  });
-
-  it("analyses a failed attempt again on Retry", async () => {
-    const retryRoute = defineRoute("POST", "/attempts/{attempt_id}/retry", ({ path }) => ({
-      ...ATTEMPT,
-      id: path.attempt_id,
-    }));
-    await renderStep("repeat", {
-      routes: [
-        createAttemptRoute({ status: "failed", failureReason: "analysis_failed" }),
-        retryRoute,
-      ],
-    });
-    await holdRecordButton();
-    await screen.findByText("We couldn’t check that");
-
-    await pressButton("Retry");
-
-    expect(await screen.findByLabelText("Score 82 out of 100")).toBeOnTheScreen();
-  });
-
-  it("polls for the result while the socket is down", async () => {
-    const resultRoute = defineRoute("GET", "/attempts/{attempt_id}", ({ path }) => ({
-      ...ATTEMPT,
-      id: path.attempt_id,
-    }));
-    await renderStep("repeat", {
-      routes: [createAttemptRoute({ status: "analysing" }), resultRoute],
-    });
-
-    await holdRecordButton();
-
-    expect(await screen.findByLabelText("Score 82 out of 100")).toBeOnTheScreen();
-  });
-
-  it("asks the learner to confirm a response that matches no accepted answer", async () => {
-    await renderStep("respond", {
-      routes: [createAttemptRoute({ outcome: "unmatched", score: null, transcript: "まってね" })],
-    });
-
-    await holdRecordButton();
-
-    expect(await screen.findByLabelText("Your answer")).toHaveDisplayValue("まってね");
-  });
-
-  it("offers the feedback of an offline recording on Today after reconnecting", async () => {
-    const { services } = await renderStep("repeat");
-    await screen.findByText("One moment, please.");
-    await act(() => services.network.setConnection({ isOnline: false }));
-    await holdRecordButton();
-    await pressButton("Continue");
-    await pressButton("Close");
-
-    await act(() => services.network.setConnection({ isOnline: true }));
-    await pressButton(/Your feedback is ready/);
 
     expect(await screen.findByLabelText("Score 82 out of 100")).toBeOnTheScreen();
   });
