@@ -3,7 +3,7 @@ from typing import Literal
 from alembic import context
 from sqlalchemy import Enum
 
-from hanaseba.database import PydanticJson, UtcDateTime, create_database_engine
+from hanaseba.database import CompressedJson, PydanticJson, UtcDateTime, create_database_engine
 from hanaseba.models import Base
 from hanaseba.settings import DatabaseSettings, load_settings
 
@@ -14,6 +14,8 @@ def render_item(kind: str, item: object, _: object) -> str | Literal[False]:
         return "mysql.DATETIME(fsp=6)"
     if isinstance(item, PydanticJson):
         return "mysql.MEDIUMTEXT()"
+    if isinstance(item, CompressedJson):
+        return "mysql.MEDIUMBLOB()"
     if isinstance(item, Enum):
         return f"sa.String(length={item.length})"
     return False

@@ -1,5 +1,6 @@
 """Engine, declarative base and column types. All SQL runs on both MySQL and MariaDB."""
 
+import zlib
 from collections.abc import Mapping, Sequence
 from datetime import UTC, datetime
 from enum import StrEnum
@@ -29,6 +30,7 @@ TABLE_OPTIONS = {"mysql_charset": "utf8mb4", "mysql_collate": "utf8mb4_bin"}
 # One for each of the 40 threads that run synchronous routes.
 MAX_CONNECTION_COUNT = 40
 IDLE_CONNECTION_COUNT = 10
+COMPRESSION_HEADER_BYTES = 4
 
 
 class UtcDateTime(TypeDecorator[datetime]):
@@ -60,6 +62,36 @@ class PydanticJson(TypeDecorator[Any]):
 
     def process_result_value(self, value: str | None, dialect: Dialect) -> object:
         return None if value is None else self.adapter.validate_json(value)
+
+
+class CompressedJson(TypeDecorator[Any]):
+    """Like PydanticJson, for a large value that no query filters on and the export omits.
+
+    Short rows keep a scan of the other columns in InnoDB's buffer pool. The format is that of
+    SQL's COMPRESS, so UNCOMPRESS(column) shows the JSON: its size in bytes, then a zlib stream.
+    """
+
+    impl = mysql.MEDIUMBLOB
+    cache_ok = True
+
+    def __init__(self, value_type: Any) -> None:  # noqa: ANN401
+        super().__init__()
+        self.value_type = value_type
+        self.adapter: TypeAdapter[object] = TypeAdapter(value_type)
+
+    def process_bind_param(self, value: object, dialect: Dialect) -> bytes | None:
+        if value is None:
+            return None
+        data = self.adapter.dump_json(value)
+        return len(data).to_bytes(COMPRESSION_HEADER_BYTES, "little") + zlib.compress(data)
+
+    def process_result_value(self, value: bytes | None, dialect: Dialect) -> object:
+        if value is None:
+            return None
+        header, stream = value[:COMPRESSION_HEADER_BYTES], value[COMPRESSION_HEADER_BYTES:]
+        # The previous release writes plain JSON until it is restarted. That has no zero byte,
+        # whereas a size below MEDIUMBLOB's 16 MB always ends in one.
+        return self.adapter.validate_json(zlib.decompress(stream) if 0 in header else value)
 
 
 class Base(DeclarativeBase):
@@ -117,4 +149,5 @@ def insert_missing_rows(
     # INSERT IGNORE would also hide truncation and foreign key errors.
     key_column = inspect(model).primary_key[0]
     statement = mysql.insert(model).on_duplicate_key_update({key_column.name: key_column})
-    session.execute(statement, rows)
+    # Without render_nulls, each run of rows with the same None values is a separate statement.
+    session.execute(statement.execution_options(render_nulls=True), rows)

@@ -5,7 +5,7 @@ from sqlalchemy import ForeignKey, Index, String, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hanaseba.attempts.schemas import AttemptResult, AttemptStatus, FailureReason, Prompt
-from hanaseba.database import TABLE_OPTIONS, Base, PydanticJson, UserId
+from hanaseba.database import TABLE_OPTIONS, Base, CompressedJson, PydanticJson, UserId
 from hanaseba.issues import Issue
 from hanaseba.media.schemas import MEDIA_KEY_LENGTH, Line
 
@@ -30,8 +30,8 @@ class SpeechAttempt(Base):
     session_id: Mapped[UUID | None]
     audio_key: Mapped[str | None] = mapped_column(String(MEDIA_KEY_LENGTH))
     # Copied from the lesson, so that the feedback survives later edits of the course.
-    prompt: Mapped[Prompt] = mapped_column(PydanticJson(Prompt))
-    result: Mapped[AttemptResult] = mapped_column(PydanticJson(AttemptResult))
+    prompt: Mapped[Prompt] = mapped_column(CompressedJson(Prompt))
+    result: Mapped[AttemptResult] = mapped_column(CompressedJson(AttemptResult))
     # Parts of prompt and result again, so that queries over many attempts parse neither.
     prompt_id: Mapped[UUID | None]
     score: Mapped[int | None]

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from hanaseba.catalogue.content.models import UnitColour
 from hanaseba.conversations.schemas import MAX_SLUG_LENGTH, Goal, SessionState
-from hanaseba.database import TABLE_OPTIONS, Base, PydanticJson, UserId
+from hanaseba.database import TABLE_OPTIONS, Base, CompressedJson, PydanticJson, UserId
 from hanaseba.dialogue.partner import TurnRole
 from hanaseba.issues import Issue
 from hanaseba.japanese.annotated_text import AnnotatedText
@@ -82,19 +82,19 @@ class Turn(Base):
     id: Mapped[UUID]
     role: Mapped[TurnRole]
     jp: Mapped[str] = mapped_column(Text)
-    text: Mapped[AnnotatedText] = mapped_column(PydanticJson(AnnotatedText))
+    text: Mapped[AnnotatedText] = mapped_column(CompressedJson(AnnotatedText))
     created_at: Mapped[datetime]
 
     # The partner's turns only.
     en: Mapped[str | None] = mapped_column(Text)
     audio_keys: Mapped[list[str]] = mapped_column(PydanticJson(list[str]), default=list)
-    hints: Mapped[list[Line]] = mapped_column(PydanticJson(list[Line]), default=list)
+    hints: Mapped[list[Line]] = mapped_column(CompressedJson(list[Line]), default=list)
 
     # The learner's turns only.
     attempt_id: Mapped[UUID | None]
     issues: Mapped[list[Issue]] = mapped_column(PydanticJson(list[Issue]), default=list)
     correction: Mapped[str | None] = mapped_column(Text)
-    correction_line: Mapped[Line | None] = mapped_column(PydanticJson(Line))
+    correction_line: Mapped[Line | None] = mapped_column(CompressedJson(Line))
 
     @property
     def reading(self) -> str:
