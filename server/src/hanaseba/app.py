@@ -39,6 +39,9 @@ from hanaseba.reviews.router import router as reviews_router
 from hanaseba.services import Services
 
 MAX_JSON_BODY_BYTES = 1_000_000
+# Above what a large response allocates, so that reference counting frees it before a collection
+# walks it. At Python's default, collections double the p95 of a page of saved phrases.
+GC_ALLOCATION_THRESHOLD = 50_000
 WARM_UP_TEXT = "きょうはいいてんきですね。"
 ROUTERS = [
     accounts_router,
@@ -65,6 +68,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     annotate_text(check_text(WARM_UP_TEXT, None).correction)
     # A full collection would otherwise walk the dictionaries, pausing a request for 200 ms.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     async with EventSubscriber(app.state.services.settings) as subscriber:
         app.state.event_subscriber = subscriber
         yield

@@ -20,6 +20,15 @@ def test_reading_is_filled_in(learner):
     assert save_phrase(learner, reading=" ").json()["reading"] == "がっこう"
 
 
+def test_page_starts_at_the_offset_with_the_newest_first(learner):
+    for day, text in enumerate(["雨", "雪", "風", "雲"], start=1):
+        save_phrase(learner, jp=text, createdAt=f"2026-03-0{day}T00:00:00Z")
+
+    page = learner.get("/saved-phrases?limit=2&offset=1").json()
+
+    assert ([item["jp"] for item in page["items"]], page["totalCount"]) == (["風", "雪"], 4)
+
+
 def test_second_put_replaces_the_phrase(learner):
     saved_id = save_phrase(learner).json()["id"]
     save_phrase(learner, saved_id, jp="𠮟る🙂 100%_")

@@ -9,6 +9,7 @@ from tests.factories import (
     RESPOND_STEP,
     format_time,
     post_attempt,
+    post_recording,
 )
 
 
@@ -24,6 +25,17 @@ def build_quiz_answer(choice_index, minutes):
 
 def test_score_is_null_while_nothing_is_scored(learner):
     assert save_progress(learner)["score"] is None
+
+
+def test_score_is_null_while_the_only_recording_is_being_analysed(learner):
+    post_recording(learner, **REPEAT_STEP).raise_for_status()
+    assert save_progress(learner)["score"] is None
+
+
+def test_recording_that_is_being_analysed_does_not_lower_the_score(learner):
+    post_recording(learner, **REPEAT_STEP).raise_for_status()
+    post_attempt(learner, typedText="私は友達に会います。", **RESPOND_STEP)
+    assert save_progress(learner)["score"] == 100
 
 
 @pytest.mark.parametrize("order", list(permutations(range(3))))

@@ -1,9 +1,8 @@
 """The learner's recent attempts and corrected turns, read without their large columns."""
 
 from collections import Counter
-from collections.abc import Sequence
-from dataclasses import dataclass
 from datetime import datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import Select, select
@@ -14,7 +13,7 @@ from hanaseba.conversations.models import ConversationSession, Turn
 from hanaseba.conversations.schemas import SessionState
 from hanaseba.insights.schemas import FrequentIssue, IssueGroup
 from hanaseba.insights.topics import VAGUE_ISSUE_CODES, get_issue_title
-from hanaseba.issues import Issue
+from hanaseba.issues import IssueType
 
 # Older mistakes have usually been fixed. The period also bounds the rows that a request reads.
 ISSUE_PERIOD = timedelta(days=30)
@@ -23,10 +22,10 @@ MAX_GROUP_ISSUE_COUNT = 3
 MIN_WEAK_SPOT_COUNT = 2
 
 
-@dataclass(frozen=True)
-class Mistake:
-    issue: Issue
-    created_at: datetime
+class Mistake(NamedTuple):
+    type: IssueType
+    issue_code: str
+    is_this_week: bool
 
 
 def select_recent_attempts(user_id: UUID, now: datetime) -> Select[SpeechAttempt]:
@@ -47,24 +46,35 @@ def select_recent_corrections(user_id: UUID, now: datetime) -> Select[Turn]:
     )
 
 
-def list_mistakes(session: Session, *, user_id: UUID, now: datetime) -> list[Mistake]:
+def count_mistakes(
+    session: Session, *, user_id: UUID, now: datetime, week_start: datetime
+) -> Counter[Mistake]:
     attempt_query = (
         select_recent_attempts(user_id, now)
-        .with_only_columns(SpeechAttempt.issues, SpeechAttempt.created_at)
+        .with_only_columns(SpeechAttempt.issues, SpeechAttempt.created_at >= week_start)
         .where(SpeechAttempt.issues != [])
     )
     turn_query = select_recent_corrections(user_id, now).with_only_columns(
-        Turn.issues, Turn.created_at
+        Turn.issues, Turn.created_at >= week_start
     )
-    rows = [*session.execute(attempt_query), *session.execute(turn_query)]
-    return [Mistake(issue, created_at) for issues, created_at in rows for issue in issues]
+    rows = [*session.execute(attempt_query).all(), *session.execute(turn_query).all()]
+    return Counter(
+        Mistake(issue.type, issue.issue_code, is_this_week)
+        for issues, is_this_week in rows
+        for issue in issues
+    )
 
 
-def rank_issues(mistakes: Sequence[Mistake], *, week_start: datetime) -> list[FrequentIssue]:
-    counts = Counter(mistake.issue.issue_code for mistake in mistakes)
-    week_counts = Counter(
-        mistake.issue.issue_code for mistake in mistakes if mistake.created_at >= week_start
-    )
+def rank_issues(
+    mistake_counts: Counter[Mistake], issue_type: IssueType | None = None
+) -> list[FrequentIssue]:
+    """Rank the codes of issue_type, or of all types."""
+    counts: Counter[str] = Counter()
+    week_counts: Counter[str] = Counter()
+    for mistake, count in mistake_counts.items():
+        if issue_type in (None, mistake.type):
+            counts[mistake.issue_code] += count
+            week_counts[mistake.issue_code] += count if mistake.is_this_week else 0
     return [
         FrequentIssue(
             issue_code=code,
@@ -76,17 +86,20 @@ def rank_issues(mistakes: Sequence[Mistake], *, week_start: datetime) -> list[Fr
     ]
 
 
-def group_issues(mistakes: Sequence[Mistake], *, week_start: datetime) -> list[IssueGroup]:
-    groups = []
-    for issue_type, count in Counter(mistake.issue.type for mistake in mistakes).most_common():
-        members = [mistake for mistake in mistakes if mistake.issue.type is issue_type]
-        issues = rank_issues(members, week_start=week_start)[:MAX_GROUP_ISSUE_COUNT]
-        groups.append(IssueGroup(type=issue_type, count=count, issues=issues))
-    return groups
+def group_issues(mistake_counts: Counter[Mistake]) -> list[IssueGroup]:
+    type_counts = Counter(mistake.type for mistake in mistake_counts.elements())
+    return [
+        IssueGroup(
+            type=issue_type,
+            count=count,
+            issues=rank_issues(mistake_counts, issue_type)[:MAX_GROUP_ISSUE_COUNT],
+        )
+        for issue_type, count in type_counts.most_common()
+    ]
 
 
-def choose_weak_spot(mistakes: Sequence[Mistake], *, week_start: datetime) -> FrequentIssue | None:
-    issues = rank_issues(mistakes, week_start=week_start)
+def choose_weak_spot(mistake_counts: Counter[Mistake]) -> FrequentIssue | None:
+    issues = rank_issues(mistake_counts)
     repeated_issues = [issue for issue in issues if issue.count >= MIN_WEAK_SPOT_COUNT]
     # min keeps the first of equal keys, which is the most frequent.
     return min(

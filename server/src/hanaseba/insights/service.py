@@ -3,16 +3,18 @@
 from collections import Counter
 from collections.abc import Sequence
 from datetime import date, datetime, time, timedelta
+from functools import cache
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from hanaseba.accounts.users import find_profile
 from hanaseba.attempts.models import SpeechAttempt
+from hanaseba.catalogue.content.models import UnitColour
 from hanaseba.catalogue.models import Lesson, Unit
-from hanaseba.insights.mistakes import ISSUE_PERIOD, choose_weak_spot, group_issues, list_mistakes
+from hanaseba.insights.mistakes import ISSUE_PERIOD, choose_weak_spot, count_mistakes, group_issues
 from hanaseba.insights.schemas import InsightsResponse, PracticeWeek, ThemeScore
 from hanaseba.progress.models import LessonProgress, PracticeEvent
 from hanaseba.progress.practice import get_profile_timezone
@@ -32,15 +34,15 @@ def get_insights(
     )
     completion_dates = [get_local_date(value, timezone) for value in completion_times if value]
     average_score, themes = _compute_scores(session, user_id)
-    mistakes = list_mistakes(session, user_id=user_id, now=now)
+    mistake_counts = count_mistakes(session, user_id=user_id, now=now, week_start=week_start)
     return InsightsResponse(
         completed_lesson_count=len(completion_dates),
         average_score=average_score,
         weeks=_list_weeks(session, user_id, monday, completion_dates),
         themes=themes,
         issue_period_days=ISSUE_PERIOD.days,
-        issue_groups=group_issues(mistakes, week_start=week_start),
-        weak_spot=choose_weak_spot(mistakes, week_start=week_start),
+        issue_groups=group_issues(mistake_counts),
+        weak_spot=choose_weak_spot(mistake_counts),
     )
 
 
@@ -69,8 +71,9 @@ def _list_weeks(
     ]
 
 
-def _compute_scores(session: Session, user_id: UUID) -> tuple[int | None, list[ThemeScore]]:
-    """Return the average of all recordings, and that of each unit.
+@cache
+def _select_unit_scores() -> Select[str, str, UnitColour, int, int]:
+    """Built once, with the parameter user_id, since building it takes a millisecond.
 
     The subquery reads only the index on (user_id, lesson_id, speaking_score), never the rows.
     """
@@ -81,12 +84,12 @@ def _compute_scores(session: Session, user_id: UUID) -> tuple[int | None, list[T
             func.sum(score).label("score_sum"),
             func.count(score).label("score_count"),
         )
-        .where(SpeechAttempt.user_id == user_id)
+        .where(SpeechAttempt.user_id == bindparam("user_id"))
         .group_by(SpeechAttempt.lesson_id)
         .subquery()
     )
     unit_columns = (Unit.theme, Unit.title, Unit.colour)
-    rows = session.execute(
+    return (
         select(*unit_columns, func.sum(lessons.c.score_sum), func.sum(lessons.c.score_count))
         .select_from(lessons)
         .outerjoin(Lesson, Lesson.id == lessons.c.lesson_id)
@@ -94,7 +97,12 @@ def _compute_scores(session: Session, user_id: UUID) -> tuple[int | None, list[T
         .where(lessons.c.score_count > 0)
         .group_by(Unit.order, *unit_columns)
         .order_by(Unit.order)
-    ).all()
+    )
+
+
+def _compute_scores(session: Session, user_id: UUID) -> tuple[int | None, list[ThemeScore]]:
+    """Return the average of all recordings, and that of each unit."""
+    rows = session.execute(_select_unit_scores(), {"user_id": user_id}).all()
     if not rows:
         return None, []
     themes = [

@@ -62,29 +62,40 @@ def choose_headword_spec(word: str, reading: str) -> ClipSpec:
 def register_clips(
     session: Session, specs: Sequence[ClipSpec], *, scope: AccessScope, allow_native: bool = True
 ) -> dict[ClipSpec, ClipReference]:
-    """Register shared clips for whoever can open scope, in three statements for any number.
+    """Register shared clips for whoever can open scope, in at most four statements for any number.
 
     An editor's recording of the same text and reading is used at normal speed, if allow_native.
     """
-    native_query = select(NativeRecording).where(
-        NativeRecording.line_digest.in_({spec.line_digest for spec in specs})
-    )
-    native_keys = {row.line_digest: row.key for row in session.scalars(native_query)}
+    native_keys = _find_native_keys(session, specs) if allow_native else {}
     references: dict[ClipSpec, ClipReference] = {}
     clip_rows: dict[str, dict[str, object]] = {}
     for spec in specs:
-        if allow_native and spec.speed == 1 and spec.line_digest in native_keys:
-            references[spec] = ClipReference(native_keys[spec.line_digest], is_synthetic=False)
+        if spec in native_keys:
+            references[spec] = ClipReference(native_keys[spec], is_synthetic=False)
             continue
-        digest = compute_digest(*astuple(spec))
+        fields = vars(spec)
+        digest = compute_digest(*fields.values())
         key = convert_digest_to_key(digest)
         references[spec] = ClipReference(key, is_synthetic=True)
-        clip_rows[key] = {**asdict(spec), "key": key, "digest": digest, "is_synthetic": True}
+        clip_rows[key] = {**fields, "key": key, "digest": digest, "is_synthetic": True}
+    keys = {reference.key for reference in references.values()}
+    # Most clips are already registered, and inserting one again would lock a shared row.
+    registered_keys = session.scalars(
+        select(AudioClipScope.key).where(AudioClipScope.key.in_(keys)).filter_by(scope=scope)
+    ).all()
     # Sorted, so that concurrent transactions lock rows in the same order.
-    insert_missing_rows(session, AudioClip, [clip_rows[key] for key in sorted(clip_rows)])
-    keys = sorted({reference.key for reference in references.values()})
-    insert_missing_rows(session, AudioClipScope, [{"key": key, "scope": scope} for key in keys])
+    new_keys = sorted(keys.difference(registered_keys))
+    new_clip_rows = [clip_rows[key] for key in new_keys if key in clip_rows]
+    insert_missing_rows(session, AudioClip, new_clip_rows)
+    insert_missing_rows(session, AudioClipScope, [{"key": key, "scope": scope} for key in new_keys])
     return references
+
+
+def _find_native_keys(session: Session, specs: Sequence[ClipSpec]) -> dict[ClipSpec, str]:
+    digests = {spec: spec.line_digest for spec in specs if spec.speed == 1}
+    query = select(NativeRecording).where(NativeRecording.line_digest.in_(set(digests.values())))
+    keys = {row.line_digest: row.key for row in session.scalars(query)}
+    return {spec: keys[digest] for spec, digest in digests.items() if digest in keys}
 
 
 def register_clip(session: Session, spec: ClipSpec, *, scope: AccessScope) -> ClipReference:

@@ -28,13 +28,14 @@ def list_saved_phrases(
     session: Session, *, user_id: UUID, limit: int, offset: int
 ) -> SavedPhrasePage:
     is_owned = SavedPhrase.user_id == user_id
+    order = (SavedPhrase.created_at.desc(), SavedPhrase.id.desc())
+    # The index alone finds the page, so the rows before offset are neither read nor joined.
+    page = (
+        select(SavedPhrase.id).where(is_owned).order_by(*order).limit(limit).offset(offset)
+    ).subquery()
     rows = session.execute(
-        _select_responses()
-        .where(is_owned)
-        .order_by(SavedPhrase.created_at.desc(), SavedPhrase.id.desc())
-        .limit(limit)
-        .offset(offset)
-    )
+        _select_responses().join(page, page.c.id == SavedPhrase.id).where(is_owned).order_by(*order)
+    ).all()
     return SavedPhrasePage(
         items=[SavedPhraseResponse.model_validate(row._asdict()) for row in rows],
         total_count=session.scalars(select(func.count()).where(is_owned)).one(),

@@ -4,12 +4,26 @@ The database writes each row's JSON: three years of practice are over 100,000 ro
 their values one by one in Python takes several times as long.
 """
 
-import json
 from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Boolean, Column, ColumnElement, Table, Text, Uuid, case, func, select
+from sqlalchemy import (
+    Boolean,
+    Column,
+    ColumnElement,
+    Date,
+    Float,
+    Integer,
+    LargeBinary,
+    String,
+    Table,
+    Uuid,
+    case,
+    cast,
+    func,
+    select,
+)
 from sqlalchemy.orm import Session
 
 from hanaseba.clock import get_current_time
@@ -32,40 +46,46 @@ OMITTED_COLUMNS = {
 UUID_HYPHEN_POSITIONS = (21, 17, 13, 9)
 
 
-def export_records(session: Session, *, user_id: UUID) -> str:
-    """Return a JSON object with an array for each table, and one record on each line."""
-    members = [f'"exportedAt": {json.dumps(get_current_time().isoformat())}']
+def export_records(session: Session, *, user_id: UUID) -> bytes:
+    """Return a JSON object in UTF-8, with an array for each table and one record on each line."""
+    parts = [b'{\n"exportedAt": "%s"' % get_current_time().isoformat().encode()]
     for table in Base.metadata.tables.values():
         owner_column = table.c.id if table.name == "users" else table.c.get("user_id")
         if owner_column is None:
             continue
         query = select(_build_json_object(table)).where(owner_column == user_id)
-        records = ",\n".join(session.connection().scalars(query))
-        members.append(f'"{to_camel(table.name)}": [{records}]')
-    return "{\n" + ",\n".join(members) + "\n}\n"
+        records = b",\n".join(session.connection().scalars(query).all())
+        parts += [f',\n"{to_camel(table.name)}": ['.encode(), records, b"]"]
+    return b"".join([*parts, b"\n}\n"])
 
 
-def _build_json_object(table: Table) -> ColumnElement[str]:
+def _build_json_object(table: Table) -> ColumnElement[bytes]:
+    """Concatenate text, since JSON_OBJECT takes twice as long and parses stored JSON again."""
     omitted_names = {"user_id", *OMITTED_COLUMNS.get(table.name, ())}
+    columns = [column for column in table.columns if column.name not in omitted_names]
     arguments: list[object] = []
-    for column in table.columns:
-        if column.name not in omitted_names:
-            arguments += [to_camel(column.name), _build_json_value(column)]
-    return func.json_object(*arguments, type_=Text)
+    for column in columns:
+        prefix = f'{"," if arguments else ""}"{to_camel(column.name)}":'
+        arguments += [prefix, func.ifnull(_build_json_value(column), "null")]
+    return cast(func.concat("{", *arguments, "}"), LargeBinary)
 
 
 def _build_json_value(column: Column[Any]) -> ColumnElement[Any]:
-    """Format a value as the API does."""
+    """Format a value as the API does, or return NULL for NULL."""
     match column.type:
-        case PydanticJson():
-            return func.json_extract(column, "$")
+        case PydanticJson() | Integer() | Float():
+            return column
         case Boolean():
-            return func.json_extract(case((column, "true"), (~column, "false")), "$")
+            return case((column, "true"), (~column, "false"))
+        case Date():
+            return func.date_format(column, '"%Y-%m-%d"')
         case UtcDateTime():
-            return func.date_format(column, "%Y-%m-%dT%H:%i:%s.%fZ")
+            return func.date_format(column, '"%Y-%m-%dT%H:%i:%s.%fZ"')
         case Uuid():
             value: ColumnElement[Any] = column
             for position in UUID_HYPHEN_POSITIONS:
                 value = func.insert(value, position, 0, "-")
-            return value
-    return column
+            return func.concat('"', value, '"')
+        case String():
+            return func.json_quote(column)
+    raise TypeError(f"column {column} has type {column.type!r}, which the export cannot format")

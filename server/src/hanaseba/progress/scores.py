@@ -15,11 +15,12 @@ def compute_lesson_scores(
 
     Halves round up. A lesson with nothing scored is absent from the result.
     """
+    # Grouping by a whole prefix of the index lets MySQL read one entry a step, not one an attempt.
     speak_scores = (
         select(SpeechAttempt.lesson_id, func.max(SpeechAttempt.score).label("score"))
         .where(SpeechAttempt.user_id == user_id, SpeechAttempt.lesson_id.in_(lesson_ids))
-        .where(SpeechAttempt.step_id.is_not(None), SpeechAttempt.score.is_not(None))
-        .group_by(SpeechAttempt.lesson_id, SpeechAttempt.step_id)
+        .where(SpeechAttempt.step_id.is_not(None))
+        .group_by(SpeechAttempt.user_id, SpeechAttempt.lesson_id, SpeechAttempt.step_id)
     )
     quiz_scores = select(QuizAnswer.lesson_id, case((QuizAnswer.is_correct, 100), else_=0)).where(
         QuizAnswer.user_id == user_id, QuizAnswer.lesson_id.in_(lesson_ids)
@@ -30,4 +31,4 @@ def compute_lesson_scores(
             step_scores.c.lesson_id
         )
     )
-    return {lesson_id: int(score) for lesson_id, score in rows}
+    return {lesson_id: int(score) for lesson_id, score in rows if score is not None}
