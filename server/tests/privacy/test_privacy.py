@@ -4,6 +4,7 @@ from unittest.mock import Mock
 from sqlalchemy import select
 
 from hanaseba.accounts.models import OneTimeCode
+from hanaseba.media import service as media_service
 from tests.factories import (
     FREE_LESSON_ID,
     PROFILE,
@@ -51,6 +52,20 @@ def test_export_has_an_attempts_text_score_and_issues(learner):
     assert (attempt["targetText"], attempt["issues"]) == ("私は友達に会います。", issues)
 
 
+def test_export_formats_dates_numbers_and_nulls(learner):
+    event = {
+        "id": "0f8fad5b-d9cb-469f-a165-70867728950e",
+        "eventType": "drill",
+        "durationSeconds": 90,
+        "occurredAt": "2026-03-01T23:00:00.000000Z",
+    }
+    learner.post("/practice-events", json={"events": [{**event, "timezone": "Asia/Tokyo"}]})
+
+    assert learner.get("/account/export").json()["practiceEvents"] == [
+        {**event, "localDate": "2026-03-02", "lessonId": None}
+    ]
+
+
 def test_export_keeps_special_characters(learner):
     name = '"𠮟\\%s\n🙂'
     learner.put("/profile", json={**PROFILE, "displayName": name})
@@ -96,6 +111,20 @@ def test_deletion_removes_recordings_and_private_clips(subscriber, services):
 
     delete_account(subscriber)
 
+    assert list_files(services) == []
+
+
+def test_clip_requested_during_the_deletion_leaves_no_file(subscriber, services, monkeypatch):
+    set_password(subscriber)
+    get_clip_path = media_service.get_clip_path
+
+    def delete_account_and_get_path(storage, clip):
+        subscriber.request("DELETE", "/account", json={"currentPassword": PASSWORD})
+        return get_clip_path(storage, clip)
+
+    monkeypatch.setattr(media_service, "get_clip_path", delete_account_and_get_path)
+
+    assert play_private_clip(subscriber).status_code == 404
     assert list_files(services) == []
 
 

@@ -31,7 +31,7 @@ def get_media_file(session: Session, services: Services, *, access: Access, key:
         _check_clip_access(session, access, clip)
         media_file = MediaFile(get_clip_path(services.media_storage, clip), AAC_CONTENT_TYPE)
         if clip.is_synthetic and not media_file.path.exists():
-            _render_on_request(services, clip, media_file.path)
+            _render_on_request(session, services, clip, media_file.path)
     elif recording := find_recording(session, user_id=access.user_id, key=key):
         path = services.media_storage.get_path(key, user_id=access.user_id)
         media_file = MediaFile(path, recording.content_type)
@@ -50,8 +50,12 @@ def _check_clip_access(session: Session, access: Access, clip: AudioClip) -> Non
         raise NotFoundError(NOT_FOUND_MESSAGE)
 
 
-def _render_on_request(services: Services, clip: AudioClip, path: Path) -> None:
+def _render_on_request(session: Session, services: Services, clip: AudioClip, path: Path) -> None:
     if clip.user_id is not None:
+        # Locks out a deletion of the clip or the account, which would miss a file written later.
+        query = select(AudioClip.key).filter_by(key=clip.key).with_for_update(read=True)
+        if session.scalar(query) is None:
+            raise NotFoundError(NOT_FOUND_MESSAGE)
         rate = services.settings.private_synthesis_rate
         message = "You've reached today's limit of new audio. Please try again tomorrow."
         services.rate_limiter.consume_limit(RateLimit("synthesis", rate, clip.user_id.hex, message))
