@@ -7,6 +7,7 @@ from sqlalchemy import text
 from dev.databases import get_alembic_config
 from tests.conversations.helpers import send_turns, start_session
 from tests.factories import RESPOND_STEP, post_attempt
+from tests.insights.helpers import add_recording
 
 UNCOMPRESSED_REVISION = "ac01"
 
@@ -48,6 +49,16 @@ def test_uncompressed_record_is_unchanged_by_the_upgrade(
     command.upgrade(alembic_config, "head")
 
     assert subscriber.get(path).json() == expected_record
+
+
+def test_scores_stored_before_the_speaking_totals_are_averaged(learner, alembic_config):
+    add_recording(learner, score=60)
+    add_recording(learner, score=80)
+    command.downgrade(alembic_config, "c0a1")
+
+    command.upgrade(alembic_config, "head")
+
+    assert learner.get("/insights").json()["averageScore"] == 70
 
 
 def test_attempt_that_the_previous_release_writes_after_the_upgrade_is_readable(learner, session):

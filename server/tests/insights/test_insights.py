@@ -1,11 +1,21 @@
 from datetime import datetime
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
+from hanaseba.attempts import speaking_totals
+from hanaseba.attempts.models import SpeechAttempt
+from hanaseba.attempts.schemas import AttemptResult
 from hanaseba.insights.service import get_insights
 from tests.conversations.helpers import send_turns, start_session
-from tests.factories import FREE_LESSON_ID, PAID_STEP, RESPOND_STEP, format_time, post_attempt
+from tests.factories import (
+    FREE_LESSON_ID,
+    PAID_STEP,
+    RESPOND_STEP,
+    format_time,
+    post_attempt,
+    post_recording,
+)
 from tests.insights.helpers import add_recording
 
 # Sunday evening in New York, and Monday morning in Tokyo.
@@ -86,6 +96,35 @@ def test_scores_are_averaged_by_theme(subscriber):
         ("Free unit", 86),
         ("Paid unit", 60),
     ]
+
+
+@pytest.mark.parametrize(("batch_size", "expected_summed_count"), [(1, 4), (3, 3), (20, 0)])
+def test_averages_are_the_same_however_many_attempts_are_summed(
+    subscriber, session, monkeypatch, batch_size, expected_summed_count
+):
+    monkeypatch.setattr(speaking_totals, "MIN_BATCH_SIZE", batch_size)
+    add_recording(subscriber, score=0, lessonId=None, stepId=None, targetText="雨です。")
+    add_recording(subscriber, score=60, **PAID_STEP)
+    for score in (80, 91, 72):
+        add_recording(subscriber, score=score)
+
+    insights = subscriber.get("/insights").json()
+
+    assert session.query(SpeechAttempt).filter_by(is_summed=True).count() == expected_summed_count
+    assert insights["averageScore"] == 61
+    assert [theme["averageScore"] for theme in insights["themes"]] == [81, 60]
+
+
+def test_recording_scored_after_a_later_one_was_summed_is_counted(learner, session, monkeypatch):
+    monkeypatch.setattr(speaking_totals, "MIN_BATCH_SIZE", 1)
+    attempt_id = UUID(post_recording(learner, **RESPOND_STEP).json()["id"])
+    add_recording(learner, score=60)
+    add_recording(learner, score=60)
+
+    session.get_one(SpeechAttempt, attempt_id).finish(AttemptResult(score=90))
+    session.commit()
+
+    assert learner.get("/insights").json()["averageScore"] == 70
 
 
 def test_practice_outside_a_lesson_counts_only_in_the_overall_average(subscriber):

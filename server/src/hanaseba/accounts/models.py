@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID, uuid4
 
 from sqlalchemy import String
@@ -6,8 +7,15 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from hanaseba.accounts.schemas import MAX_DISPLAY_NAME_LENGTH, MAX_EMAIL_LENGTH, RegisterPreference
 from hanaseba.clock import get_current_time
-from hanaseba.database import Base, UserId
+from hanaseba.database import Base, PydanticJson, UserId
 from hanaseba.japanese.level import Level
+
+
+class ScoreTotal(NamedTuple):
+    # None for practice outside a lesson.
+    lesson_id: UUID | None
+    score_sum: int
+    score_count: int
 
 
 class User(Base):
@@ -18,6 +26,10 @@ class User(Base):
     password_hash: Mapped[str | None] = mapped_column(String(255))
     email_verified_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # Covers only the attempts that are is_summed: read it with list_speaking_totals.
+    speaking_totals: Mapped[list[ScoreTotal] | None] = mapped_column(
+        PydanticJson(list[ScoreTotal]), deferred=True
+    )
 
     @property
     def has_password(self) -> bool:

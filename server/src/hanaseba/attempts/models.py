@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, String, Text
+from sqlalchemy import ForeignKey, Index, String, Text, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hanaseba.attempts.schemas import AttemptResult, AttemptStatus, FailureReason, Prompt
@@ -16,7 +16,7 @@ class SpeechAttempt(Base):
     __tablename__ = "speech_attempts"
     __table_args__ = (
         Index(None, "user_id", "lesson_id", "step_id", "score"),
-        Index(None, "user_id", "lesson_id", "speaking_score"),
+        Index("ix_speech_attempts_unsummed", "user_id", "is_summed", "lesson_id", "speaking_score"),
         Index(None, "user_id", "prompt_id", "created_at"),
         Index(None, "user_id", "created_at"),
         Index(None, "status", "requeue_at"),
@@ -37,6 +37,8 @@ class SpeechAttempt(Base):
     score: Mapped[int | None]
     # Null for a typed answer, which does not count in speaking averages.
     speaking_score: Mapped[int | None]
+    # Whether User.speaking_totals includes speaking_score.
+    is_summed: Mapped[bool] = mapped_column(server_default=false())
     target_text: Mapped[str | None] = mapped_column(Text)
     transcript: Mapped[str] = mapped_column(Text, default="")
     issues: Mapped[list[Issue]] = mapped_column(PydanticJson(list[Issue]), default=list)
@@ -61,6 +63,8 @@ class SpeechAttempt(Base):
         self.result = result
         self.score = result.score
         self.speaking_score = result.score if self.audio_key else None
+        # An attempt with no speaking_score adds nothing, and need not be scanned again.
+        self.is_summed = self.speaking_score is None
         self.target_text = self.target.text if self.target else None
         self.transcript = result.transcript
         self.issues = result.issues

@@ -10,6 +10,7 @@ from hanaseba.attempts.jobs import mark_queued
 from hanaseba.attempts.models import SpeechAttempt
 from hanaseba.attempts.prompts import resolve_prompt
 from hanaseba.attempts.schemas import AttemptRequest, AttemptResult, AttemptStatus
+from hanaseba.attempts.speaking_totals import sum_scored_attempts
 from hanaseba.attempts.typed_answers import assess_typed_answer
 from hanaseba.billing.access import Access
 from hanaseba.errors import ConflictError, ErrorCode, NotFoundError, RateLimitError
@@ -49,6 +50,7 @@ def create_attempt(
         access.require_sync(prompt.scope, occurred_at=request.created_at)
         attempt.finish(assess_typed_answer(request.typed_text, prompt))
     attempt.previous_score = _find_previous_score(session, attempt)
+    sum_scored_attempts(session, user_id=access.user_id)
     session.add(attempt)
     return attempt
 

@@ -1,18 +1,17 @@
 """The figures of the Progress screen."""
 
-from collections import Counter
+from collections import Counter, defaultdict
 from collections.abc import Sequence
 from datetime import date, datetime, time, timedelta
-from functools import cache
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Select, bindparam, func, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from hanaseba.accounts.models import ScoreTotal
 from hanaseba.accounts.users import find_profile
-from hanaseba.attempts.models import SpeechAttempt
-from hanaseba.catalogue.content.models import UnitColour
+from hanaseba.attempts.speaking_totals import list_speaking_totals
 from hanaseba.catalogue.models import Lesson, Unit
 from hanaseba.insights.mistakes import ISSUE_PERIOD, choose_weak_spot, count_mistakes, group_issues
 from hanaseba.insights.schemas import InsightsResponse, PracticeWeek, ThemeScore
@@ -71,49 +70,27 @@ def _list_weeks(
     ]
 
 
-@cache
-def _select_unit_scores() -> Select[str, str, UnitColour, int, int]:
-    """Built once, with the parameter user_id, since building it takes a millisecond.
-
-    The subquery reads only the index on (user_id, lesson_id, speaking_score), never the rows.
-    """
-    score = SpeechAttempt.speaking_score
-    lessons = (
-        select(
-            SpeechAttempt.lesson_id,
-            func.sum(score).label("score_sum"),
-            func.count(score).label("score_count"),
-        )
-        .where(SpeechAttempt.user_id == bindparam("user_id"))
-        .group_by(SpeechAttempt.lesson_id)
-        .subquery()
-    )
-    unit_columns = (Unit.theme, Unit.title, Unit.colour)
-    return (
-        select(*unit_columns, func.sum(lessons.c.score_sum), func.sum(lessons.c.score_count))
-        .select_from(lessons)
-        .outerjoin(Lesson, Lesson.id == lessons.c.lesson_id)
-        .outerjoin(Unit)
-        .where(lessons.c.score_count > 0)
-        .group_by(Unit.order, *unit_columns)
-        .order_by(Unit.order)
-    )
-
-
 def _compute_scores(session: Session, user_id: UUID) -> tuple[int | None, list[ThemeScore]]:
     """Return the average of all recordings, and that of each unit."""
-    rows = session.execute(_select_unit_scores(), {"user_id": user_id}).all()
-    if not rows:
+    totals = list_speaking_totals(session, user_id=user_id)
+    if not totals:
         return None, []
-    themes = [
-        ThemeScore(theme=theme, title=title, colour=colour, average_score=_round_mean(total, count))
-        for theme, title, colour, total, count in rows
+    lesson_themes = dict(session.execute(select(Lesson.id, Unit.theme).join(Unit)).all())
+    theme_totals: defaultdict[str, list[ScoreTotal]] = defaultdict(list)
+    for total in totals:
         # Practice outside a lesson has no unit.
-        if theme is not None
+        if total.lesson_id is not None:
+            theme_totals[lesson_themes[total.lesson_id]].append(total)
+    units = session.execute(select(Unit.theme, Unit.title, Unit.colour).order_by(Unit.order))
+    themes = [
+        ThemeScore(theme=theme, title=title, colour=colour, average_score=_compute_mean(members))
+        for theme, title, colour in units
+        if (members := theme_totals[theme])
     ]
-    return _round_mean(sum(row[3] for row in rows), sum(row[4] for row in rows)), themes
+    return _compute_mean(totals), themes
 
 
-def _round_mean(total: int, count: int) -> int:
+def _compute_mean(totals: Sequence[ScoreTotal]) -> int:
     """Halves round up, as in a lesson's score."""
-    return int((2 * total + count) // (2 * count))
+    count = sum(total.score_count for total in totals)
+    return (2 * sum(total.score_sum for total in totals) + count) // (2 * count)

@@ -31,8 +31,8 @@ from hanaseba.database import PydanticJson, UtcDateTime
 from hanaseba.models import Base
 
 OMITTED_COLUMNS = {
-    # Secrets, and the values from which tokens are made.
-    "users": {"password_hash"},
+    # Secrets, the values from which tokens are made, and sums of the exported scores.
+    "users": {"password_hash", "speaking_totals"},
     "auth_sessions": {"id", "used_generation"},
     # Furigana, beat timings, copies of the course and search keys. The text itself is exported.
     "audio_clips": {"digest", "accent", "voice", "speed", "is_synthetic"},
@@ -40,7 +40,7 @@ OMITTED_COLUMNS = {
     "conversation_turns": {"text", "hints", "correction_line"},
     "review_cards": {"custom_line", "custom_pitch", "word_digest", "search_text"},
     "saved_phrases": {"line"},
-    "speech_attempts": {"prompt", "result", "prompt_id", "try_count", "requeue_at"},
+    "speech_attempts": {"prompt", "result", "prompt_id", "try_count", "requeue_at", "is_summed"},
 }
 # Where a UUID's hyphens go, counted from 1 and from the right-most, so that none moves another.
 UUID_HYPHEN_POSITIONS = (21, 17, 13, 9)
