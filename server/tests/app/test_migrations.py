@@ -1,8 +1,11 @@
 """Each test stores rows as an earlier revision did, upgrades, and reads them through the API."""
 
+from contextlib import contextmanager
+from itertools import count
+
 import pytest
 from alembic import command
-from sqlalchemy import text
+from sqlalchemy import Engine, event, text
 
 from dev.databases import get_alembic_config
 from tests.conversations.helpers import send_turns, start_session
@@ -10,6 +13,8 @@ from tests.factories import RESPOND_STEP, post_attempt
 from tests.insights.helpers import add_recording
 
 UNCOMPRESSED_REVISION = "ac01"
+# The ALTER, CREATE, DROP and UPDATE statements from UNCOMPRESSED_REVISION to c0a2.
+WRITE_COUNT = 10
 
 
 @pytest.fixture
@@ -17,6 +22,23 @@ def alembic_config(database_url):
     config = get_alembic_config(database_url)
     yield config
     command.upgrade(config, "head")
+
+
+@contextmanager
+def interrupt_before_write(write_index):
+    write_indexes = count()
+
+    def check_statement(connection, cursor, statement, *_):
+        is_write = statement.lstrip().startswith(("ALTER", "CREATE", "DROP", "UPDATE"))
+        if is_write and next(write_indexes) == write_index:
+            raise KeyboardInterrupt
+
+    event.listen(Engine, "before_cursor_execute", check_statement)
+    try:
+        with pytest.raises(KeyboardInterrupt):
+            yield
+    finally:
+        event.remove(Engine, "before_cursor_execute", check_statement)
 
 
 def create_attempt(learner):
@@ -49,6 +71,20 @@ def test_uncompressed_record_is_unchanged_by_the_upgrade(
     command.upgrade(alembic_config, "head")
 
     assert subscriber.get(path).json() == expected_record
+
+
+@pytest.mark.parametrize("write_index", range(WRITE_COUNT))
+def test_interrupted_upgrade_can_be_run_again(subscriber, alembic_config, write_index):
+    add_recording(subscriber, score=60)
+    paths = [create_attempt(subscriber), create_conversation(subscriber), "/insights"]
+    expected_records = [subscriber.get(path).raise_for_status().json() for path in paths]
+    command.downgrade(alembic_config, UNCOMPRESSED_REVISION)
+    with interrupt_before_write(write_index):
+        command.upgrade(alembic_config, "head")
+
+    command.upgrade(alembic_config, "head")
+
+    assert [subscriber.get(path).json() for path in paths] == expected_records
 
 
 def test_scores_stored_before_the_speaking_totals_are_averaged(learner, alembic_config):
