@@ -89,9 +89,10 @@ class CompressedJson(TypeDecorator[Any]):
         if value is None:
             return None
         header, stream = value[:COMPRESSION_HEADER_BYTES], value[COMPRESSION_HEADER_BYTES:]
-        # The previous release writes plain JSON until it is restarted. That has no zero byte,
-        # whereas a size below MEDIUMBLOB's 16 MB always ends in one.
-        return self.adapter.validate_json(zlib.decompress(stream) if 0 in header else value)
+        # A process of release 1.0.0 that was left running during the upgrade writes plain JSON.
+        # JSON has no zero byte, whereas the last byte of a size below 16 MB is always zero.
+        is_compressed = header.endswith(b"\0")
+        return self.adapter.validate_json(zlib.decompress(stream) if is_compressed else value)
 
 
 class Base(DeclarativeBase):

@@ -4,8 +4,10 @@ import shutil
 
 import pytest
 
+from hanaseba.attempts import speaking_totals
 from hanaseba.catalogue.publishing import publish_course
 from tests.factories import COURSE_DIRECTORY, PAID_LESSON_ID, PAID_STEP, post_attempt
+from tests.insights.helpers import add_recording
 from tests.reviews.helpers import build_grade, list_cards, sync_grades
 
 LESSON_FILE = "units/2-paid/lessons/2-paid.yaml"
@@ -36,6 +38,10 @@ def edit_meaning(path):
 
 def move_first(path):
     path.rename(path.with_name("0-first.yaml"))
+
+
+def move_to_free_unit(path):
+    path.rename(path.parents[2] / "1-free" / "lessons" / path.name)
 
 
 def retire_lesson(path):
@@ -79,3 +85,20 @@ def test_course_list_follows_a_publish(learner, publish_change):
     titles = list_paid_unit_titles(learner)
     publish_change(move_first)
     assert list_paid_unit_titles(learner) == titles[::-1]
+
+
+@pytest.mark.parametrize(
+    ("change", "expected_scores"),
+    [(move_to_free_unit, [("free", 70)]), (retire_lesson, [("free", 80), ("paid", 60)])],
+)
+def test_summed_scores_count_in_their_lessons_current_theme(
+    subscriber, publish_change, monkeypatch, change, expected_scores
+):
+    monkeypatch.setattr(speaking_totals, "MIN_BATCH_SIZE", 1)
+    add_recording(subscriber, score=60, **PAID_STEP)
+    add_recording(subscriber, score=80)
+
+    publish_change(change)
+
+    themes = subscriber.get("/insights").json()["themes"]
+    assert [(theme["theme"], theme["averageScore"]) for theme in themes] == expected_scores

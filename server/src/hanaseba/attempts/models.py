@@ -37,7 +37,7 @@ class SpeechAttempt(Base):
     score: Mapped[int | None]
     # Null for a typed answer, which does not count in speaking averages.
     speaking_score: Mapped[int | None]
-    # Whether User.speaking_totals includes speaking_score.
+    # False while speaking_score may still have to be added to User.speaking_totals.
     is_summed: Mapped[bool] = mapped_column(server_default=false())
     target_text: Mapped[str | None] = mapped_column(Text)
     transcript: Mapped[str] = mapped_column(Text, default="")

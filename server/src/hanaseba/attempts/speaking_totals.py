@@ -31,6 +31,7 @@ _UNSUMMED_TOTALS = (
     .subquery()
 )
 # One statement has one snapshot, so a concurrent batch is neither missed nor counted twice.
+# Each row repeats speaking_totals. With nothing unsummed, the outer join still returns one row.
 _TOTALS_QUERY = (
     select(User.speaking_totals, _UNSUMMED_TOTALS)
     .outerjoin_from(User, _UNSUMMED_TOTALS, true())

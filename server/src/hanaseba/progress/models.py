@@ -44,7 +44,11 @@ class PracticeEvent(Base):
         # Covers the streak, Today and Progress, so that none reads the rows.
         Index(
             "ix_practice_events_day",
-            *("user_id", "local_date", "event_type", "occurred_at", "duration_seconds"),
+            "user_id",
+            "local_date",
+            "event_type",
+            "occurred_at",
+            "duration_seconds",
         ),
         Index(None, "user_id", "lesson_id", "duration_seconds"),
         TABLE_OPTIONS,
