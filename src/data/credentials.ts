@@ -3,7 +3,7 @@ import { z } from "zod";
 import { getServices } from "@/services/services";
 import { parseJson } from "@/storage/storedValue";
 
-import { hasStatus } from "./errors";
+import { hasStatus, type ApiError } from "./errors";
 import { refreshTokens } from "./generated";
 
 const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
@@ -12,14 +12,17 @@ type Tokens = z.infer<typeof tokensSchema>;
 /** One sign-in. The object is replaced, never reused, so late replies cannot cross accounts. */
 export type Credentials = { tokens: Tokens; pendingRefresh: Promise<void> | null };
 
+/** Receives the 401 with which the server refused the refresh token. */
+type ExpiryListener = (error: ApiError) => void;
+
 let currentCredentials: Credentials | null = null;
-let expiryListener: (() => void) | null = null;
+let expiryListener: ExpiryListener | null = null;
 
 export function getCredentials(): Credentials | null {
   return currentCredentials;
 }
 
-export function setExpiryListener(listener: () => void): void {
+export function setExpiryListener(listener: ExpiryListener): void {
   expiryListener = listener;
 }
 
@@ -49,7 +52,7 @@ async function rotateTokens(credentials: Credentials): Promise<void> {
     if (credentials === currentCredentials) await storeTokens(credentials.tokens);
   } catch (error) {
     // Only a refusal ends the session: after a lost reply the old refresh token still works.
-    if (hasStatus(error, 401) && credentials === currentCredentials) expiryListener?.();
+    if (hasStatus(error, 401) && credentials === currentCredentials) expiryListener?.(error);
     throw error;
   } finally {
     credentials.pendingRefresh = null;

@@ -19,7 +19,7 @@ import { discardWrite } from "./outbox/outbox";
 import { dismissPasswordOffer, signOut, updateAccount, useSessionStore } from "./session";
 
 const EXPORT_DIRECTORY = "export";
-/** Three years of records are 32 MB to send and over 100,000 rows to delete: too slow for 15 s. */
+/** Three years of records are over 100,000 rows to send or delete, which can exceed 15 s. */
 const ALL_RECORDS_TIMEOUT_MILLISECONDS = 120_000;
 const allRecordsOptions = { fetch: createFetchWithTimeout(ALL_RECORDS_TIMEOUT_MILLISECONDS) };
 

@@ -8,6 +8,7 @@ import {
   saveCredentials,
   setExpiryListener,
 } from "@/data/credentials";
+import type { ApiError } from "@/data/errors";
 import { logOut, type AccountResponse, type SignInResponse } from "@/data/generated";
 import { zAccountResponse } from "@/data/generated/zod.gen";
 import { profileQuery } from "@/data/learner";
@@ -39,6 +40,7 @@ export const useSessionStore = create<SessionState>(() => ({
 async function endSession(): Promise<void> {
   stopDelivery();
   useSessionStore.setState({ account: null, isPasswordOfferPending: false });
+  void getServices().reminders.cancel();
   await clearCredentials();
 }
 
@@ -50,11 +52,19 @@ async function eraseLearnerData(): Promise<void> {
   await loadLearnerStores();
 }
 
-export async function restoreSession(): Promise<void> {
-  setExpiryListener(() => {
-    void endSession();
+async function handleExpiry(error: ApiError): Promise<void> {
+  // The account was deleted on another phone, or on this one by a request whose response was lost.
+  if (error.code === "account_deleted") {
+    await signOut();
+    showToast(error.message);
+  } else {
+    await endSession();
     showToast("Please sign in again. Anything waiting to sync is still here.");
-  });
+  }
+}
+
+export async function restoreSession(): Promise<void> {
+  setExpiryListener((error) => void handleExpiry(error));
   const [account] = await Promise.all([storedAccount.read(), loadCredentials()]);
   useSessionStore.setState({ account: getCredentials() && account, isPasswordOfferPending: false });
 }
@@ -81,7 +91,7 @@ export async function startSession(response: SignInResponse): Promise<void> {
 export async function signOut(): Promise<void> {
   const refreshToken = getCredentials()?.tokens.refreshToken;
   await endSession();
-  await Promise.all([eraseLearnerData(), getServices().reminders.cancel()]);
+  await eraseLearnerData();
   // Offline, the token is only forgotten; the server expires it.
   if (refreshToken) logOut({ body: { refreshToken } }).catch(() => {});
 }

@@ -11,6 +11,7 @@ from hanaseba.schemas import ApiModel
 class ErrorCode(StrEnum):
     INVALID_INPUT = "invalid_input"
     UNAUTHENTICATED = "unauthenticated"
+    ACCOUNT_DELETED = "account_deleted"
     WRONG_CREDENTIALS = "wrong_credentials"
     WRONG_CODE = "wrong_code"
     CONFIRMATION_REQUIRED = "confirmation_required"

@@ -1,6 +1,7 @@
 from datetime import timedelta
 from unittest.mock import Mock
 
+import jwt
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import select, update
@@ -229,6 +230,14 @@ def test_refresh_token_stops_once_its_successor_is_used(client):
     tokens = sign_up(client).json()
     refresh_tokens(client, refresh_tokens(client, tokens).json())
     assert refresh_tokens(client, tokens).status_code == 401
+
+
+def test_refresh_token_without_the_user_id_claim_works(client, settings):
+    key = jwt.Key.from_secret(settings.secret_key.get_secret_value(), "HS256")
+    claims = jwt.decode(sign_up(client).json()["refreshToken"], key, ["HS256"], audience="refresh")
+    del claims["user_id"]
+    tokens = {"refreshToken": jwt.encode(claims, key, "HS256")}
+    assert refresh_tokens(client, tokens).status_code == 200
 
 
 def test_refresh_token_is_not_an_access_token(client):

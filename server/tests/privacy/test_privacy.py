@@ -104,6 +104,21 @@ def test_deletion_ends_tokens_at_once(learner):
     assert learner.post("/auth/refresh", json=body).status_code == 401
 
 
+def test_refresh_reports_that_the_account_is_deleted(learner):
+    delete_account(learner)
+
+    response = learner.post("/auth/refresh", json={"refreshToken": learner.tokens.refresh_token})
+
+    assert response.json()["code"] == "account_deleted"
+
+
+def test_refresh_after_sign_out_does_not_report_a_deletion(learner):
+    body = {"refreshToken": learner.tokens.refresh_token}
+    learner.post("/auth/logout", json=body)
+
+    assert learner.post("/auth/refresh", json=body).json()["code"] == "unauthenticated"
+
+
 def test_deletion_removes_recordings_and_private_clips(subscriber, services):
     upload_audio(subscriber, b"audio")
     play_private_clip(subscriber)

@@ -9,14 +9,15 @@ from pydantic import BaseModel
 from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
-from hanaseba.accounts.models import AuthSession
+from hanaseba.accounts.models import AuthSession, User
 from hanaseba.accounts.schemas import TokenResponse
 from hanaseba.accounts.users import SIGNED_OUT_MESSAGE
 from hanaseba.clock import get_current_time
-from hanaseba.errors import AuthenticationError
+from hanaseba.errors import AuthenticationError, ErrorCode
 from hanaseba.settings import ApiSettings
 
 ALGORITHM = "HS256"
+ACCOUNT_DELETED_MESSAGE = "Your account has been deleted."
 
 TokenAudience = Literal["access", "refresh"]
 
@@ -26,6 +27,8 @@ class TokenClaims(BaseModel):
     exp: int
     session_id: UUID
     generation: int
+    # None in a token issued by release 1.0.0.
+    user_id: UUID | None = None
 
 
 def start_session(
@@ -54,6 +57,9 @@ def authenticate_access_token(
 def rotate_tokens(session: Session, settings: ApiSettings, *, refresh_token: str) -> TokenResponse:
     claims = _decode_token(settings, refresh_token, "refresh")
     auth_session = session.get(AuthSession, claims.session_id, with_for_update=True)
+    if auth_session is None and claims.user_id and session.get(User, claims.user_id) is None:
+        # On this code the app erases its data; after any other refusal it keeps the outbox.
+        raise AuthenticationError(ACCOUNT_DELETED_MESSAGE, code=ErrorCode.ACCOUNT_DELETED)
     if auth_session is None or claims.generation < auth_session.used_generation:
         raise AuthenticationError(SIGNED_OUT_MESSAGE)
     auth_session.used_generation = claims.generation
@@ -87,6 +93,7 @@ def _issue_tokens(settings: ApiSettings, auth_session: AuthSession) -> TokenResp
             exp=int(expires_at.timestamp()),
             session_id=auth_session.id,
             generation=auth_session.used_generation + 1,
+            user_id=auth_session.user_id,
         )
         return jwt.encode(claims.model_dump(mode="json"), _load_key(settings), ALGORITHM)
 

@@ -31,6 +31,10 @@ async function renderWithQueuedRecording(route, routes = []) {
   return context;
 }
 
+function defineUnauthorisedRoute(method, path, code = "unauthenticated", message = "Sign in.") {
+  return defineRoute(method, path, () => createErrorResponse(401, code, message));
+}
+
 describe("Progress", () => {
   const route = ["Tabs", { screen: "Progress" }];
 
@@ -142,6 +146,32 @@ describe("the reminder", () => {
 
     expect(await screen.findByText("Notifications are off for Hanaseba.")).toBeOnTheScreen();
     expect(services.reminders.schedule).not.toHaveBeenCalled();
+  });
+
+  it("opens Today when tapped", async () => {
+    const { services } = await renderApp({ route: ["Settings"], routes });
+    await screen.findByLabelText("Daily reminder");
+    const [listener] = services.reminders.subscribe.mock.lastCall;
+
+    await act(listener);
+
+    expect(await screen.findByRole("tab", { name: "Today", selected: true })).toBeOnTheScreen();
+    expect(screen.queryByLabelText("Daily reminder")).toBeNull();
+  });
+
+  it("is cancelled when the server ends the session", async () => {
+    const { services } = await renderApp({
+      route: ["Settings"],
+      routes: [
+        ...routes,
+        defineUnauthorisedRoute("GET", "/account/export"),
+        defineUnauthorisedRoute("POST", "/auth/refresh"),
+      ],
+    });
+
+    await pressButton(/Export my data/);
+
+    await waitFor(() => expect(services.reminders.cancel).toHaveBeenCalledTimes(1));
   });
 
   it("is cancelled on sign-out", async () => {
@@ -263,6 +293,36 @@ describe("the learner's data", () => {
     await screen.findByText("Your account has been deleted.");
     expect(useOutboxStore.getState().items).toEqual([]);
     expect(await services.tokens.read()).toBeNull();
+  });
+
+  it("erases the phone's data on a retry after the deletion's response was lost", async () => {
+    const handleDeletion = jest
+      .fn(() => createErrorResponse(401, "unauthenticated", "Sign in."))
+      .mockRejectedValueOnce(new TypeError("failed"));
+    const { services } = await renderWithQueuedRecording("DeleteAccount", [
+      defineRoute("DELETE", "/account", handleDeletion),
+      defineUnauthorisedRoute("POST", "/auth/refresh", "account_deleted", "It has been deleted."),
+    ]);
+    await pressButton("Delete my account");
+    await screen.findByText(/We couldn’t reach Hanaseba/);
+
+    await pressButton("Delete my account");
+
+    await screen.findByText("It has been deleted.");
+    expect(useOutboxStore.getState().items).toEqual([]);
+    expect([...services.documents.files.keys()].join()).not.toContain("recordings/");
+  });
+
+  it("keeps the queue when the session expired before the deletion", async () => {
+    await renderWithQueuedRecording("DeleteAccount", [
+      defineUnauthorisedRoute("DELETE", "/account"),
+      defineUnauthorisedRoute("POST", "/auth/refresh"),
+    ]);
+
+    await pressButton("Delete my account");
+
+    await screen.findByText(/Please sign in again/);
+    expect(useOutboxStore.getState().items).toHaveLength(1);
   });
 
   it("keeps the queue when the deletion fails", async () => {
