@@ -1,6 +1,7 @@
 """The clips that slip detection is fitted on: the fit split, altered copies and synthesis."""
 
 import random
+import zlib
 from collections.abc import Callable
 from dataclasses import dataclass
 from functools import cache
@@ -15,6 +16,7 @@ from benchmarks.speech_data import (
     load_words,
     synthesise_recording,
 )
+from dev.voices import create_dev_synthesiser
 from fitting import text_splits
 from hanaseba.japanese.utterance import build_utterance
 from hanaseba.speech.acoustic_model import AcousticModel
@@ -22,7 +24,7 @@ from hanaseba.speech.analysis import SpeechTarget
 from hanaseba.speech.audio import SAMPLE_RATE, Samples
 from hanaseba.speech.encoding import resample_audio
 from hanaseba.speech.front_end import Frames, compute_frames
-from hanaseba.speech.synthesis import Voice
+from hanaseba.speech.synthesis import SYNTHESIS_SAMPLE_RATE, Voice
 from hanaseba.speech.tempo import change_tempo
 
 CONDITIONS: dict[str, Callable[[Samples], Samples]] = {
@@ -31,8 +33,16 @@ CONDITIONS: dict[str, Callable[[Samples], Samples]] = {
     "slow": lambda samples: change_tempo(samples, 0.7),
     "room": lambda samples: add_noise_and_encode(add_reverberation(samples), 30),
     "higher": lambda samples: resample_audio(samples, SAMPLE_RATE, 14_400),
+    "higher and slow": lambda samples: change_tempo(
+        resample_audio(samples, SAMPLE_RATE, 13_600), 0.7
+    ),
+    "fast": lambda samples: change_tempo(samples, 1.25),
 }
-_SYNTHETIC_SENTENCE_COUNT = 750
+# Clips of this domain train the phone network only. It never hears the production voices.
+PACKAGED_VOICE_DOMAIN = "packaged_voice"
+SPEAKER_FOLD_COUNT = 3
+_PACKAGED_VOICE_SENTENCE_COUNT = 500
+_SYNTHETIC_SENTENCE_COUNT = 1500
 _SYNTHETIC_WORD_COUNT = 600
 _MAX_SYNTHETIC_CHARACTERS = 15
 
@@ -54,6 +64,12 @@ class Clip:
     def is_synthetic(self) -> bool:
         return isinstance(self.source, Voice)
 
+    @property
+    def speaker_fold(self) -> int:
+        """The everyday recordings name no speaker, and the words have one, so neither is split."""
+        hashed_fold = zlib.crc32(self.group.encode()) % SPEAKER_FOLD_COUNT
+        return {"everyday": 0, "word": 1}.get(self.domain, hashed_fold)
+
 
 def list_clips(data_directory: Path) -> list[Clip]:
     sentences = load_sentences(data_directory, Split.FIT)
@@ -64,14 +80,17 @@ def list_clips(data_directory: Path) -> list[Clip]:
         altered = ["noisy", "slow"] if it.domain == "everyday" else [("noisy", "slow")[index % 2]]
         clips += [Clip(it, name, it.domain, group, it.target) for name in ("clean", *altered)]
     for index, it in enumerate(words):
-        altered = [("noisy", "slow", "room", "higher")[index % 4]]
+        altered = [("noisy", "room")[index % 2], ("slow", "fast")[index % 2]]
+        altered += ["higher", "higher and slow"]
         clips += [Clip(it, name, "word", it.path.stem, it.target) for name in ("clean", *altered)]
 
     rng = random.Random(0)
     texts = text_splits.read_tatoeba_sentences(data_directory, text_splits.Split.TUNING)
     short_texts = [text for text in texts if len(text) <= _MAX_SYNTHETIC_CHARACTERS]
-    lines = [SpeechTarget(text=text) for text in rng.sample(short_texts, _SYNTHETIC_SENTENCE_COUNT)]
-    clips += _list_synthetic_clips(lines, "synthetic", rng)
+    line_count = _SYNTHETIC_SENTENCE_COUNT + _PACKAGED_VOICE_SENTENCE_COUNT
+    lines = [SpeechTarget(text=text) for text in rng.sample(short_texts, line_count)]
+    clips += _list_synthetic_clips(lines[:_SYNTHETIC_SENTENCE_COUNT], "synthetic", rng)
+    clips += _list_synthetic_clips(lines[_SYNTHETIC_SENTENCE_COUNT:], PACKAGED_VOICE_DOMAIN, rng)
     lines = [word.target for word in words[:_SYNTHETIC_WORD_COUNT]]
     return clips + _list_synthetic_clips(lines, "synthetic_word", rng)
 
@@ -79,6 +98,10 @@ def list_clips(data_directory: Path) -> list[Clip]:
 def compute_clip_frames(clip: Clip, data_directory: Path, model_path: Path) -> Frames:
     if isinstance(clip.source, Recording):
         samples = clip.source.load_samples()
+    elif clip.domain == PACKAGED_VOICE_DOMAIN:
+        utterance = build_utterance(clip.spoken.text, clip.spoken.reading, clip.spoken.accent)
+        speech = _load_packaged_voices().synthesise_speech(utterance, clip.source)
+        samples = resample_audio(speech, SYNTHESIS_SAMPLE_RATE, SAMPLE_RATE)
     else:
         samples = synthesise_recording(data_directory, clip.spoken, clip.source)
     return compute_frames(_load_model(model_path), CONDITIONS[clip.condition](samples))
@@ -100,6 +123,5 @@ def _list_synthetic_clips(lines: list[SpeechTarget], domain: str, rng: random.Ra
     return clips
 
 
-@cache
-def _load_model(model_path: Path) -> AcousticModel:
-    return AcousticModel(model_path)
+_load_model = cache(AcousticModel)
+_load_packaged_voices = cache(create_dev_synthesiser)

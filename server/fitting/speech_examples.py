@@ -15,6 +15,7 @@ from hanaseba.speech.candidates import Family, get_family, list_candidates
 from hanaseba.speech.edits import Edit
 from hanaseba.speech.features import Features, extract_features
 from hanaseba.speech.front_end import Frames
+from hanaseba.speech.phone_network import StateScores
 from hanaseba.speech.search import Trellis, build_trellis
 from hanaseba.speech.word_matching import WordMatch, match_words
 
@@ -47,20 +48,20 @@ def align_clip(clip: Clip, trellis: Trellis) -> Alignment | None:
     return align_morae(trellis, match) if is_complete else None
 
 
-def list_trials(clip: Clip, frames: Frames) -> list[Trial]:
+def list_trials(clip: Clip, frames: Frames, state_scores: StateScores) -> list[Trial]:
     trellis = build_trellis(frames.log_probabilities)
     alignment = align_clip(clip, trellis)
     if alignment is None:
         return []
     spoken = alignment.utterance
-    examples = _list_examples(frames, alignment, range(len(alignment.morae)), spoken)
+    examples = _list_examples(frames, state_scores, alignment, range(len(alignment.morae)), spoken)
     trials = [Trial(clip, "", False, examples)]
 
     def list_slip_examples(target: SpeechTarget, index: int) -> list[Example]:
         utterance = build_utterance(target.text, target.reading, target.accent)
         wrong = align_morae(trellis, WordMatch(utterance, list(range(len(utterance.morae))), 0))
         positions = range(max(index - 1, 0), min(index + 3, len(wrong.morae)))
-        return _list_examples(frames, wrong, positions, spoken)
+        return _list_examples(frames, state_scores, wrong, positions, spoken)
 
     if clip.intended:
         examples = list_slip_examples(clip.intended, clip.slip_index)
@@ -76,14 +77,18 @@ def list_trials(clip: Clip, frames: Frames) -> list[Trial]:
 
 
 def _list_examples(
-    frames: Frames, alignment: Alignment, positions: range, spoken: Utterance
+    frames: Frames,
+    state_scores: StateScores,
+    alignment: Alignment,
+    positions: range,
+    spoken: Utterance,
 ) -> list[Example]:
     candidates = list_candidates(alignment, positions)
     spoken_phones = _list_phones([mora.pronunciation for mora in spoken.morae])
     return [
         Example(get_family(it.edit), features, _apply_edit(alignment, it.edit) == spoken_phones)
         for it, features in zip(
-            candidates, extract_features(frames, alignment, candidates), strict=True
+            candidates, extract_features(frames, state_scores, alignment, candidates), strict=True
         )
     ]
 

@@ -68,9 +68,19 @@ class TestDroppedGeminate:
     [
         ("chotto-matte-kudasai", "ちょっと待てください。", ("geminate", "まって", "まて")),
         ("ohayo-gozaimasu", "おはようございます。", ("long_vowel", "おはよ", "おはよう")),
+        ("koohii-o-onegai-shimasu", "コヒーをお願いします。", ("long_vowel", "コーヒー", "コヒー")),
         ("futari-desu", "フターリです。", ("long_vowel", "フタリ", "フターリ")),
         ("obaasan-desu", "叔母さんです。", ("long_vowel", "おばー", "おば")),
         ("ii-tenki-desu-ne", "いい敵ですね。", ("moraic_nasal", "てんき", "てき")),
+        ("eiga-ga-suki-desu", "沿岸が好きです。", ("moraic_nasal", "えが", "えんがん")),
+        pytest.param(
+            "ii-tenki-desu-ne",
+            "いい電気ですね。",
+            ("consonant", "てんき", "でんき"),
+            marks=pytest.mark.xfail(
+                strict=True, reason="Both models score the clip's 40 ms closure equally as t and d"
+            ),
+        ),
         ("ame-accented", "アメンが好きです。", ("moraic_nasal", "アメ", "アメン")),
         ("biyouin-desu", "病院です。", ("contracted_sound", "びよういん", "びょういん")),
         ("ame-accented", "汗が好きです。", ("consonant", "あめ", "あせ")),

@@ -4,10 +4,10 @@ from itertools import pairwise
 from pathlib import Path
 
 import numpy as np
-import onnxruntime
 from numpy.typing import NDArray
 
 from hanaseba.speech.audio import SAMPLE_RATE, Samples
+from hanaseba.speech.inference import create_session
 from hanaseba.speech.phones import (
     MODEL_TRANSITIONS,
     TRANSITION_COLUMNS,
@@ -45,21 +45,15 @@ class AcousticModelError(ValueError):
 
 class AcousticModel:
     def __init__(self, model_path: Path) -> None:
-        options = onnxruntime.SessionOptions()
-        # A deployment scales by worker processes, one for each core.
-        options.intra_op_num_threads = 1
-        options.inter_op_num_threads = 1
         try:
-            self._session = onnxruntime.InferenceSession(
-                model_path, options, providers=["CPUExecutionProvider"]
-            )
+            self._session = create_session(model_path)
         # onnxruntime's exceptions have no base class of their own.
         except Exception as error:
             raise AcousticModelError(f"{model_path} is not the acoustic model: {error}") from error
 
     def compute_log_probabilities(self, samples: Samples) -> LogProbabilities:
         """Returns one row a frame, with PADDING_FRAMES more at each end."""
-        waveform = _prepare_waveform(samples)
+        waveform = prepare_waveform(samples)
         chunks = []
         for start, end in pairwise(_find_chunk_boundaries(waveform)):
             first = max(start - _CONTEXT_FRAMES, 0)
@@ -76,7 +70,7 @@ class AcousticModel:
         return np.column_stack([merged, blank[0]])
 
 
-def _prepare_waveform(samples: Samples) -> Samples:
+def prepare_waveform(samples: Samples) -> Samples:
     peak = max(float(np.abs(samples).max()), _DITHER_AMPLITUDE)
     padded = np.pad(samples * (_PEAK_AMPLITUDE / peak), PADDING_FRAMES * FRAME_SAMPLES)
     dither = np.random.default_rng(0).standard_normal(len(padded), dtype=np.float32)

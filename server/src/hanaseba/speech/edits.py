@@ -82,15 +82,20 @@ def list_edits(alignment: Alignment, position: int) -> list[Edit]:
 
 def compute_margin(alignment: Alignment, edit: Edit) -> float:
     """Returns the best log-probability with edit alone, less the best with no edit."""
-    morae = alignment.morae
     phones = tuple(chain(*convert_to_phones(edit.replacement)))
-    end = edit.end
-    # A changed vowel carries its lengthening with it.
-    while phones and edit.start < end < len(morae) and morae[end].mora.pronunciation == LONG_VOWEL:
-        end += 1
+    end = find_replaced_end(alignment, edit)
     frames = get_window(alignment, edit.start, end)
     lattice = alignment.lattice
     return lattice.score_replacement(edit.start, end, phones, frames) - lattice.best_score
+
+
+def find_replaced_end(alignment: Alignment, edit: Edit) -> int:
+    """Returns edit.end, moved past any ー: a changed vowel carries its lengthening with it."""
+    morae, end = alignment.morae, edit.end
+    is_substitution = bool(edit.replacement) and edit.start < end
+    while is_substitution and end < len(morae) and morae[end].mora.pronunciation == LONG_VOWEL:
+        end += 1
+    return end
 
 
 def get_window(alignment: Alignment, start: int, end: int) -> slice:

@@ -14,12 +14,15 @@ from hanaseba.speech.candidates import Candidate
 from hanaseba.speech.durations import Timing, measure_timing
 from hanaseba.speech.edits import Edit, EditKind, is_paused_after, is_phrase_end
 from hanaseba.speech.front_end import Frames
+from hanaseba.speech.phone_network import StateScores
 from hanaseba.speech.phones import BLANK_COLUMN, PAUSE, get_phone_class
+from hanaseba.speech.rescoring import PathScores, Rescorer
 
 # A feature that is left out has the value 0.
 Features = dict[str, float]
 
 _MAX_MARGIN = 40.0
+_MAX_RESCORED_MARGIN = 100.0
 # A short target says little about the recording, so estimates start from this many typical morae.
 _PRIOR_MORA_COUNT = 1
 _TYPICAL_MORA_MISMATCH = 1.5
@@ -28,8 +31,9 @@ _CONTEXT_OFFSETS = (-2, -1, 0, 1, 2)
 
 
 def extract_features(
-    frames: Frames, alignment: Alignment, candidates: Sequence[Candidate]
+    frames: Frames, state_scores: StateScores, alignment: Alignment, candidates: Sequence[Candidate]
 ) -> list[Features]:
+    rescorer = Rescorer(state_scores, alignment)
     timing = measure_timing(alignment)
     recording = _describe_recording(frames, alignment)
     features = []
@@ -39,6 +43,7 @@ def extract_features(
         features.append(
             recording
             | _describe_margin(candidate, candidates)
+            | _describe_rescoring(candidate, rescorer.score_edit(edit))
             | _describe_mismatch(alignment, candidate)
             | _describe_phones(alignment, edit)
             | _describe_context(alignment, edit, timing, index)
@@ -72,6 +77,18 @@ def _describe_margin(candidate: Candidate, candidates: Sequence[Candidate]) -> F
         "margin log": math.asinh(margin / 2),
         "margin rival": math.log1p(rival),
         "margin behind_rival": math.log1p(max(rival - margin, 0)),
+    }
+
+
+def _describe_rescoring(candidate: Candidate, scores: PathScores) -> Features:
+    """The two models seldom make the same mistake, so their agreement is a feature too."""
+    margin = min(max(scores.edited - scores.target, -_MAX_RESCORED_MARGIN), _MAX_RESCORED_MARGIN)
+    first_margin = min(max(candidate.margin, -_MAX_MARGIN), _MAX_MARGIN)
+    return {
+        "rescored linear": margin,
+        "rescored log": math.asinh(margin / 10),
+        "rescored agreement": math.asinh(margin / 10) * math.asinh(first_margin / 2),
+        "rescored mismatch": math.log1p(max(-max(scores.target, scores.edited), 0)),
     }
 
 

@@ -11,8 +11,10 @@ from hanaseba.speech.acoustic_model import (
     PADDING_FRAMES,
     AcousticModel,
     LogProbabilities,
+    prepare_waveform,
 )
 from hanaseba.speech.audio import Samples
+from hanaseba.speech.spectrogram import Spectrogram, compute_spectrogram
 from hanaseba.speech.tempo import estimate_slowness, speed_up
 from hanaseba.speech.timeline import Timeline
 from hanaseba.speech.voice_activity import compute_levels, find_active_frames
@@ -26,6 +28,7 @@ class Frames:
     """A recording without its long silences and at a native tempo. Arrays have a row a frame."""
 
     log_probabilities: LogProbabilities
+    spectrogram: Spectrogram
     levels: NDArray[np.float64]  # In decibels below the peak.
     timeline: Timeline
     speed_up_factor: float
@@ -44,4 +47,5 @@ def compute_frames(model: AcousticModel, samples: Samples) -> Frames:
     active_indices = (np.arange(len(log_probabilities)) - PADDING_FRAMES) * factor
     seconds = np.interp(active_indices, np.arange(len(active)), active * FRAME_SECONDS)
     levels = np.pad(compute_levels(speech), PADDING_FRAMES, mode="minimum")
-    return Frames(log_probabilities, levels - levels.max(), Timeline(seconds), factor)
+    spectrogram = compute_spectrogram(prepare_waveform(speech), len(log_probabilities))
+    return Frames(log_probabilities, spectrogram, levels - levels.max(), Timeline(seconds), factor)

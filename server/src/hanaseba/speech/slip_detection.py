@@ -8,6 +8,7 @@ from hanaseba.speech.classifier import load_classifier
 from hanaseba.speech.edits import Edit
 from hanaseba.speech.features import extract_features
 from hanaseba.speech.front_end import Frames
+from hanaseba.speech.phone_network import load_phone_network
 
 # Below this confidence an edit would not change the score by a point.
 _MIN_CONFIDENCE = -3.0
@@ -23,7 +24,8 @@ class ScoredEdit:
 def find_probable_edits(frames: Frames, alignment: Alignment) -> list[ScoredEdit]:
     """Returns the likeliest edit of each neighbourhood, most confident first."""
     candidates = list_candidates(alignment, range(len(alignment.morae)))
-    features = extract_features(frames, alignment, candidates)
+    state_scores = load_phone_network().compute_state_scores(frames.spectrogram)
+    features = extract_features(frames, state_scores, alignment, candidates)
     remaining: list[tuple[float, Candidate]] = []
     for family in Family:
         indices = [i for i, it in enumerate(candidates) if get_family(it.edit) == family]

@@ -31,21 +31,18 @@ _FALSE_ALARM_RATES = {
 # weighting its correct morae less gives it one.
 _TYPICAL_MORA_COUNT = 20
 _MIN_WEIGHTED_MORA_COUNT = 7
-# Synthetic voices show how slips sound, but not how people vary. The word weights flag about 3%
+# Synthetic voices show how slips sound, but not how people vary. The word weights flag about 2%
 # of correct words in cross-validation, which leaves room for a new speaker under the 5% limit.
 _SOUND_DOMAIN_WEIGHTS = {"word": 1.6, "synthetic": 0.15, "synthetic_word": 0.8}
 _TIMING_DOMAIN_WEIGHTS = {"word": 0.45, "synthetic": 0.02, "synthetic_word": 0.3}
-_SPOKEN_SLIP_WEIGHT = 8.0
+_SPOKEN_SLIP_WEIGHT = 12.0
 # びよ for びょ is common among English speakers, but few recordings have a びよ to simulate it on.
 _SPLIT_GLIDE_WEIGHT = 5.0
-# Above this the volunteer often did misread, and such labels flatten the weight of the margin.
-# They still count as false alarms when the threshold is set.
-_MAX_CORRECT_MARGIN = 26.0
 _MAX_REFERENCE_CHARACTERS = 20
 _FOLD_COUNT = 3
 _NETWORK_COUNT = 3
-_HIDDEN_UNIT_COUNT = 16
-_UPDATE_COUNT = 800
+_HIDDEN_UNIT_COUNT = 32
+_UPDATE_COUNT = 2400
 _BATCH_SIZE = 256
 # Too sparse to help with timing.
 _SOUND_ONLY_FEATURES = ("pair", "spoken", "expected onset")
@@ -113,8 +110,6 @@ def _weigh_example(trial: Trial, example: Example) -> float:
         return weight * _SPLIT_GLIDE_WEIGHT if is_split_glide else weight
     if trial.slip_kind:
         # Next to a real slip, another edit is neither right nor a false alarm.
-        return 0.0
-    if example.features["margin linear"] > _MAX_CORRECT_MARGIN:
         return 0.0
     weights = _SOUND_DOMAIN_WEIGHTS if example.family == Family.SOUND else _TIMING_DOMAIN_WEIGHTS
     mora_count = math.exp(example.features["recording mora_count"])
