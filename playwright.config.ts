@@ -7,6 +7,16 @@ import { API_URL, SERVER_ENVIRONMENT, WEB_PORT } from "./e2e/support/environment
 const chromiumPath =
   process.env.CHROMIUM_PATH ?? execFileSync("which", ["chromium"], { encoding: "utf8" }).trim();
 
+export const API_SERVER = {
+  command: "poetry run python -m dev",
+  cwd: "server",
+  env: SERVER_ENVIRONMENT,
+  url: `${API_URL}/ready`,
+  timeout: 300_000,
+  reuseExistingServer: true,
+  gracefulShutdown: { signal: "SIGINT", timeout: 10_000 },
+} as const;
+
 export default defineConfig({
   testDir: "e2e",
   outputDir: `${SERVER_ENVIRONMENT.HANASEBA_DATA_DIRECTORY}-results`,
@@ -31,15 +41,7 @@ export default defineConfig({
     },
   },
   webServer: [
-    {
-      command: "poetry run python -m dev",
-      cwd: "server",
-      env: SERVER_ENVIRONMENT,
-      url: `${API_URL}/ready`,
-      timeout: 300_000,
-      reuseExistingServer: true,
-      gracefulShutdown: { signal: "SIGINT", timeout: 10_000 },
-    },
+    API_SERVER,
     {
       command: `expo start dev --port ${WEB_PORT}`,
       env: { CI: "1", EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1" },

@@ -19,12 +19,16 @@ export function readMailedCode(email: string) {
   return /\b\d{6}\b/.exec(readFileSync(mailPath, "utf8"))![0];
 }
 
-/** Runs the `hanaseba` command against the test database. */
-export async function runCommand(...commandArguments: string[]) {
-  await promisify(execFile)("poetry", ["run", "hanaseba", ...commandArguments], {
+/** Runs a program of the server's environment against the test database. */
+export async function runServerProgram(...command: string[]) {
+  await promisify(execFile)("poetry", ["run", ...command], {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, ...SERVER_ENVIRONMENT },
   });
+}
+
+export function runCommand(...commandArguments: string[]) {
+  return runServerProgram("hanaseba", ...commandArguments);
 }
 
 async function sendRequest(method: string, route: string, body?: unknown, accessToken?: string) {
