@@ -9,7 +9,7 @@ import { createPhoneServices } from "@/services/phoneServices";
 import { RECORDING_OPTIONS } from "@/services/recorder";
 
 import { createFakeBilling } from "./billing.fake";
-import { addBrowserStandIns, getBrowserApiUrl } from "./browser/services";
+import { addBrowserStandIns, addBrowserStyles, getBrowserApiUrl } from "./browser/services";
 
 const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? "8000";
 const termsUrl = process.env.EXPO_PUBLIC_TERMS_URL ?? "https://example.com/terms";
@@ -39,4 +39,5 @@ function DevRoot() {
   return <App services={services} />;
 }
 
+if (Platform.OS === "web") addBrowserStyles();
 registerRootComponent(DevRoot);

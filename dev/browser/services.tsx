@@ -2,6 +2,7 @@ import type { Network } from "@/services/network";
 import type { MicrophonePermission } from "@/services/recorder";
 import type { Services } from "@/services/services";
 import type { TimePickerProps } from "@/services/TimePicker";
+import { useAppTheme } from "@/theme/theme";
 
 import { createBrowserFileStore } from "./files";
 
@@ -36,6 +37,7 @@ const network: Network = {
 };
 
 function BrowserTimePicker({ label, time, onChange }: TimePickerProps) {
+  const { colors, dark } = useAppTheme();
   return (
     <input
       type="time"
@@ -47,10 +49,19 @@ function BrowserTimePicker({ label, time, onChange }: TimePickerProps) {
         padding: 10,
         border: 0,
         borderRadius: 8,
-        background: "#DDE3F6",
+        color: colors.primary,
+        background: colors.primaryContainer,
+        colorScheme: dark ? "dark" : "light",
       }}
     />
   );
+}
+
+/** A multiline TextInput grows with its text on a phone; a textarea keeps two rows by default. */
+export function addBrowserStyles() {
+  const style = document.createElement("style");
+  style.textContent = "textarea { field-sizing: content; }";
+  document.head.append(style);
 }
 
 /** Replaces the services whose native modules throw, or draw nothing, in a browser. */

@@ -16,6 +16,8 @@ async function checkAccessibility(page: Page, name: string) {
 
 /** Saves the screen to artifacts/screenshots/ at both sizes, light and dark, and runs axe on it. */
 export async function captureScreen(page: Page, name: string) {
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
   await page.waitForTimeout(ANIMATION_MILLISECONDS);
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });

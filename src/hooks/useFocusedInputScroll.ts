@@ -29,5 +29,5 @@ export function useFocusedInputScroll() {
     onLayout: ({ nativeEvent }) => void (viewport.current.height = nativeEvent.layout.height),
     onScroll: ({ nativeEvent }) => void (viewport.current.offset = nativeEvent.contentOffset.y),
   };
-  return { ref, scrollEventThrottle: 100, ...handlers };
+  return { ref, scrollEventThrottle: 16, ...handlers };
 }

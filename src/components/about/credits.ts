@@ -8,7 +8,7 @@ export const LICENCE_URLS = {
   "CC BY-SA 4.0": "https://creativecommons.org/licenses/by-sa/4.0/",
   "CDLA-Sharing 1.0": "https://cdla.dev/sharing-1-0/",
   MIT: "https://opensource.org/license/mit",
-  "SIL OFL 1.1": "https://openfontlicense.org",
+  "SIL OFL 1.1": "https://openfontlicense.org/open-font-license-official-text/",
 };
 
 type Credit = { name: string; creator: string; licence: keyof typeof LICENCE_URLS };

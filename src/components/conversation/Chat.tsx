@@ -72,6 +72,7 @@ export function Chat({ session, isRereading, onShowSummary }: Props) {
       footer={renderFooter()}
       footerColour={colors.surface}
       isScrollable={false}
+      contentStyle={{ borderColor: colors.outlineVariant, borderTopWidth: 1, borderBottomWidth: 1 }}
     >
       {reply && !isRereading && <ReplyAutoplay key={reply.id} reply={reply} />}
       <TurnList

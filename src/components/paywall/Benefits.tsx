@@ -6,8 +6,8 @@ import { GAP } from "@/theme/tokens";
 
 const BENEFITS = [
   { icon: "view-grid", text: "Every lesson, casual to formal" },
-  { icon: "microphone", text: "Feedback on each sound you say" },
-  { icon: "forum", text: "A conversation partner every day" },
+  { icon: "microphone", text: "Feedback on every sound" },
+  { icon: "forum", text: "A partner to talk to every day" },
 ] as const;
 
 export function Benefits() {

@@ -120,7 +120,7 @@ export function PaywallScreen({ route }: Props) {
 
 const styles = StyleSheet.create({
   pinnedContent: { paddingBottom: 0 },
-  introduction: { flexGrow: 1, justifyContent: "space-evenly", gap: 12 },
+  introduction: { flexGrow: 1, justifyContent: "center", gap: 16 },
   title: { fontSize: 26, lineHeight: 32 },
   // The links' touch area already supplies space below them.
   terms: { marginBottom: -12 },

@@ -6,7 +6,13 @@ import { useAppTheme } from "@/theme/theme";
 import { JAPANESE_FONT, MAXIMUM_FONT_SCALE } from "@/theme/tokens";
 
 import { AppText } from "./AppText";
-import { attachPunctuation, fitFontSize, FURIGANA_RATIO, type WordRun } from "./japaneseLayout";
+import {
+  attachPunctuation,
+  findOverhangingSegments,
+  fitFontSize,
+  FURIGANA_RATIO,
+  type WordRun,
+} from "./japaneseLayout";
 
 type Props = {
   text: AnnotatedText;
@@ -55,22 +61,24 @@ export function JapaneseText({ text, lineWidth, colour, isCentred, onWordPress, 
     styles.japanese,
     { color, fontSize: furiganaSize, lineHeight: furiganaSize * 1.2 },
   ];
+  // Half a furigana glyph on each side, which closes the gaps round a kanji with a long reading.
+  const overhangStyle = { marginHorizontal: (-furiganaSize * scale) / 2 };
+  const overhangingSegments = findOverhangingSegments(text);
 
   const pressableWords = onWordPress
     ? text.phrases.flatMap(({ words }) => words).filter(({ lemma }) => lemma !== null)
     : [];
 
-  function renderSegment(
-    { text: surface, furigana }: TextSegment,
-    index: number,
-    isMarked: boolean,
-    punctuation = "",
-  ) {
+  function renderSegment(segment: TextSegment, index: number, isMarked: boolean, punctuation = "") {
+    const { text: surface, furigana } = segment;
     const label = script === "kana" ? (furigana ?? surface) : surface;
     return (
       <View key={index} style={styles.segment}>
         {script === "furigana" && furigana !== null && (
-          <Text maxFontSizeMultiplier={maxFontSizeMultiplier} style={furiganaStyle}>
+          <Text
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
+            style={[furiganaStyle, overhangingSegments.has(segment) && overhangStyle]}
+          >
             {furigana}
           </Text>
         )}

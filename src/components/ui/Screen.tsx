@@ -4,7 +4,6 @@ import { StatusBar } from "expo-status-bar";
 import { use, type ReactNode } from "react";
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   View,
   type StyleProp,
@@ -13,9 +12,10 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SyncBanner } from "@/components/sync/SyncBanner";
-import { useFocusedInputScroll } from "@/hooks/useFocusedInputScroll";
 import { useAppTheme } from "@/theme/theme";
 import { GAP, SCREEN_MARGIN } from "@/theme/tokens";
+
+import { ScrollArea } from "./ScrollArea";
 
 type Props = {
   header?: ReactNode;
@@ -45,7 +45,6 @@ export function Screen({
   const theme = useAppTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const scrollProps = useFocusedInputScroll();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   return (
@@ -61,14 +60,13 @@ export function Screen({
         {header}
       </View>
       {isScrollable ? (
-        <ScrollView
-          {...scrollProps}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, contentStyle]}
+        <ScrollArea
+          hasHeader={Boolean(header)}
+          hasFooter={Boolean(footer)}
+          contentStyle={[styles.content, contentStyle]}
         >
           {children}
-        </ScrollView>
+        </ScrollArea>
       ) : (
         <View style={[styles.fill, contentStyle]}>{children}</View>
       )}

@@ -13,11 +13,18 @@ type Props<Value> = {
   onChange: (value: Value) => void;
 };
 
-/** A single choice among a few short options, as a wrapping row of pills. */
+/** A single choice among a few short options, as pills in a track that wraps. */
 export function SegmentedControl<Value>({ label, options, value, onChange }: Props<Value>) {
   const { colors } = useAppTheme();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[
+        styles.group,
+        { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+      ]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -26,11 +33,13 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Pro
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.option, isSelected && { backgroundColor: colors.primaryContainer }]}
+            style={styles.option}
           >
-            <AppText variant="label" tone={isSelected ? "primary" : "secondary"}>
-              {option.label}
-            </AppText>
+            <View style={[styles.pill, isSelected && { backgroundColor: colors.primaryContainer }]}>
+              <AppText variant="label" tone={isSelected ? "primary" : "secondary"}>
+                {option.label}
+              </AppText>
+            </View>
           </Touchable>
         );
       })}
@@ -39,11 +48,18 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Pro
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: "row", flexWrap: "wrap" },
-  option: {
-    minHeight: MINIMUM_TARGET,
+  group: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    borderWidth: 1,
+    borderRadius: MINIMUM_TARGET / 2,
+  },
+  option: { flexGrow: 1, minHeight: MINIMUM_TARGET, padding: 3, borderRadius: MINIMUM_TARGET / 2 },
+  pill: {
+    flexGrow: 1,
+    alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: 14,
+    paddingHorizontal: 10,
     borderRadius: MINIMUM_TARGET / 2,
   },
 });

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, type ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -9,13 +9,13 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useFocusedInputScroll } from "@/hooks/useFocusedInputScroll";
 import { useIsOnline } from "@/stores/connection";
 import { ColourScope } from "@/theme/ColourScope";
 import { useAppTheme } from "@/theme/theme";
 import { GAP, SCREEN_MARGIN, SHEET_RADIUS } from "@/theme/tokens";
 
 import { AppText } from "./AppText";
+import { ScrollArea } from "./ScrollArea";
 import { Toast } from "./Toast";
 
 type Props = {
@@ -62,7 +62,6 @@ function SheetContent({ title, isTitleHidden, isTall, onClose, footer, children 
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const topMargin = useIsOnline() ? HEADER_HEIGHT : BANNER_HEIGHT;
-  const scrollProps = useFocusedInputScroll();
   const offset = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const dragGesture = usePanGesture({
@@ -102,19 +101,14 @@ function SheetContent({ title, isTitleHidden, isTall, onClose, footer, children 
             <View style={[styles.handle, { backgroundColor: colors.outlineVariant }]} />
           </View>
         </GestureDetector>
-        <ScrollView
-          {...scrollProps}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <ScrollArea hasHeader hasFooter={Boolean(footer)} contentStyle={styles.content}>
           {!isTitleHidden && (
             <AppText role="heading" variant="title">
               {title}
             </AppText>
           )}
           {children}
-        </ScrollView>
+        </ScrollArea>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>

@@ -35,6 +35,13 @@ export function StatusMessage({ icon, tone, title, message, action }: Props) {
 }
 
 const styles = StyleSheet.create({
-  status: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: GAP, padding: 20 },
+  status: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: GAP,
+    paddingHorizontal: 8,
+    paddingVertical: 20,
+  },
   action: { minWidth: 180, marginTop: 4 },
 });

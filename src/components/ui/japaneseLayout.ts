@@ -23,6 +23,17 @@ export function attachPunctuation(words: TextWord[]): WordRun[] {
   return runs;
 }
 
+/** The segments whose furigana may overhang both sides, because neither neighbour has any. */
+export function findOverhangingSegments(text: AnnotatedText): Set<TextSegment> {
+  const segments = text.phrases.flatMap(({ words }) => words).flatMap((word) => word.segments);
+  return new Set(
+    segments.filter(
+      ({ furigana }, index) =>
+        furigana !== null && !segments[index - 1]?.furigana && !segments[index + 1]?.furigana,
+    ),
+  );
+}
+
 /** The width in ems. A Japanese glyph is one em wide. */
 function measureSegment({ text, furigana }: TextSegment, script: Script): number {
   if (furigana === null || script === "kanji") return countCodePoints(text);
