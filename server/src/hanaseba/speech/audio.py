@@ -11,6 +11,9 @@ Samples = NDArray[np.float32]
 
 SAMPLE_RATE = 16_000
 MAX_AUDIO_SECONDS = 65
+# The resampler's memory grows with the ratio of the rates: an 8 kB FLAC at 1 Hz would take 2 GB.
+_MIN_SOURCE_SAMPLE_RATE = 4_000
+_MAX_SOURCE_SAMPLE_RATE = 384_000
 
 # Without these options FFmpeg treats an uploaded playlist or concat list as a request to open
 # other files.
@@ -54,12 +57,23 @@ def _decode_blocks(file: BinaryIO, sample_rate: int) -> Iterator[Samples]:
     try:
         with av.open(file, "r", options=_CONTAINER_OPTIONS) as container:
             for frame in container.decode(audio=0):
+                _check_sample_rate(frame.sample_rate)
                 yield from map(_get_samples, resampler.resample(frame))
             yield from map(_get_samples, resampler.resample(None))
+    except AudioDecodeError:
+        raise
     except (av.FFmpegError, IndexError, ValueError, OSError) as error:
         raise AudioDecodeError(
             "The file is not readable AAC, WebM, Ogg, WAV, MP3 or FLAC audio."
         ) from error
+
+
+def _check_sample_rate(sample_rate: int) -> None:
+    if not _MIN_SOURCE_SAMPLE_RATE <= sample_rate <= _MAX_SOURCE_SAMPLE_RATE:
+        raise AudioDecodeError(
+            f"The sample rate is {sample_rate} Hz, but must be from {_MIN_SOURCE_SAMPLE_RATE} "
+            f"to {_MAX_SOURCE_SAMPLE_RATE} Hz."
+        )
 
 
 def _get_samples(frame: av.AudioFrame) -> Samples:
