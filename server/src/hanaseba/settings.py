@@ -3,15 +3,37 @@
 There is one class for each concern, so that a process requires only the values that it uses.
 """
 
+from email.utils import parseaddr
 from pathlib import Path
-from typing import Literal, TypeVar
+from typing import Annotated, Literal, TypeVar
 
-from pydantic import Field, FilePath, SecretStr, ValidationError
+from limits import parse
+from pydantic import AfterValidator, Field, FilePath, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 ENVIRONMENT_PREFIX = "HANASEBA_"
 SERVER_DIRECTORY = Path(__file__).parents[2]
 CONTENT_DIRECTORY = SERVER_DIRECTORY / "content"
+
+
+def validate_rate(rate: str) -> str:
+    try:
+        parse(rate)
+    except ValueError:
+        raise ValueError("expected a rate such as 100/hour or 10/15 minutes") from None
+    return rate
+
+
+def validate_sender(sender: str) -> str:
+    _, address = parseaddr(sender)
+    local_part, _, domain = address.rpartition("@")
+    if not (local_part and domain):
+        raise ValueError("expected ADDRESS or NAME <ADDRESS>")
+    return sender
+
+
+# In the notation of the `limits` package.
+Rate = Annotated[str, AfterValidator(validate_rate)]
 
 
 class EnvironmentSettings(BaseSettings):
@@ -40,14 +62,13 @@ class ApiSettings(StorageSettings):
     # One worker process analyses a typical recording in about 0.3 s, so this many wait 12 s.
     max_queued_attempts: int = 40
 
-    # Rates use the notation of the `limits` package.
-    signup_client_rate: str = "100/hour"
-    code_request_address_rate: str = "5/hour"
-    code_failure_address_rate: str = "20/day"
-    login_failure_client_rate: str = "10/15 minutes"
-    login_failure_address_rate: str = "100/day"
-    analysis_rate: str = "60/minute"
-    private_synthesis_rate: str = "2000/day"
+    signup_client_rate: Rate = "100/hour"
+    code_request_address_rate: Rate = "5/hour"
+    code_failure_address_rate: Rate = "20/day"
+    login_failure_client_rate: Rate = "10/15 minutes"
+    login_failure_address_rate: Rate = "100/day"
+    analysis_rate: Rate = "60/minute"
+    private_synthesis_rate: Rate = "2000/day"
 
 
 class SmtpSettings(EnvironmentSettings):
@@ -56,7 +77,7 @@ class SmtpSettings(EnvironmentSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
-    smtp_sender: str
+    smtp_sender: Annotated[str, AfterValidator(validate_sender)]
 
 
 class VoiceSettings(EnvironmentSettings):

@@ -5,6 +5,8 @@ from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 from typing import Protocol
 
+from email_validator import validate_email
+
 from hanaseba.errors import ErrorCode, UnavailableError
 from hanaseba.settings import SmtpSettings
 
@@ -25,7 +27,7 @@ class SmtpMailer:
     def send_mail(self, *, recipient: str, subject: str, body: str) -> None:
         message = EmailMessage()
         message["From"] = self._settings.smtp_sender
-        message["To"] = recipient
+        message["To"] = _encode_domain(recipient)
         message["Subject"] = subject
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
@@ -33,8 +35,7 @@ class SmtpMailer:
         try:
             self._deliver_message(message)
         except OSError as error:
-            # The exception's text can contain the recipient's address.
-            logger.error("SMTP delivery failed with %s", type(error).__name__)
+            logger.error("SMTP delivery failed with %s", _describe_error(error))
             raise UnavailableError(
                 "We couldn't send the e-mail. Please try again shortly.",
                 code=ErrorCode.MAIL_UNAVAILABLE,
@@ -55,3 +56,19 @@ class SmtpMailer:
             context = ssl.create_default_context()
             return smtplib.SMTP_SSL(host, port, timeout=SMTP_TIMEOUT_SECONDS, context=context)
         return smtplib.SMTP(host, port, timeout=SMTP_TIMEOUT_SECONDS)
+
+
+def _encode_domain(address: str) -> str:
+    """smtplib sends a non-ASCII address only with SMTPUTF8, which many servers do not support."""
+    return validate_email(address, check_deliverability=False).ascii_email or address
+
+
+def _describe_error(error: OSError) -> str:
+    """Leave out the server's reply text, which can contain the recipient's address."""
+    name = type(error).__name__
+    if isinstance(error, smtplib.SMTPRecipientsRefused):
+        [(reply_code, _)] = error.recipients.values()
+        return f"{name} {reply_code}"
+    if isinstance(error, smtplib.SMTPResponseException):
+        return f"{name} {error.smtp_code}"
+    return f"{name}: {error}"
