@@ -24,6 +24,9 @@ REQUEUE_INTERVAL_SECONDS = 10
 CLEANUP_INTERVAL_SECONDS = 3600
 # Ten times the analysis of the longest recording. The attempt is then failed.
 ANALYSIS_TIMEOUT_SECONDS = 60
+# Celery's soft limit is a signal, which cannot interrupt FFmpeg or onnxruntime. This limit replaces
+# the child process, and the periodic requeue then retries the attempt.
+PROCESS_TIMEOUT_SECONDS = 90
 
 
 def create_worker(settings: StorageSettings, acoustic_model_path: Path) -> Celery:
@@ -44,7 +47,12 @@ def create_worker(settings: StorageSettings, acoustic_model_path: Path) -> Celer
             analyser=SpeechAnalyser(acoustic_model_path, course_texts=course_texts),
         )
 
-    @celery.task(name=ANALYSE_ATTEMPT_TASK, shared=False, soft_time_limit=ANALYSIS_TIMEOUT_SECONDS)
+    @celery.task(
+        name=ANALYSE_ATTEMPT_TASK,
+        shared=False,
+        soft_time_limit=ANALYSIS_TIMEOUT_SECONDS,
+        time_limit=PROCESS_TIMEOUT_SECONDS,
+    )
     def analyse_attempt(attempt_id: str) -> None:
         request_id_variable.set(attempt_id)
         get_analysis_job().analyse_attempt(UUID(attempt_id))
