@@ -163,6 +163,12 @@ def test_partner_failure_stores_nothing(learner, model_partner, error, status, m
     assert get_turn_count(learner, session_id) == 1
 
 
+def test_partner_failure_is_logged_with_its_reason(learner, model_partner, caplog):
+    model_partner.before_reply = Mock(side_effect=PartnerError("status 404"))
+    post_session(learner)
+    assert "The partner produced no reply: status 404" in caplog.messages
+
+
 def test_model_call_past_the_concurrency_limit_is_refused(learner, model_partner, monkeypatch):
     monkeypatch.setattr("hanaseba.conversations.replies._model_call_semaphore", Semaphore(0))
     assert post_session(learner).json()["code"] == "feedback_busy"

@@ -84,11 +84,12 @@ def _convert_errors() -> Iterator[None]:
         raise RateLimitError(
             BUSY_MESSAGE, code=ErrorCode.FEEDBACK_BUSY, retry_after_seconds=BUSY_RETRY_SECONDS
         ) from None
-    except PartnerTimeoutError:
+    except PartnerTimeoutError as error:
+        logger.warning("The partner produced no reply: %s", error)
         raise UnavailableError("Your partner took too long to answer. Please try again.") from None
     except PartnerError as error:
-        # The exception's text could quote the conversation.
-        logger.warning("The partner produced no reply: %s", type(error).__name__)
+        # No traceback is logged, because the exception's cause can quote the conversation.
+        logger.warning("The partner produced no reply: %s", error)
         raise UnavailableError("Your partner couldn't answer. Please try again.") from None
 
 
