@@ -2,6 +2,7 @@ import type { TextStyle } from "react-native";
 
 export const WHITE = "#FFFFFF";
 export const FLAME = "#E8590C";
+export const GOLD = "#FFD166";
 export const JAPANESE_FONT = "NotoSansJP_500Medium";
 
 export const RADIUS = 12;
@@ -9,8 +10,12 @@ export const SHEET_RADIUS = 18;
 export const SCREEN_MARGIN = 20;
 export const GAP = 12;
 export const MINIMUM_TARGET = 44;
-/** WCAG's 200%. iOS goes up to 357%, at which a fixed header and footer fill a small screen. */
+/** WCAG's 200%. iOS goes up to 357%, at which few words fit a line. */
 export const MAXIMUM_FONT_SCALE = 2;
+/** Beyond this, a header and a footer leave a small screen no room for its content. */
+export const MAXIMUM_BAR_FONT_SCALE = 1.3;
+/** In points. Titles stop growing here, as the system's own do, so that a word fits a line. */
+export const MAXIMUM_SCALED_FONT_SIZE = 38;
 
 export const LIGHT_COLOURS = {
   background: "#F1F1F4",
@@ -20,10 +25,14 @@ export const LIGHT_COLOURS = {
   onSurface: "#17181C",
   onSurfaceVariant: "#5D606B",
   success: "#14512F",
+  /** The marks are for rings and bars, which need less contrast than text. */
+  successMark: "#1F7A4D",
   successContainer: "#DCF0E4",
   warning: "#664100",
+  warningMark: "#C47A00",
   warningContainer: "#FBEBCB",
   error: "#B3261E",
+  errorMark: "#C9372C",
   errorContainer: "#FBE0DE",
   inverseSurface: "#2B2D36",
   inverseOnSurface: "#F1F1F4",
@@ -38,10 +47,13 @@ export const DARK_COLOURS: typeof LIGHT_COLOURS = {
   onSurface: "#F1F1F4",
   onSurfaceVariant: "#A4A8B5",
   success: "#9AD9B4",
+  successMark: "#9AD9B4",
   successContainer: "#173527",
   warning: "#F0CC85",
+  warningMark: "#F0CC85",
   warningContainer: "#3D2E0E",
   error: "#F5B0AA",
+  errorMark: "#F5B0AA",
   errorContainer: "#4A1B18",
   inverseSurface: "#3A3D4A",
   inverseOnSurface: "#F1F1F4",

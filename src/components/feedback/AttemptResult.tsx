@@ -10,6 +10,7 @@ import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { signalAnswer } from "@/services/haptics";
 import { useAppTheme } from "@/theme/theme";
 
+import { listBeats } from "./beats";
 import { ExampleRow } from "./ExampleRow";
 import { IssueList } from "./IssueList";
 import { MoraStrip } from "./MoraStrip";
@@ -37,7 +38,7 @@ export function AttemptResult({ attempt, example }: Props) {
             text={String(score)}
             fraction={score / 100}
             size={isShortScreen ? 56 : 74}
-            colour={colors[tone]}
+            colour={colors[`${tone}Mark`]}
           />
         )}
         <View style={styles.text}>
@@ -49,7 +50,9 @@ export function AttemptResult({ attempt, example }: Props) {
           </AppText>
         </View>
       </View>
-      {attempt.outcome === "matched" && morae.length > 0 && <MoraStrip morae={morae} />}
+      {attempt.outcome === "matched" && morae.length > 0 && (
+        <MoraStrip morae={listBeats(attempt)} />
+      )}
       {/* On a short screen, what to fix would otherwise be out of sight. */}
       {isShortScreen && <IssueList attempt={attempt} />}
       {example && <ExampleRow line={example} />}

@@ -10,7 +10,7 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { JapaneseText } from "@/components/ui/JapaneseText";
 import { ProgressRing } from "@/components/ui/ProgressRing";
 import { Screen } from "@/components/ui/Screen";
-import { findLesson } from "@/data/course";
+import { findLesson, type CourseUnit } from "@/data/course";
 import type { LessonResponse } from "@/data/generated";
 import { progressOperation } from "@/data/operations/learner";
 import { useCourse } from "@/hooks/useCourse";
@@ -20,20 +20,28 @@ import { signalAnswer } from "@/services/haptics";
 import { usePendingWrites } from "@/stores/outbox/outbox";
 import { formatCount } from "@/utils/text";
 
+import { Hanamaru } from "./Hanamaru";
 import { StreakCard } from "./StreakCard";
 
 type Props = { lesson: LessonResponse; isRedo: boolean };
 
+function describeUnitProgress({ title, lessons }: CourseUnit): string {
+  const completedCount = lessons.filter(({ progress }) => progress?.isCompleted).length;
+  if (completedCount === lessons.length) return `${title} · Unit finished!`;
+  return `${title} · ${completedCount} of ${lessons.length} done`;
+}
+
 export function LessonSummary({ lesson, isRedo }: Props) {
   const navigation = useNavigation();
-  const ringSize = useIsShortScreen() ? 96 : 132;
+  const ringSize = useIsShortScreen() ? 76 : 112;
   const units = useCourse().data?.units ?? [];
   const today = useToday().data;
   // The outbox keeps order, so the lesson's answers are sent once its last progress write is.
   const isPending = usePendingWrites(progressOperation).some(
     ({ lessonId }) => lessonId === lesson.id,
   );
-  const score = isPending ? null : (findLesson(units, lesson.id)?.lesson.progress?.score ?? null);
+  const location = findLesson(units, lesson.id);
+  const score = isPending ? null : (location?.lesson.progress?.score ?? null);
   const wordCount = formatCount(lesson.vocabulary.length, "word");
   useEffect(() => signalAnswer(true), []);
 
@@ -47,7 +55,7 @@ export function LessonSummary({ lesson, isRedo }: Props) {
       }
     >
       <View style={styles.result}>
-        <View>
+        <Hanamaru innerSize={ringSize}>
           <Confetti />
           {score === null ? (
             <IconBadge name="check-bold" size={ringSize} />
@@ -59,7 +67,12 @@ export function LessonSummary({ lesson, isRedo }: Props) {
               size={ringSize}
             />
           )}
-        </View>
+        </Hanamaru>
+        {location && (
+          <AppText variant="overline" isCentred style={styles.unit}>
+            {describeUnitProgress(location.unit)}
+          </AppText>
+        )}
         <AppText role="heading" variant="display" isCentred>
           Lesson complete
         </AppText>
@@ -89,9 +102,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    gap: 10,
-    paddingVertical: 20,
+    gap: 6,
+    paddingVertical: 12,
   },
+  unit: { marginTop: 6 },
   words: {
     flexDirection: "row",
     flexWrap: "wrap",

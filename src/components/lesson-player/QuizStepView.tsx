@@ -12,6 +12,7 @@ import type { QuizStep } from "@/data/generated";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useAutoplay } from "@/hooks/useAutoplay";
 import { useContentWidth } from "@/hooks/useContentWidth";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 
 import type { StepProps } from "./stepProps";
 
@@ -21,6 +22,7 @@ export function QuizStepView({ step, header, onAnswer, onContinue }: Props) {
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [isTextShown, setIsTextShown] = useState(false);
   const lineWidth = useContentWidth();
+  const isShortScreen = useIsShortScreen();
   const isAnswered = selectedIndex !== null;
   const verdict = selectedIndex === step.answerIndex ? "That’s right" : "Not quite";
   useAutoplay([step.audio.audioKey]);
@@ -34,7 +36,12 @@ export function QuizStepView({ step, header, onAnswer, onContinue }: Props) {
   return (
     <Screen
       header={header}
-      footer={<Button label="Continue" isDisabled={!isAnswered} onPress={onContinue} />}
+      // On a short screen, a disabled button would hide the last choice.
+      footer={
+        (isAnswered || !isShortScreen) && (
+          <Button label="Continue" isDisabled={!isAnswered} onPress={onContinue} />
+        )
+      }
     >
       <View style={styles.question}>
         <AppText role="heading" variant="overline" isCentred>

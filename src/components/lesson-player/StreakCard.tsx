@@ -7,17 +7,24 @@ import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import type { Today } from "@/hooks/useToday";
-import { FLAME, GAP, WHITE } from "@/theme/tokens";
+import { FLAME, GAP, GOLD, WHITE } from "@/theme/tokens";
 
 type Props = { today: Today };
 
 /** The flame appears once the score ring has filled. */
 const FLAME_ENTRY = ZoomIn.delay(500).duration(250);
 
+const MILESTONES: Record<number, string> = {
+  7: "A whole week without a gap!",
+  14: "Two weeks in a row. It’s a habit now!",
+  30: "A whole month of Japanese!",
+  100: "One hundred days of Japanese!",
+  365: "A whole year, every single day!",
+};
+
 function describeStreak(streak: number): string {
   if (streak <= 1) return "Day one. Come back tomorrow for two.";
-  if (streak === 7) return "A whole week without a gap!";
-  return `Come back tomorrow to make it ${streak + 1}.`;
+  return MILESTONES[streak] ?? `Come back tomorrow to make it ${streak + 1}.`;
 }
 
 /** What a finished lesson did for the streak and the daily goal. */
@@ -40,7 +47,7 @@ export function StreakCard({ today }: Props) {
       </View>
       <WeekMarks today={today} />
       <View style={styles.row}>
-        <Icon name={isReached ? "trophy" : "timer-outline"} colour={WHITE} />
+        <Icon name={isReached ? "trophy" : "timer-outline"} colour={isReached ? GOLD : WHITE} />
         <View style={[styles.fill, styles.goal]}>
           <AppText variant="label">{isReached ? "Daily goal reached!" : progress}</AppText>
           <ProgressBar label={`Daily goal: ${progress}`} fraction={minutes / goalMinutes} />

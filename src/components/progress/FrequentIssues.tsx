@@ -5,6 +5,7 @@ import { ISSUE_STYLES } from "@/components/feedback/IssueCard";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { IssueBadge } from "@/components/weak-spot/IssueBadge";
 import type { IssueGroup } from "@/data/generated";
 import { formatCount } from "@/utils/text";
 
@@ -31,6 +32,7 @@ export function FrequentIssues({ groups, periodDays }: Props) {
           </AppText>
           {issues.map((issue) => (
             <View key={issue.issueCode} style={styles.row}>
+              <IssueBadge issueCode={issue.issueCode} size={36} />
               <View style={styles.text}>
                 <AppText>{issue.title}</AppText>
                 <AppText variant="footnote" tone="secondary">
@@ -54,6 +56,6 @@ export function FrequentIssues({ groups, periodDays }: Props) {
 
 const styles = StyleSheet.create({
   group: { gap: 8, paddingTop: 4 },
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 10 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
 });

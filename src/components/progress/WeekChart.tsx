@@ -1,7 +1,7 @@
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
@@ -19,11 +19,15 @@ const MEASURE_OPTIONS = [
 const NOUNS = { minutes: "minute", lessonCount: "lesson" };
 const MAXIMUM_BAR_HEIGHT = 84;
 const MINIMUM_BAR_HEIGHT = 3;
+/** In points at the default text size. On a narrower screen, dates of one line would touch. */
+const ONE_LINE_DATE_WIDTH = 350;
 /** Six columns share the width, so their labels cannot grow far. Each has a spoken label. */
 const LABEL_PROPS = { variant: "footnote", isCentred: true, maxFontSizeMultiplier: 1.3 } as const;
 
 export function WeekChart({ weeks }: Props) {
   const { colors } = useAppTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < ONE_LINE_DATE_WIDTH;
   const [measure, setMeasure] = useState<keyof typeof NOUNS>("minutes");
   const largestValue = Math.max(1, ...weeks.map((week) => week[measure]));
   return (
@@ -62,7 +66,7 @@ export function WeekChart({ weeks }: Props) {
                 <View style={[styles.bar, { height, backgroundColor }]} />
               </View>
               <AppText {...LABEL_PROPS} tone={tone}>
-                {format(monday, "d MMM")}
+                {format(monday, isNarrow ? "d\nMMM" : "d MMM")}
               </AppText>
             </View>
           );
@@ -73,7 +77,7 @@ export function WeekChart({ weeks }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 10, gap: 4 },
+  card: { paddingTop: 12, gap: 8 },
   header: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -44,7 +44,7 @@ export function GoalCard({ today }: Props) {
             label={`Daily goal: ${progress}`}
             text={String(minutes)}
             fraction={minutes / goalMinutes}
-            colour={isReached ? colors.success : colors.primary}
+            colour={isReached ? colors.successMark : colors.primary}
           />
           <View style={styles.text}>
             <AppText variant="heading" tone={isReached ? "success" : "default"}>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
@@ -7,9 +7,16 @@ import { IconBadge } from "@/components/ui/IconBadge";
 
 type Props = { icon: IconName; title: string; detail: string; onPress: () => void };
 
+const MINIMUM_WIDTH = 130;
+
 export function Tile({ icon, title, detail, onPress }: Props) {
+  const flexBasis = MINIMUM_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Card onPress={onPress} accessibilityLabel={`${title}, ${detail}`} style={styles.tile}>
+    <Card
+      onPress={onPress}
+      accessibilityLabel={`${title}, ${detail}`}
+      style={[styles.tile, { flexBasis }]}
+    >
       <IconBadge name={icon} />
       <View>
         <AppText variant="heading">{title}</AppText>
@@ -22,5 +29,5 @@ export function Tile({ icon, title, detail, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 130 },
+  tile: { flexGrow: 1, flexShrink: 1 },
 });

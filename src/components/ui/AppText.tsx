@@ -1,8 +1,10 @@
-import { Children, type ReactNode } from "react";
+import { Children, use, type ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 
 import { useAppTheme } from "@/theme/theme";
-import { JAPANESE_FONT, MAXIMUM_FONT_SCALE, TEXT_STYLES } from "@/theme/tokens";
+import { JAPANESE_FONT, MAXIMUM_SCALED_FONT_SIZE, TEXT_STYLES } from "@/theme/tokens";
+
+import { FontScaleLimit } from "./fontScaleLimit";
 
 type Props = TextProps & {
   variant?: keyof typeof TEXT_STYLES;
@@ -42,10 +44,11 @@ export function AppText({
   ...textProps
 }: Props) {
   const { colors } = useAppTheme();
+  const variantScaleLimit = MAXIMUM_SCALED_FONT_SIZE / TEXT_STYLES[variant].fontSize;
   const toneColours = { ...colors, default: colors.onSurface, secondary: colors.onSurfaceVariant };
   return (
     <Text
-      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(use(FontScaleLimit), variantScaleLimit)}
       accessibilityLanguage={isAllJapanese(children) ? "ja-JP" : undefined}
       style={[
         TEXT_STYLES[variant],

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useAppTheme } from "@/theme/theme";
 import { GAP } from "@/theme/tokens";
@@ -11,17 +11,22 @@ import { Touchable } from "./Touchable";
 type Props = {
   title: string;
   description?: string;
+  /** Decorative: large text on a narrow screen takes its space. */
   leading?: ReactNode;
   /** Replaces the chevron. It is outside the row's press area, so it can be a control. */
   trailing?: ReactNode;
   onPress?: () => void;
 };
 
+/** In points at the default text size. Below it, `leading` would break a long title mid-word. */
+const MINIMUM_WIDTH_FOR_LEADING = 190;
+
 export function ListRow({ title, description, leading, trailing, onPress }: Props) {
   const { colors } = useAppTheme();
+  const { width, fontScale } = useWindowDimensions();
   const content = (
     <>
-      {leading}
+      {width / fontScale >= MINIMUM_WIDTH_FOR_LEADING && leading}
       <View style={styles.text}>
         <AppText variant="heading">{title}</AppText>
         {description !== undefined && (

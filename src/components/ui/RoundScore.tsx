@@ -38,7 +38,7 @@ export function RoundScore({ correctCount, totalCount, outcome, detail }: Props)
           text={String(correctCount)}
           fraction={fraction}
           size={128}
-          colour={fraction >= GOOD_FRACTION ? colors.success : colors.primary}
+          colour={fraction >= GOOD_FRACTION ? colors.successMark : colors.primary}
         />
       </View>
       <AppText role="heading" variant="display" isCentred>

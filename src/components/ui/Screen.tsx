@@ -13,8 +13,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SyncBanner } from "@/components/sync/SyncBanner";
 import { useAppTheme } from "@/theme/theme";
-import { GAP, SCREEN_MARGIN } from "@/theme/tokens";
+import { GAP, MAXIMUM_BAR_FONT_SCALE, SCREEN_MARGIN } from "@/theme/tokens";
 
+import { FontScaleLimit } from "./fontScaleLimit";
 import { ScrollArea } from "./ScrollArea";
 
 type Props = {
@@ -56,8 +57,10 @@ export function Screen({
     >
       {isFocused && <StatusBar style={theme.dark || theme.isFullColour ? "light" : "dark"} />}
       <View style={{ paddingTop: insets.top, backgroundColor: headerColour }}>
-        {isFocused && <SyncBanner />}
-        {header}
+        <FontScaleLimit value={MAXIMUM_BAR_FONT_SCALE}>
+          {isFocused && <SyncBanner />}
+          {header}
+        </FontScaleLimit>
       </View>
       {isScrollable ? (
         <ScrollArea
@@ -71,7 +74,9 @@ export function Screen({
         <View style={[styles.fill, contentStyle]}>{children}</View>
       )}
       <View style={{ paddingBottom: bottomInset, backgroundColor: footerColour }}>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        <FontScaleLimit value={MAXIMUM_BAR_FONT_SCALE}>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </FontScaleLimit>
       </View>
     </KeyboardAvoidingView>
   );

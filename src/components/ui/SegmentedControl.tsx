@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useAppTheme } from "@/theme/theme";
-import { MINIMUM_TARGET } from "@/theme/tokens";
+import { MAXIMUM_BAR_FONT_SCALE, MINIMUM_TARGET } from "@/theme/tokens";
 
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
@@ -36,7 +36,11 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Pro
             style={styles.option}
           >
             <View style={[styles.pill, isSelected && { backgroundColor: colors.primaryContainer }]}>
-              <AppText variant="label" tone={isSelected ? "primary" : "secondary"}>
+              <AppText
+                variant="label"
+                tone={isSelected ? "primary" : "secondary"}
+                maxFontSizeMultiplier={MAXIMUM_BAR_FONT_SCALE}
+              >
                 {option.label}
               </AppText>
             </View>

@@ -12,9 +12,16 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsOnline } from "@/stores/connection";
 import { ColourScope } from "@/theme/ColourScope";
 import { useAppTheme } from "@/theme/theme";
-import { GAP, SCREEN_MARGIN, SHEET_RADIUS } from "@/theme/tokens";
+import {
+  GAP,
+  MAXIMUM_BAR_FONT_SCALE,
+  MAXIMUM_FONT_SCALE,
+  SCREEN_MARGIN,
+  SHEET_RADIUS,
+} from "@/theme/tokens";
 
 import { AppText } from "./AppText";
+import { FontScaleLimit } from "./fontScaleLimit";
 import { ScrollArea } from "./ScrollArea";
 import { Toast } from "./Toast";
 
@@ -50,7 +57,10 @@ export function Sheet(props: Props) {
     >
       <GestureHandlerRootView style={styles.fill}>
         <ColourScope>
-          <SheetContent {...props} />
+          {/* A sheet that opens from a header or footer would inherit its limit. */}
+          <FontScaleLimit value={MAXIMUM_FONT_SCALE}>
+            <SheetContent {...props} />
+          </FontScaleLimit>
           <Toast />
         </ColourScope>
       </GestureHandlerRootView>
@@ -109,7 +119,9 @@ function SheetContent({ title, isTitleHidden, isTall, onClose, footer, children 
           )}
           {children}
         </ScrollArea>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        <FontScaleLimit value={MAXIMUM_BAR_FONT_SCALE}>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </FontScaleLimit>
       </Animated.View>
     </KeyboardAvoidingView>
   );

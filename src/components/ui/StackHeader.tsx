@@ -19,9 +19,6 @@ type Props = {
   children?: ReactNode;
 };
 
-/** The header does not scroll, so a wrapped title would take its height from the content. */
-const MAXIMUM_TITLE_SCALE = 1.3;
-
 const EXIT_BUTTONS = {
   back: { icon: "chevron-left", label: "Back" },
   close: { icon: "close", label: "Close" },
@@ -34,22 +31,12 @@ export function StackHeader({ title, subtitle, exit = "back", onExit, action, ch
       <IconButton {...EXIT_BUTTONS[exit]} onPress={onExit ?? (() => navigation.goBack())} />
       <View style={styles.centre}>
         {title !== undefined && (
-          <AppText
-            role="heading"
-            variant="heading"
-            isCentred
-            maxFontSizeMultiplier={MAXIMUM_TITLE_SCALE}
-          >
+          <AppText role="heading" variant="heading" isCentred>
             {title}
           </AppText>
         )}
         {subtitle !== undefined && (
-          <AppText
-            variant="footnote"
-            tone="secondary"
-            isCentred
-            maxFontSizeMultiplier={MAXIMUM_TITLE_SCALE}
-          >
+          <AppText variant="footnote" tone="secondary" isCentred>
             {subtitle}
           </AppText>
         )}

@@ -16,7 +16,7 @@ export function TabHeader({ title, greeting, actions }: Props) {
             {greeting}
           </AppText>
         )}
-        <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+        <AppText role="heading" variant="display">
           {title}
         </AppText>
       </View>

@@ -23,7 +23,7 @@ export function UnitHero({ unit }: Props) {
         <AppText variant="overline" tone="primary">
           {`Unit ${unit.order} · ${capitaliseText(unit.level)}`}
         </AppText>
-        <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+        <AppText role="heading" variant="display">
           {unit.title}
         </AppText>
         <AppText>{unit.description}</AppText>

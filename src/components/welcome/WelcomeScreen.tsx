@@ -20,7 +20,7 @@ export function WelcomeScreen() {
       <Screen contentStyle={styles.content} footerColour={colors.surface}>
         <View style={styles.hero}>
           <BrandMark spacing={58} />
-          <AppText role="heading" variant="display" maxFontSizeMultiplier={1.3} style={styles.name}>
+          <AppText role="heading" variant="display" style={styles.name}>
             Hanaseba
           </AppText>
           <AppText isCentred>Japanese the way people really speak it.</AppText>
