@@ -12,8 +12,9 @@ export const GAP = 12;
 export const MINIMUM_TARGET = 44;
 /** WCAG's 200%. iOS goes up to 357%, at which few words fit a line. */
 export const MAXIMUM_FONT_SCALE = 2;
-/** Beyond this, a header and a footer leave a small screen no room for its content. */
+// Beyond these, a header and a footer leave a small screen no room for its content.
 export const MAXIMUM_BAR_FONT_SCALE = 1.3;
+export const MAXIMUM_FOOTER_FONT_SCALE = 1.5;
 /** In points. Titles stop growing here, as the system's own do, so that a word fits a line. */
 export const MAXIMUM_SCALED_FONT_SIZE = 38;
 

@@ -7,6 +7,7 @@ import { Card } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
+import { StatTiles } from "@/components/ui/StatTiles";
 import type { Line, SessionResponse, SummaryResponse } from "@/data/generated";
 import { useHasSubscription } from "@/hooks/useHasSubscription";
 import { useAppTheme } from "@/theme/theme";
@@ -23,9 +24,9 @@ export function SummaryDetails({ session, summary }: Props) {
   const isLocked = !useHasSubscription() && session.requiresSubscription;
   const { replyCount, spokenCount, cleanCount, corrections, phrases } = summary;
   const statistics = [
-    { count: replyCount, label: replyCount === 1 ? "reply" : "replies" },
-    { count: spokenCount, label: "spoken" },
-    { count: cleanCount, label: "slip-free" },
+    { value: replyCount, caption: replyCount === 1 ? "reply" : "replies" },
+    { value: spokenCount, caption: "spoken" },
+    { value: cleanCount, caption: "slip-free" },
   ];
 
   // No sessionId is passed: it marks a spoken turn. The server finds the correction by its text.
@@ -36,16 +37,7 @@ export function SummaryDetails({ session, summary }: Props) {
 
   return (
     <>
-      <View style={styles.statistics}>
-        {statistics.map(({ count, label }) => (
-          <Card key={label} style={styles.statistic}>
-            <AppText variant="title">{count}</AppText>
-            <AppText variant="caption" tone="secondary">
-              {label}
-            </AppText>
-          </Card>
-        ))}
-      </View>
+      <StatTiles statistics={statistics} />
       <AppText role="heading" variant="overline" tone="secondary" style={styles.heading}>
         Corrections
       </AppText>
@@ -95,8 +87,6 @@ export function SummaryDetails({ session, summary }: Props) {
 }
 
 const styles = StyleSheet.create({
-  statistics: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
-  statistic: { flexGrow: 1, flexBasis: 80, gap: 0, padding: GAP },
   heading: { marginTop: 6, marginBottom: -4 },
   issues: { gap: 8, padding: GAP, borderRadius: 8 },
   phrase: { paddingHorizontal: 16, paddingVertical: GAP },

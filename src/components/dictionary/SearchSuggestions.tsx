@@ -7,8 +7,8 @@ import { ListRow } from "@/components/ui/ListRow";
 
 const EXAMPLES = [
   { search: "食べなかった", description: "Any form of a word", icon: "syllabary-hiragana" },
-  { search: "daijoubu", description: "Romaji, just as you heard it", icon: "ear-hearing" },
-  { search: "water", description: "English, common words first", icon: "translate" },
+  { search: "daijoubu", description: "Romaji, as you heard it", icon: "ear-hearing" },
+  { search: "water", description: "A meaning in English", icon: "translate" },
   { search: "駅まで歩こう", description: "A sentence, word by word", icon: "text" },
 ] as const;
 

@@ -28,7 +28,7 @@ type Props = { lesson: LessonResponse; isRedo: boolean };
 function describeUnitProgress({ title, lessons }: CourseUnit): string {
   const completedCount = lessons.filter(({ progress }) => progress?.isCompleted).length;
   if (completedCount === lessons.length) return `${title} · Unit finished!`;
-  return `${title} · ${completedCount} of ${lessons.length} done`;
+  return `${title} · ${completedCount}\u00a0of\u00a0${lessons.length}\u00a0done`;
 }
 
 export function LessonSummary({ lesson, isRedo }: Props) {

@@ -10,8 +10,8 @@ import { useInsights } from "@/hooks/useInsights";
 import { useToday } from "@/hooks/useToday";
 
 import { FrequentIssues } from "./FrequentIssues";
-import { StatTiles } from "./StatTiles";
 import { ThemeScores } from "./ThemeScores";
+import { Totals } from "./Totals";
 import { WeekChart } from "./WeekChart";
 
 type Progress = InsightsResponse & { streak: number };
@@ -37,7 +37,7 @@ export function ProgressScreen() {
         {(progress) =>
           hasPractice(progress) ? (
             <>
-              <StatTiles
+              <Totals
                 streak={progress.streak}
                 lessonCount={progress.completedLessonCount}
                 averageScore={progress.averageScore}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -24,8 +24,12 @@ const REGISTER_OPTIONS: { value: Register; label: string }[] = [
   { value: "polite", label: "Polite" },
 ];
 
+/** Two topics fit a 320-point screen at this width, and one once the text is enlarged. */
+const TOPIC_WIDTH = 130;
+
 export function TopicSheet({ topics, choice, onChange, onClose }: Props) {
   const { colors } = useAppTheme();
+  const flexBasis = TOPIC_WIDTH * useWindowDimensions().fontScale;
   return (
     <Sheet title="Free chat" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
       <AppText variant="overline" tone="secondary">
@@ -49,7 +53,7 @@ export function TopicSheet({ topics, choice, onChange, onClose }: Props) {
               key={slug}
               role="radio"
               aria-checked={isSelected}
-              style={[styles.topic, { backgroundColor }]}
+              style={[styles.topic, { backgroundColor, flexBasis }]}
               onPress={() => onChange({ topic: slug })}
             >
               <AppText
@@ -72,7 +76,7 @@ const styles = StyleSheet.create({
   topics: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   topic: {
     flexGrow: 1,
-    flexBasis: "45%",
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     minHeight: MINIMUM_TARGET + 4,

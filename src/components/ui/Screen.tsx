@@ -13,7 +13,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SyncBanner } from "@/components/sync/SyncBanner";
 import { useAppTheme } from "@/theme/theme";
-import { GAP, MAXIMUM_BAR_FONT_SCALE, SCREEN_MARGIN } from "@/theme/tokens";
+import {
+  GAP,
+  MAXIMUM_BAR_FONT_SCALE,
+  MAXIMUM_FOOTER_FONT_SCALE,
+  SCREEN_MARGIN,
+} from "@/theme/tokens";
 
 import { FontScaleLimit } from "./fontScaleLimit";
 import { ScrollArea } from "./ScrollArea";
@@ -74,7 +79,7 @@ export function Screen({
         <View style={[styles.fill, contentStyle]}>{children}</View>
       )}
       <View style={{ paddingBottom: bottomInset, backgroundColor: footerColour }}>
-        <FontScaleLimit value={MAXIMUM_BAR_FONT_SCALE}>
+        <FontScaleLimit value={MAXIMUM_FOOTER_FONT_SCALE}>
           {footer && <View style={styles.footer}>{footer}</View>}
         </FontScaleLimit>
       </View>

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from "react";
-import { ScrollView, type StyleProp, type ViewStyle } from "react-native";
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { useFocusedInputScroll } from "@/hooks/useFocusedInputScroll";
 import { useAppTheme } from "@/theme/theme";
@@ -28,29 +28,33 @@ export function ScrollArea({ hasHeader, hasFooter, contentStyle, children }: Pro
     setHasContentBelow(height > 0 && contentHeight - height - offset > OVERFLOW_TOLERANCE);
   }
 
+  const dividerStyle = [styles.divider, { backgroundColor: colors.outlineVariant }];
   return (
-    <ScrollView
-      {...scrollProps}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      onLayout={(event) => {
-        onLayout?.(event);
-        updateMetrics({ height: event.nativeEvent.layout.height });
-      }}
-      onScroll={(event) => {
-        onScroll?.(event);
-        updateMetrics({ offset: event.nativeEvent.contentOffset.y });
-      }}
-      onContentSizeChange={(_width, contentHeight) => updateMetrics({ contentHeight })}
-      style={{
-        borderTopWidth: hasHeader ? 1 : 0,
-        borderTopColor: hasContentAbove ? colors.outlineVariant : "transparent",
-        borderBottomWidth: hasFooter ? 1 : 0,
-        borderBottomColor: hasContentBelow ? colors.outlineVariant : "transparent",
-      }}
-      contentContainerStyle={contentStyle}
-    >
-      {children}
-    </ScrollView>
+    <>
+      {hasHeader && hasContentAbove && <View style={dividerStyle} />}
+      <ScrollView
+        {...scrollProps}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        onLayout={(event) => {
+          onLayout?.(event);
+          updateMetrics({ height: event.nativeEvent.layout.height });
+        }}
+        onScroll={(event) => {
+          onScroll?.(event);
+          updateMetrics({ offset: event.nativeEvent.contentOffset.y });
+        }}
+        onContentSizeChange={(_width, contentHeight) => updateMetrics({ contentHeight })}
+        contentContainerStyle={contentStyle}
+      >
+        {children}
+      </ScrollView>
+      {hasFooter && hasContentBelow && <View style={dividerStyle} />}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The margin cancels the height, so that the content does not move when a divider appears.
+  divider: { height: 1, marginBottom: -1, zIndex: 1 },
+});

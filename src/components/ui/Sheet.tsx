@@ -14,7 +14,7 @@ import { ColourScope } from "@/theme/ColourScope";
 import { useAppTheme } from "@/theme/theme";
 import {
   GAP,
-  MAXIMUM_BAR_FONT_SCALE,
+  MAXIMUM_FOOTER_FONT_SCALE,
   MAXIMUM_FONT_SCALE,
   SCREEN_MARGIN,
   SHEET_RADIUS,
@@ -119,7 +119,7 @@ function SheetContent({ title, isTitleHidden, isTall, onClose, footer, children 
           )}
           {children}
         </ScrollArea>
-        <FontScaleLimit value={MAXIMUM_BAR_FONT_SCALE}>
+        <FontScaleLimit value={MAXIMUM_FOOTER_FONT_SCALE}>
           {footer && <View style={styles.footer}>{footer}</View>}
         </FontScaleLimit>
       </Animated.View>

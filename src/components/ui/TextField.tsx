@@ -1,11 +1,12 @@
-import { useState, type ComponentRef, type ReactNode, type Ref } from "react";
+import { use, useState, type ComponentRef, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useAppTheme } from "@/theme/theme";
-import { JAPANESE_FONT, MAXIMUM_FONT_SCALE, RADIUS } from "@/theme/tokens";
+import { JAPANESE_FONT, RADIUS } from "@/theme/tokens";
 
 import { AppText } from "./AppText";
+import { FontScaleLimit } from "./fontScaleLimit";
 
 type Props = Omit<TextInputProps, "style"> & {
   label: string;
@@ -49,7 +50,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={message}
-          maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+          maxFontSizeMultiplier={use(FontScaleLimit)}
           placeholderTextColor={colors.onSurfaceVariant}
           selectionColor={colors.primary}
           onFocus={(event) => {
