@@ -5,13 +5,15 @@ from functools import cache
 from typing import Annotated
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, AwareDatetime, StringConstraints
+from pydantic import AfterValidator, AwareDatetime, Field, StringConstraints
 from pydantic_core import PydanticCustomError
 
 from hanaseba.clock import get_current_time
 
 MAX_BATCH_SIZE = 500
 MAX_PHRASE_LENGTH = 500
+MAX_SEARCH_LENGTH = 100
+MAX_PAGE_OFFSET = 1_000_000
 # Keeps time zone arithmetic in range when a device's clock has been reset.
 EARLIEST_CLIENT_TIME = datetime(2020, 1, 1, tzinfo=UTC)
 LEARNER_MESSAGE_ERROR_TYPE = "learner_message"
@@ -39,6 +41,8 @@ def validate_timezone(name: str) -> str:
 
 ClientTimestamp = Annotated[AwareDatetime, AfterValidator(clamp_timestamp)]
 TimezoneName = Annotated[str, StringConstraints(max_length=64), AfterValidator(validate_timezone)]
+PageOffset = Annotated[int, Field(ge=0, le=MAX_PAGE_OFFSET)]
+SearchText = Annotated[str, StringConstraints(max_length=MAX_SEARCH_LENGTH)]
 PhraseText = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_PHRASE_LENGTH)
 ]

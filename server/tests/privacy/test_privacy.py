@@ -88,10 +88,15 @@ def test_deletion_needs_confirmation(learner):
     assert (response.status_code, response.json()["code"]) == (403, "confirmation_required")
 
 
+def test_deletion_with_a_wrong_password_is_refused(learner):
+    assert delete_account(learner, "wrong horse").status_code == 403
+
+
 def test_wrong_password_deletes_nothing(learner, services):
     upload_audio(learner, b"audio")
 
-    assert delete_account(learner, "wrong horse").status_code == 403
+    delete_account(learner, "wrong horse")
+
     assert learner.get("/account").status_code == 200
     assert len(list_files(services)) == 1
 
@@ -170,13 +175,20 @@ def test_address_of_a_deleted_account_starts_afresh(client, learner):
     assert response.json()["hasProfile"] is False
 
 
-def test_deleting_recordings_keeps_the_attempt(learner, services):
+def test_deleting_recordings_removes_the_audio(learner, services):
     attempt = post_recording(learner, **RESPOND_STEP).json()
 
     assert learner.delete("/account/recordings").status_code == 204
 
     assert list_files(services) == []
     assert learner.get(f"/media/{attempt['audioKey']}").status_code == 404
+
+
+def test_deleting_recordings_keeps_the_attempt(learner):
+    attempt = post_recording(learner, **RESPOND_STEP).json()
+
+    learner.delete("/account/recordings")
+
     assert learner.get(f"/attempts/{attempt['id']}").status_code == 200
 
 

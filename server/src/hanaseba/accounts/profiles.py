@@ -5,8 +5,8 @@ from sqlalchemy.orm import Session
 from hanaseba.accounts.models import Profile
 from hanaseba.accounts.schemas import ProfileRequest, ProfileResponse
 from hanaseba.accounts.users import find_profile, lock_user
-from hanaseba.clock import get_current_time
-from hanaseba.progress.streaks import get_local_date, get_streak
+from hanaseba.clock import get_current_time, get_local_date
+from hanaseba.progress.streaks import get_streak
 
 
 def get_profile(session: Session, *, user_id: UUID) -> ProfileResponse | None:

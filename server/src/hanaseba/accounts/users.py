@@ -25,3 +25,7 @@ def lock_user(session: Session, *, user_id: UUID) -> None:
 
 def find_profile(session: Session, *, user_id: UUID) -> Profile | None:
     return session.scalar(select(Profile).where(Profile.user_id == user_id))
+
+
+def get_profile_timezone(profile: Profile | None) -> str:
+    return profile.timezone if profile else "UTC"

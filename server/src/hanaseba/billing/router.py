@@ -17,23 +17,23 @@ def get_entitlement(user_id: CurrentUserId, session: DatabaseSession) -> Entitle
 
 @router.post("/purchases")
 def submit_purchase(
-    request: PurchaseRequest,
+    body: PurchaseRequest,
     user_id: CurrentUserId,
     session: DatabaseSession,
     services: AppServices,
 ) -> EntitlementResponse:
     """Verifies the App Store's proof of a subscription. Repeating it changes nothing."""
-    purchases.submit_purchase(session, services.purchase_verifier, user_id=user_id, request=request)
+    purchases.submit_purchase(session, services.purchase_verifier, user_id=user_id, request=body)
     return service.get_entitlement(session, user_id=user_id)
 
 
 @router.post("/app-store/notifications", status_code=204)
 def receive_store_notification(
-    request: StoreNotificationRequest, session: DatabaseSession, services: AppServices
+    body: StoreNotificationRequest, session: DatabaseSession, services: AppServices
 ) -> None:
     """Takes version 2 of App Store Server Notifications. The signature authenticates the sender."""
     purchases.process_notification(
-        session, services.purchase_verifier, signed_payload=request.signed_payload
+        session, services.purchase_verifier, signed_payload=body.signed_payload
     )
 
 

@@ -18,7 +18,7 @@ from hanaseba.conversations.schemas import (
     TurnRequest,
 )
 from hanaseba.dependencies import AppServices, DatabaseSession
-from hanaseba.fields import TimezoneName
+from hanaseba.fields import PageOffset, TimezoneName
 
 router = APIRouter(tags=["conversations"])
 
@@ -40,7 +40,7 @@ def list_sessions(
     session: DatabaseSession,
     state: SessionState | None = None,
     limit: Annotated[int, Query(ge=1, le=100)] = 50,
-    offset: Annotated[int, Query(ge=0, le=1_000_000)] = 0,
+    offset: PageOffset = 0,
 ) -> SessionPage:
     return responses.list_sessions(session, access=access, state=state, limit=limit, offset=offset)
 

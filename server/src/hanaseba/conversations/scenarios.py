@@ -8,11 +8,12 @@ from sqlalchemy.orm import Session
 
 from hanaseba.accounts.models import Profile
 from hanaseba.accounts.schemas import RegisterPreference
-from hanaseba.accounts.users import find_profile
+from hanaseba.accounts.users import find_profile, get_profile_timezone
 from hanaseba.billing.access import Access
 from hanaseba.catalogue.content.models import UnitColour
 from hanaseba.catalogue.ids import get_unit_id
 from hanaseba.catalogue.models import Unit
+from hanaseba.clock import get_local_date
 from hanaseba.conversations.models import ConversationSession
 from hanaseba.conversations.schemas import (
     FreeChatResponse,
@@ -29,8 +30,6 @@ from hanaseba.dialogue.scripts import Scenario
 from hanaseba.errors import InvalidInputError, NotFoundError
 from hanaseba.japanese.level import Level
 from hanaseba.japanese.register import Register
-from hanaseba.progress.practice import get_profile_timezone
-from hanaseba.progress.streaks import get_local_date
 from hanaseba.services import Services
 from hanaseba.speech.synthesis import Voice
 

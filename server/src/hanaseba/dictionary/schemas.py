@@ -1,15 +1,10 @@
-from typing import Annotated
+from pydantic import Field
 
-from pydantic import Field, StringConstraints
-
+from hanaseba.fields import SearchText
 from hanaseba.japanese.annotated_text import PitchMora
 from hanaseba.japanese.conjugation import Form
 from hanaseba.media.schemas import Line
 from hanaseba.schemas import ApiModel
-
-MAX_SEARCH_LENGTH = 100
-
-SearchText = Annotated[str, StringConstraints(max_length=MAX_SEARCH_LENGTH)]
 
 
 class DictionarySearchRequest(ApiModel):

@@ -10,14 +10,13 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from hanaseba.accounts.models import ScoreTotal
-from hanaseba.accounts.users import find_profile
+from hanaseba.accounts.users import find_profile, get_profile_timezone
 from hanaseba.attempts.speaking_totals import list_speaking_totals
 from hanaseba.catalogue.models import Lesson, Unit
+from hanaseba.clock import get_local_date, get_monday
 from hanaseba.insights.mistakes import ISSUE_PERIOD, choose_weak_spot, count_mistakes, group_issues
 from hanaseba.insights.schemas import InsightsResponse, PracticeWeek, ThemeScore
 from hanaseba.progress.models import LessonProgress, PracticeEvent
-from hanaseba.progress.practice import get_profile_timezone
-from hanaseba.progress.streaks import get_local_date
 
 WEEK_COUNT = 6
 
@@ -26,7 +25,7 @@ def get_insights(
     session: Session, *, user_id: UUID, timezone: str | None, now: datetime
 ) -> InsightsResponse:
     timezone = timezone or get_profile_timezone(find_profile(session, user_id=user_id))
-    monday = _get_monday(get_local_date(now, timezone))
+    monday = get_monday(get_local_date(now, timezone))
     week_start = datetime.combine(monday, time.min, ZoneInfo(timezone))
     completion_times = session.scalars(
         select(LessonProgress.completed_at).filter_by(user_id=user_id)
@@ -45,10 +44,6 @@ def get_insights(
     )
 
 
-def _get_monday(local_date: date) -> date:
-    return local_date - timedelta(days=local_date.weekday())
-
-
 def _list_weeks(
     session: Session, user_id: UUID, last_monday: date, completion_dates: Sequence[date]
 ) -> list[PracticeWeek]:
@@ -60,8 +55,8 @@ def _list_weeks(
     )
     seconds: Counter[date] = Counter()
     for local_date, day_seconds in day_rows:
-        seconds[_get_monday(local_date)] += int(day_seconds)
-    lesson_counts = Counter(map(_get_monday, completion_dates))
+        seconds[get_monday(local_date)] += int(day_seconds)
+    lesson_counts = Counter(map(get_monday, completion_dates))
     return [
         PracticeWeek(
             start_date=monday, minutes=seconds[monday] // 60, lesson_count=lesson_counts[monday]

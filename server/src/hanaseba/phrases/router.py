@@ -5,10 +5,9 @@ from fastapi import APIRouter, Depends, Query
 
 from hanaseba.accounts.dependencies import CurrentUserId, get_user_id
 from hanaseba.dependencies import AppServices, DatabaseSession
-from hanaseba.fields import MAX_BATCH_SIZE
+from hanaseba.fields import MAX_BATCH_SIZE, PageOffset
 from hanaseba.phrases import catalogue, service
 from hanaseba.phrases.schemas import (
-    MAX_OFFSET,
     CataloguePhrase,
     CataloguePhrasePage,
     PhraseSearchRequest,
@@ -39,7 +38,7 @@ def list_saved_phrases(
     user_id: CurrentUserId,
     session: DatabaseSession,
     limit: Annotated[int, Query(ge=1, le=MAX_BATCH_SIZE)] = 100,
-    offset: Annotated[int, Query(ge=0, le=MAX_OFFSET)] = 0,
+    offset: PageOffset = 0,
 ) -> SavedPhrasePage:
     return service.list_saved_phrases(session, user_id=user_id, limit=limit, offset=offset)
 

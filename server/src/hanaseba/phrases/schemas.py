@@ -4,13 +4,17 @@ from uuid import UUID
 from pydantic import Field
 
 from hanaseba.clock import get_current_time
-from hanaseba.dictionary.schemas import SearchText
-from hanaseba.fields import MAX_BATCH_SIZE, ClientTimestamp, OptionalPhraseText, PhraseText
+from hanaseba.fields import (
+    MAX_BATCH_SIZE,
+    ClientTimestamp,
+    OptionalPhraseText,
+    PageOffset,
+    PhraseText,
+    SearchText,
+)
 from hanaseba.japanese.register import Register
 from hanaseba.media.schemas import Line
 from hanaseba.schemas import ApiModel
-
-MAX_OFFSET = 1_000_000
 
 
 class PhraseSearchRequest(ApiModel):
@@ -18,7 +22,7 @@ class PhraseSearchRequest(ApiModel):
     speech_register: Register | None = Field(default=None, alias="register")
     theme: str | None = Field(default=None, max_length=100)
     limit: int = Field(default=30, ge=1, le=MAX_BATCH_SIZE)
-    offset: int = Field(default=0, ge=0, le=MAX_OFFSET)
+    offset: PageOffset = 0
 
 
 class CataloguePhrase(ApiModel):

@@ -7,19 +7,17 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from hanaseba.accounts.models import Profile
-from hanaseba.accounts.users import find_profile, lock_user
+from hanaseba.accounts.users import find_profile, get_profile_timezone, lock_user
+from hanaseba.clock import get_local_date, get_monday
 from hanaseba.database import insert_missing_rows
 from hanaseba.progress.models import PracticeEvent
 from hanaseba.progress.schemas import PracticeDay, PracticeEventRequest, TodayResponse
 from hanaseba.progress.streaks import (
+    IS_PRACTICE_DAY_EVENT,
     PRACTICE_DAY_EVENT_TYPES,
-    get_local_date,
     get_streak,
     update_streak,
 )
-
-IS_PRACTICE_DAY_EVENT = PracticeEvent.event_type.in_(PRACTICE_DAY_EVENT_TYPES)
 
 
 def record_practice_events(
@@ -53,7 +51,7 @@ def get_today(
     profile = find_profile(session, user_id=user_id)
     today = get_local_date(now, timezone or get_profile_timezone(profile))
     streak = get_streak(session, user_id=user_id, today=today)
-    week_dates = [today + timedelta(days=index - today.weekday()) for index in range(7)]
+    week_dates = [get_monday(today) + timedelta(days=index) for index in range(7)]
     seconds, practice_dates = _summarise_days(session, user_id, week_dates)
     return TodayResponse(
         local_date=today,
@@ -71,10 +69,6 @@ def get_today(
             for local_date in week_dates
         ],
     )
-
-
-def get_profile_timezone(profile: Profile | None) -> str:
-    return profile.timezone if profile else "UTC"
 
 
 def _summarise_days(

@@ -2,7 +2,6 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
@@ -11,6 +10,7 @@ from hanaseba.progress.models import PracticeEvent, PracticeStreak
 from hanaseba.progress.schemas import PracticeEventType
 
 PRACTICE_DAY_EVENT_TYPES = (PracticeEventType.STEP, PracticeEventType.CONVERSATION_TURN)
+IS_PRACTICE_DAY_EVENT = PracticeEvent.event_type.in_(PRACTICE_DAY_EVENT_TYPES)
 ONE_DAY = timedelta(days=1)
 
 
@@ -18,10 +18,6 @@ ONE_DAY = timedelta(days=1)
 class Streak:
     day_count: int = 0
     last_practice_date: date | None = None
-
-
-def get_local_date(time: datetime, timezone: str) -> date:
-    return time.astimezone(ZoneInfo(timezone)).date()
 
 
 def compute_streak(first_practice_times: Mapping[date, datetime]) -> Streak:
@@ -42,7 +38,7 @@ def update_streak(session: Session, *, user_id: UUID) -> None:
     rows = session.execute(
         select(PracticeEvent.local_date, func.min(PracticeEvent.occurred_at))
         .where(PracticeEvent.user_id == user_id)
-        .where(PracticeEvent.event_type.in_(PRACTICE_DAY_EVENT_TYPES))
+        .where(IS_PRACTICE_DAY_EVENT)
         .group_by(PracticeEvent.local_date)
     )
     streak = compute_streak(dict(rows.all()))

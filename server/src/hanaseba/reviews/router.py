@@ -10,11 +10,11 @@ from hanaseba.catalogue.service import get_lesson
 from hanaseba.clock import get_current_time
 from hanaseba.dependencies import AppServices, DatabaseSession
 from hanaseba.dictionary.schemas import KanjiResponse
+from hanaseba.fields import PageOffset
 from hanaseba.media.scopes import get_lesson_scope
 from hanaseba.reviews import deck, grading, service
 from hanaseba.reviews.schemas import (
     MAX_PAGE_LENGTH,
-    MAX_PAGE_OFFSET,
     CardSchedule,
     CardWordRequest,
     CustomCardRequest,
@@ -32,7 +32,7 @@ def list_due_cards(
     user_id: CurrentUserId,
     session: DatabaseSession,
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_LENGTH)] = MAX_PAGE_LENGTH,
-    offset: Annotated[int, Query(ge=0, le=MAX_PAGE_OFFSET)] = 0,
+    offset: PageOffset = 0,
 ) -> Response:
     page = service.list_due_cards(
         session, user_id=user_id, now=get_current_time(), limit=limit, offset=offset

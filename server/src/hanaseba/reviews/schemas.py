@@ -5,16 +5,14 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from hanaseba.dictionary.schemas import KanjiResponse
-from hanaseba.fields import MAX_BATCH_SIZE, ClientTimestamp, PhraseText
+from hanaseba.fields import MAX_BATCH_SIZE, ClientTimestamp, PageOffset, PhraseText, SearchText
 from hanaseba.japanese.annotated_text import PitchMora
 from hanaseba.media.schemas import Line
 from hanaseba.reviews.scheduling import Grade
 from hanaseba.schemas import ApiModel
 
 MAX_WORD_LENGTH = 100
-MAX_SEARCH_LENGTH = 100
 MAX_PAGE_LENGTH = 100
-MAX_PAGE_OFFSET = 1_000_000
 
 WordText = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_WORD_LENGTH)
@@ -64,9 +62,9 @@ class DueCardsResponse(ApiModel):
 
 
 class DeckSearchRequest(ApiModel):
-    search: str = Field(default="", max_length=MAX_SEARCH_LENGTH)
+    search: SearchText = ""
     limit: int = Field(default=50, ge=1, le=MAX_PAGE_LENGTH)
-    offset: int = Field(default=0, ge=0, le=MAX_PAGE_OFFSET)
+    offset: PageOffset = 0
 
 
 class DeckPage(ApiModel):
