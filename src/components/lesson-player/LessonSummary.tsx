@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { Confetti } from "@/components/ui/Confetti";
-import { IconBadge } from "@/components/ui/IconBadge";
+import { Hanamaru } from "@/components/ui/Hanamaru";
+import { Icon } from "@/components/ui/Icon";
 import { JapaneseText } from "@/components/ui/JapaneseText";
 import { ProgressRing } from "@/components/ui/ProgressRing";
 import { Screen } from "@/components/ui/Screen";
@@ -20,7 +20,6 @@ import { signalAnswer } from "@/services/haptics";
 import { usePendingWrites } from "@/stores/outbox/outbox";
 import { formatCount } from "@/utils/text";
 
-import { Hanamaru } from "./Hanamaru";
 import { StreakCard } from "./StreakCard";
 
 type Props = { lesson: LessonResponse; isRedo: boolean };
@@ -56,9 +55,8 @@ export function LessonSummary({ lesson, isRedo }: Props) {
     >
       <View style={styles.result}>
         <Hanamaru innerSize={ringSize}>
-          <Confetti />
           {score === null ? (
-            <IconBadge name="check-bold" size={ringSize} />
+            <Icon name="check-bold" size={ringSize * 0.7} />
           ) : (
             <ProgressRing
               label={`Lesson score ${score} out of 100`}

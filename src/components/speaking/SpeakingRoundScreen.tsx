@@ -1,9 +1,12 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import { useEffect, useState } from "react";
+import { StyleSheet } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { Hanamaru } from "@/components/ui/Hanamaru";
+import { Icon } from "@/components/ui/Icon";
 import { Screen } from "@/components/ui/Screen";
-import { StatusMessage } from "@/components/ui/StatusMessage";
 import { prefetchAudio } from "@/data/audio";
 import type { Line } from "@/data/generated";
 import { usePracticeTimer } from "@/hooks/usePracticeTimer";
@@ -53,14 +56,25 @@ export function SpeakingRoundScreen({ route }: Props) {
           onContinue={advanceRound}
         />
       ) : (
-        <Screen footer={<Button label="Done" onPress={() => navigation.goBack()} />}>
-          <StatusMessage
-            icon="check-bold"
-            title="Nicely done"
-            message={`You practised ${formatCount(lines.length, "sentence")}. Each try makes the next one easier.`}
-          />
+        <Screen
+          contentStyle={styles.result}
+          footer={<Button label="Done" onPress={() => navigation.goBack()} />}
+        >
+          <Hanamaru innerSize={112}>
+            <Icon name="check-bold" size={78} />
+          </Hanamaru>
+          <AppText role="heading" variant="display" isCentred>
+            Nicely done
+          </AppText>
+          <AppText
+            isCentred
+          >{`You practised ${formatCount(lines.length, "sentence")}. Each try makes the next one easier.`}</AppText>
         </Screen>
       )}
     </ColourScope>
   );
 }
+
+const styles = StyleSheet.create({
+  result: { alignItems: "center", justifyContent: "center" },
+});
