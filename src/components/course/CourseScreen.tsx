@@ -54,7 +54,7 @@ export function CourseScreen() {
   const course = useCourse();
   return (
     <Screen header={<TabHeader title="Course" />}>
-      <QueryView query={course} skeletonHeights={[16, 186, 186, 186]}>
+      <QueryView query={course} skeletonHeights={[16, [186, 186], [186, 186], [186, 186]]}>
         {({ units }) =>
           units.length > 0 ? (
             <UnitGrid units={units} />

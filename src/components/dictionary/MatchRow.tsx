@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Tag } from "@/components/ui/Tag";
@@ -9,13 +9,17 @@ import { GAP } from "@/theme/tokens";
 
 type Props = { match: DictionaryMatch; onPress: () => void };
 
+/** At the default text size. With less room than this, the tag moves to a line of its own. */
+const MINIMUM_SPELLINGS_WIDTH = 110;
+
 export function MatchRow({ match, onPress }: Props) {
   const { word, reading, romaji, summary, isCommon, inflections } = match;
   const isRomajiShown = usePreferencesStore((state) => state.isRomajiShown);
+  const flexBasis = MINIMUM_SPELLINGS_WIDTH * useWindowDimensions().fontScale;
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <View style={styles.heading}>
-        <View style={styles.spellings}>
+        <View style={[styles.spellings, { flexBasis }]}>
           <AppText variant="title" accessibilityLanguage="ja-JP">
             {word}
           </AppText>
@@ -44,9 +48,10 @@ export function MatchRow({ match, onPress }: Props) {
 
 const styles = StyleSheet.create({
   row: { gap: 4, paddingHorizontal: 16, paddingVertical: GAP },
-  heading: { flexDirection: "row", alignItems: "center", gap: 8 },
+  heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
   spellings: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "baseline",

@@ -86,6 +86,7 @@ function OptionContent({ option: { line, pitch }, optionStyle, colour }: Content
       {optionStyle === "pitch" && (
         <PitchLine
           morae={pitch.map((mora) => (isRomajiShown ? { ...mora, kana: mora.romaji } : mora))}
+          colour={colour}
           spacing={Math.min(34, (TILE_WIDTH - 8) / pitch.length)}
         />
       )}

@@ -10,10 +10,12 @@ import { StackHeader } from "@/components/ui/StackHeader";
 import { StepIndicator } from "@/components/ui/StepIndicator";
 import type { Level, ProfileRequest, RegisterPreference } from "@/data/generated";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { updateProfile } from "@/hooks/useProfile";
 import { getServices } from "@/services/services";
 import { signOut } from "@/stores/session";
 import { showToast } from "@/stores/toast";
+import { ColourScope } from "@/theme/ColourScope";
 
 import { NameField, validateName } from "./NameField";
 import {
@@ -22,17 +24,39 @@ import {
   LEVEL_OPTIONS,
   REGISTER_OPTIONS,
 } from "./profileOptions";
+import { QuestionCover } from "./QuestionCover";
 import { ReminderTimeRow } from "./ReminderTimeRow";
 
 const QUESTIONS = [
-  { title: "How’s your Japanese?", detail: "This picks where you start. You can change it later." },
-  { title: "How long each day?", detail: "A little every day beats a lot once a week." },
-  { title: "Who will you talk to?", detail: "Lessons teach both. This sets how free chat begins." },
-  { title: "Make it a habit", detail: "One quiet reminder a day, and nothing else." },
+  {
+    title: "How’s your Japanese?",
+    detail: "This picks where you start. You can change it later.",
+    colour: "indigo",
+    word: { kanji: "話", kana: "はなす", pitch: "LHL", caption: "hanasu · to speak" },
+  },
+  {
+    title: "How long each day?",
+    detail: "A little every day beats a lot once a week.",
+    colour: "green",
+    word: { kanji: "時", kana: "じかん", pitch: "LHH", caption: "jikan · time" },
+  },
+  {
+    title: "Who will you talk to?",
+    detail: "Lessons teach both. This sets how free chat begins.",
+    colour: "orange",
+    word: { kanji: "友", kana: "ともだち", pitch: "LHHH", caption: "tomodachi · friend" },
+  },
+  {
+    title: "Make it a habit",
+    detail: "One quiet reminder a day, and nothing else.",
+    colour: "plum",
+    word: { kanji: "毎", kana: "まいにち", pitch: "HLLL", caption: "mainichi · every day" },
+  },
 ] as const;
 
 export function OnboardingScreen() {
   const { reminders } = getServices();
+  const isShortScreen = useIsShortScreen();
   const [questionIndex, setQuestionIndex] = useState(0);
   const [level, setLevel] = useState<Level>("beginner");
   const [dailyGoalMin, setDailyGoalMin] = useState<ProfileRequest["dailyGoalMin"]>(10);
@@ -86,8 +110,13 @@ export function OnboardingScreen() {
       }
       footer={footer}
     >
-      <View style={styles.question}>
-        <AppText role="heading" variant="display">
+      {!isShortScreen && (
+        <ColourScope unitColour={question.colour}>
+          <QuestionCover word={question.word} />
+        </ColourScope>
+      )}
+      <View style={!isShortScreen && styles.spaciousQuestion}>
+        <AppText role="heading" variant={isShortScreen ? "title" : "display"}>
           {question.title}
         </AppText>
         <AppText tone="secondary">{question.detail}</AppText>
@@ -124,5 +153,5 @@ export function OnboardingScreen() {
 }
 
 const styles = StyleSheet.create({
-  question: { gap: 4, paddingVertical: 8 },
+  spaciousQuestion: { gap: 4, paddingVertical: 8 },
 });

@@ -10,7 +10,7 @@ export function ProfileLoadingScreen() {
   const query = useQuery(profileQuery);
   return (
     <Screen header={<TabHeader title="Today" />}>
-      <QueryView query={query} skeletonHeights={[216, 152, 126]}>
+      <QueryView query={query} skeletonHeights={[210, 152, [126, 126]]}>
         {() => null}
       </QueryView>
     </Screen>

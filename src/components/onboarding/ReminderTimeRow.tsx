@@ -8,7 +8,7 @@ export function ReminderTimeRow(props: Props) {
   const { TimePicker } = getServices();
   return (
     <ListRow
-      title="Time"
+      title="Daily at"
       leading={<IconBadge name="bell-outline" />}
       trailing={<TimePicker label="Reminder time" {...props} />}
     />

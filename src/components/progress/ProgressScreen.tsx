@@ -33,7 +33,10 @@ export function ProgressScreen() {
   const data = insights.data && today.data && { ...insights.data, streak: today.data.streak };
   return (
     <Screen header={<TabHeader title="Progress" />}>
-      <QueryView query={combineQueries([insights, today], data)} skeletonHeights={[68, 204, 136]}>
+      <QueryView
+        query={combineQueries([insights, today], data)}
+        skeletonHeights={[[68, 68, 68], 204, 136]}
+      >
         {(progress) =>
           hasPractice(progress) ? (
             <>

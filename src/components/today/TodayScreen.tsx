@@ -11,6 +11,7 @@ import { combineQueries } from "@/data/queryState";
 import { useCourse } from "@/hooks/useCourse";
 import { useProfile } from "@/hooks/useProfile";
 import { useToday } from "@/hooks/useToday";
+import { usePreferencesStore } from "@/stores/preferences";
 import { ColourScope } from "@/theme/ColourScope";
 import { useAppTheme } from "@/theme/theme";
 import { FLAME } from "@/theme/tokens";
@@ -24,18 +25,23 @@ import { ReviewTile } from "./ReviewTile";
 import { UnreadFeedbackCard } from "./UnreadFeedbackCard";
 import { WeakSpotCard } from "./WeakSpotCard";
 
-function getGreeting(name: string | null | undefined): string {
-  const hour = new Date().getHours();
-  let greeting = "こんばんは";
-  if (hour >= 4 && hour < 11) greeting = "おはよう";
-  if (hour >= 11 && hour < 18) greeting = "こんにちは";
-  return name ? `${greeting}、${name}` : greeting;
+function getGreeting(hour: number) {
+  if (hour >= 4 && hour < 11) return { kana: "おはよう", romaji: "Ohayō" };
+  if (hour >= 11 && hour < 18) return { kana: "こんにちは", romaji: "Konnichiwa" };
+  return { kana: "こんばんは", romaji: "Konbanwa" };
+}
+
+function formatGreeting(name: string | null | undefined, isRomajiShown: boolean): string {
+  const { kana, romaji } = getGreeting(new Date().getHours());
+  if (isRomajiShown) return name ? `${romaji}, ${name}` : romaji;
+  return name ? `${kana}、${name}` : kana;
 }
 
 export function TodayScreen() {
   const { colors } = useAppTheme();
   const navigation = useNavigation();
   const profile = useProfile();
+  const isRomajiShown = usePreferencesStore((state) => state.isRomajiShown);
   const course = useCourse();
   const today = useToday();
   const data = course.data &&
@@ -66,10 +72,17 @@ export function TodayScreen() {
   return (
     <Screen
       header={
-        <TabHeader title="Today" greeting={getGreeting(profile?.displayName)} actions={actions} />
+        <TabHeader
+          title="Today"
+          greeting={formatGreeting(profile?.displayName, isRomajiShown)}
+          actions={actions}
+        />
       }
     >
-      <QueryView query={combineQueries([course, today], data)} skeletonHeights={[210, 152, 126]}>
+      <QueryView
+        query={combineQueries([course, today], data)}
+        skeletonHeights={[210, 152, [126, 126]]}
+      >
         {({ nextLesson, summary }) => (
           <>
             <PasswordOfferCard />

@@ -4,12 +4,12 @@ import type { ReactNode } from "react";
 import { describeError, isPaymentRequired } from "@/data/errors";
 import type { QueryState } from "@/data/queryState";
 
-import { Skeleton } from "./Skeleton";
+import { Skeleton, type SkeletonHeights } from "./Skeleton";
 import { StatusMessage } from "./StatusMessage";
 
 type Props<Data> = {
   query: QueryState<Data>;
-  skeletonHeights?: number[];
+  skeletonHeights?: SkeletonHeights;
   offlineMessage?: string;
   children: (data: Data) => ReactNode;
 };

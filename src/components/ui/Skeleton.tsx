@@ -10,9 +10,10 @@ import Animated, {
 import { useAppTheme } from "@/theme/theme";
 import { RADIUS } from "@/theme/tokens";
 
-type Props = {
-  /** The height of each block, in the shape of the loaded content. */ heights: number[];
-};
+/** The height of each block, in the shape of the loaded content. A nested array is one row. */
+export type SkeletonHeights = (number | number[])[];
+
+type Props = { heights: SkeletonHeights };
 
 const PULSE_MILLISECONDS = 800;
 const PULSE_OPACITY = 0.5;
@@ -32,11 +33,15 @@ export function Skeleton({ heights }: Props) {
       aria-label="Loading"
       style={[styles.blocks, pulseStyle]}
     >
-      {heights.map((height, index) => (
-        <View
-          key={index}
-          style={[styles.block, { height, backgroundColor: colors.outlineVariant }]}
-        />
+      {heights.map((row, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {[row].flat().map((height, index) => (
+            <View
+              key={index}
+              style={[styles.block, { height, backgroundColor: colors.outlineVariant }]}
+            />
+          ))}
+        </View>
       ))}
     </Animated.View>
   );
@@ -44,5 +49,6 @@ export function Skeleton({ heights }: Props) {
 
 const styles = StyleSheet.create({
   blocks: { gap: 14 },
-  block: { borderRadius: RADIUS },
+  row: { flexDirection: "row", gap: 14 },
+  block: { flex: 1, borderRadius: RADIUS },
 });
