@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { focusManager } from "@tanstack/react-query";
+import { focusManager, timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import "react-native-gesture-handler/jestSetup";
 
@@ -22,10 +22,12 @@ jest.mock("expo-localization", () => ({ getCalendars: () => [{ timeZone: "UTC" }
 
 configure({ asyncUtilTimeout: 10_000 });
 
-// Without garbage collection timers, Jest exits as soon as the tests end.
-queryClient.setDefaultOptions({
-  ...queryClient.getDefaultOptions(),
-  queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity },
+// TanStack's garbage collection and throttled saves would keep Jest's worker alive after its tests.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
 });
 
 beforeEach(async () => {
