@@ -25,11 +25,15 @@ export function formatDuration(milliseconds: number): string {
 
 /** Resolves after `milliseconds`, or at once when `signal` aborts. */
 export function sleep(milliseconds: number, signal?: AbortSignal): Promise<void> {
+  if (signal?.aborted) return Promise.resolve();
   return new Promise((resolve) => {
-    const timer = setTimeout(resolve, milliseconds);
-    signal?.addEventListener("abort", () => {
+    const timer = setTimeout(endSleep, milliseconds);
+    signal?.addEventListener("abort", endSleep);
+
+    function endSleep() {
       clearTimeout(timer);
+      signal?.removeEventListener("abort", endSleep);
       resolve();
-    });
+    }
   });
 }
