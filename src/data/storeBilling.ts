@@ -20,8 +20,10 @@ async function submitProof(storeKit: StoreKit, proof: StoreProof, allowTransfer:
 async function forwardProofs(storeKit: StoreKit): Promise<void> {
   const forwarding = storeKit
     .listProofs()
-    .then((proofs) => Promise.all(proofs.map((proof) => submitProof(storeKit, proof, false))))
-    // The learner asked for nothing, so a refusal is not shown; the next check tries again.
+    // The learner asked for nothing, so a failure is not shown; the next check tries again.
+    .then((proofs) =>
+      Promise.allSettled(proofs.map((proof) => submitProof(storeKit, proof, false))),
+    )
     .catch(() => {});
   const timeout = new AbortController();
   await Promise.race([forwarding, sleep(FORWARDING_TIMEOUT_MILLISECONDS, timeout.signal)]);

@@ -30,7 +30,7 @@ function Cover({ kanji, index }: { kanji: string; index: number }) {
   );
 }
 
-/** A fan of paid units' covers, from the unit that the learner wanted to open. */
+/** A fan of paid units' covers, starting at `firstUnitId`. */
 export function UnitCovers({ units, firstUnitId }: Props) {
   const paidUnits = units.filter((unit) => !unit.freePreview);
   const firstIndex = paidUnits.findIndex((unit) => unit.id === firstUnitId);

@@ -4,6 +4,7 @@ import { Linking } from "react-native";
 
 import { createStoreBilling } from "@/data/storeBilling";
 import { navigationRef } from "@/navigation/navigationRef";
+import { sleep } from "@/utils/time";
 import { createBillingRoutes } from "@dev/api/billing";
 import { PAID_UNIT } from "@dev/api/course";
 import { ACTIVE_ENTITLEMENT } from "@dev/api/fixtures";
@@ -193,6 +194,25 @@ describe("restore", () => {
     );
 
     expect((await createStoreBilling(storeKit).restore()).status).toBe("active");
+  });
+
+  it("waits for a forwarded renewal although the server refuses another proof first", async () => {
+    const { api } = await createTestContext({ routes: createBillingRoutes() });
+    const storeKit = {
+      listProofs: async () => ["refused", "renewal"].map((text) => ({ signedTransaction: text })),
+      finishTransactions: async () => {},
+    };
+    api.addRoutes(
+      defineRoute("POST", "/purchases", async ({ body }) => {
+        if (body.signedTransaction === "refused")
+          return createErrorResponse(409, "conflict", "It belongs to another account.");
+        await sleep(100);
+        api.addRoutes(SUBSCRIBED_ROUTE);
+        return ACTIVE_ENTITLEMENT;
+      }),
+    );
+
+    expect((await createStoreBilling(storeKit).getEntitlement()).active).toBe(true);
   });
 
   it("finds a subscription bought elsewhere on return to the foreground", async () => {
