@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { navigationRef } from "@/navigation/navigationRef";
 import { ATTEMPT } from "@dev/api/course";
 import { createErrorResponse, defineRoute } from "@dev/api/inMemoryApi";
 import { holdRecordButton, pressButton } from "@dev/testing/actions";
@@ -44,6 +45,32 @@ it("compares the beats of a length issue", async () => {
 
   expect(await screen.findByText("Target · 3 beats")).toBeOnTheScreen();
   expect(screen.getByText("You · 2 beats")).toBeOnTheScreen();
+});
+
+it("plays the learner's word and then the example for a length issue", async () => {
+  const { services } = await renderStep("repeat");
+  await holdRecordButton();
+
+  await pressButton("Hear both");
+
+  await waitFor(() =>
+    expect(services.player.play.mock.calls.slice(-2).map(([uri]) => uri)).toEqual([
+      "file:///audio/recording.m4a",
+      `file:///audio/${ATTEMPT.target.audioKey}`,
+    ]),
+  );
+});
+
+it("opens the listening drill that matches a length issue", async () => {
+  await renderStep("repeat");
+  await holdRecordButton();
+
+  await pressButton("Train your ear");
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: "ListeningDrills",
+    params: { issueCode: "geminate" },
+  });
 });
 
 it("shows a beginner the romaji of a correction", async () => {
