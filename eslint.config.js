@@ -5,7 +5,8 @@ const { defineConfig } = require("eslint/config");
 function restrictImports(files, directories) {
   const group = [
     "@dev/*",
-    ...directories.map((directory) => `@/${directory}/*`),
+    // These match a relative path as well as the alias.
+    ...["dev", ...directories].map((directory) => `**/${directory}/*`),
     "!@/data/generated",
   ];
   return {

@@ -15,7 +15,7 @@ export function validateSearch(search: string): string | undefined {
 }
 
 /** Ignores width, case, spaces, Japanese punctuation and the choice of kana script. */
-function foldText(text: string): string {
+function foldSearchText(text: string): string {
   return text
     .normalize("NFKC")
     .toLowerCase()
@@ -36,13 +36,13 @@ function foldRomaji(text: string): string {
 
 /** Matches a search in Japanese, romaji or English against text that is on the phone. */
 export function createTextMatcher(search: string): (item: SearchableText) => boolean {
-  const literal = foldText(search);
+  const literal = foldSearchText(search);
   const isLatin = containsRomaji(search);
-  const kana = isLatin ? foldText(convertRomajiToKana(search)) : literal;
+  const kana = isLatin ? foldSearchText(convertRomajiToKana(search)) : literal;
   const romaji = isLatin ? foldRomaji(search) : null;
   return (item) =>
-    foldText(item.text).includes(literal) ||
-    foldText(item.meaning ?? "").includes(literal) ||
-    foldText(item.reading).includes(kana) ||
+    foldSearchText(item.text).includes(literal) ||
+    foldSearchText(item.meaning ?? "").includes(literal) ||
+    foldSearchText(item.reading).includes(kana) ||
     (romaji !== null && foldRomaji(item.romaji).includes(romaji));
 }
