@@ -1,12 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
-import { randomUUID } from "expo-crypto";
 import { useCallback, useEffect, useRef } from "react";
 import { AppState } from "react-native";
 
 import type { PracticeEventType } from "@/data/generated";
-import { practiceEventOperation } from "@/data/operations/learner";
-import { getTimezone } from "@/services/timezone";
-import { queueWrite } from "@/stores/outbox/outbox";
+import { recordPractice } from "@/stores/learner";
 
 /** Longer than the longest recording with its feedback; time beyond it counts as idle. */
 const MAXIMUM_ACTIVITY_SECONDS = 120;
@@ -17,21 +14,6 @@ function setRunning(stopwatch: Stopwatch, isRunning: boolean): void {
   if (stopwatch.startTime !== null)
     stopwatch.elapsedMilliseconds += Date.now() - stopwatch.startTime;
   stopwatch.startTime = isRunning ? Date.now() : null;
-}
-
-export function recordPractice(
-  eventType: PracticeEventType,
-  durationSeconds: number,
-  lessonId?: string,
-) {
-  void queueWrite(practiceEventOperation, {
-    id: randomUUID(),
-    eventType,
-    durationSeconds: Math.round(durationSeconds),
-    occurredAt: new Date().toISOString(),
-    timezone: getTimezone(),
-    lessonId,
-  });
 }
 
 /**

@@ -3,8 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import type { ProfileRequest } from "@/data/generated";
 import { profileQuery } from "@/data/learner";
 import { profileOperation } from "@/data/operations/learner";
-import { getTimezone } from "@/services/timezone";
-import { queueWrite, usePendingWrites } from "@/stores/outbox/outbox";
+import { usePendingWrites } from "@/stores/outbox/outbox";
 import { useSessionStore } from "@/stores/session";
 
 /** The profile with any unsent change: null before Onboarding, undefined until it has loaded. */
@@ -12,8 +11,4 @@ export function useProfile(): ProfileRequest | null | undefined {
   const isSignedIn = useSessionStore((state) => state.account !== null);
   const { data } = useQuery({ ...profileQuery, enabled: isSignedIn });
   return usePendingWrites(profileOperation).at(-1) ?? data;
-}
-
-export async function updateProfile(profile: Omit<ProfileRequest, "timezone">): Promise<void> {
-  await queueWrite(profileOperation, { ...profile, timezone: getTimezone() });
 }

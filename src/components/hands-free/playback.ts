@@ -1,6 +1,6 @@
-import { recordPractice } from "@/hooks/usePracticeTimer";
 import type { PlaylistStatus } from "@/services/playlist";
 import { getServices } from "@/services/services";
+import { recordPractice } from "@/stores/learner";
 
 import { findSkipTarget, getLineIndex, TRACKS_PER_LINE } from "./tracks";
 import type { QueueItem } from "./useListeningQueue";

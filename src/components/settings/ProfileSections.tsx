@@ -9,8 +9,8 @@ import { ListGroup } from "@/components/ui/ListGroup";
 import { Section } from "@/components/ui/Section";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import type { ProfileRequest } from "@/data/generated";
-import { updateProfile } from "@/hooks/useProfile";
 import { getServices } from "@/services/services";
+import { updateProfile } from "@/stores/learner";
 import { showToast } from "@/stores/toast";
 
 import { ChoiceRow } from "./ChoiceRow";
