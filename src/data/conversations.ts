@@ -17,6 +17,7 @@ import {
   type TurnResponse,
 } from "./generated";
 import { todayQuery } from "./learner";
+import { getNextOffset } from "./paging";
 import { queryClient } from "./queryClient";
 
 export const FREE_CHAT_SLUG = "free_chat";
@@ -37,8 +38,7 @@ export const endedSessionsQuery = infiniteQueryOptions({
   queryFn: ({ pageParam, signal }) =>
     listSessions({ query: { state: "ended", offset: pageParam }, signal }),
   initialPageParam: 0,
-  getNextPageParam: ({ items, totalCount }, _pages, offset) =>
-    offset + items.length < totalCount ? offset + items.length : undefined,
+  getNextPageParam: getNextOffset,
 });
 
 export function createSessionQuery(sessionId: string) {

@@ -8,6 +8,7 @@ import {
   type Register,
   type SavedPhraseResponse,
 } from "./generated";
+import { getNextOffset } from "./paging";
 
 export type PhraseFilters = { search: string; register?: Register; theme?: string };
 
@@ -42,8 +43,7 @@ export function createPhraseSearchQuery(filters: PhraseFilters) {
     queryFn: ({ pageParam, signal }) =>
       searchPhrases({ body: { ...filters, offset: pageParam }, signal }),
     initialPageParam: 0,
-    getNextPageParam: ({ items, totalCount }, _, offset) =>
-      offset + items.length < totalCount ? offset + items.length : null,
+    getNextPageParam: getNextOffset,
     placeholderData: keepPreviousData,
   });
 }

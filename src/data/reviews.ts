@@ -2,6 +2,7 @@ import { infiniteQueryOptions, keepPreviousData, queryOptions } from "@tanstack/
 
 import type { DueCardsResponse, ReviewCardResponse } from "./generated";
 import { findCardId, listDueCards, listLessonKanji, searchCards } from "./generated";
+import { getNextOffset } from "./paging";
 
 export type Headword = { word: string; reading: string };
 
@@ -43,8 +44,7 @@ export function createDeckQuery(search: string) {
     queryFn: ({ pageParam, signal }) =>
       searchCards({ body: { search, offset: pageParam }, signal }),
     initialPageParam: 0,
-    getNextPageParam: ({ items, totalCount }, _pages, offset) =>
-      offset + items.length < totalCount ? offset + items.length : undefined,
+    getNextPageParam: getNextOffset,
     placeholderData: keepPreviousData,
   });
 }
