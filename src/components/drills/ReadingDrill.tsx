@@ -7,6 +7,7 @@ import { AppText } from "@/components/ui/AppText";
 import { AudioButton } from "@/components/ui/AudioButton";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 
 import { DrillFrame } from "./DrillFrame";
 import type { DrillProps } from "./drillItems";
@@ -20,6 +21,7 @@ export function ReadingDrill({ source, onFinish }: DrillProps) {
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [missedQuestions, setMissedQuestions] = useState<ReadingQuestion[]>([]);
   const noteAnswer = useDrillTimer(source);
+  const isShortScreen = useIsShortScreen();
   const question = questions[index]!;
   const isAnswered = selectedIndex !== null;
   const isLast = index + 1 === questions.length;
@@ -49,7 +51,12 @@ export function ReadingDrill({ source, onFinish }: DrillProps) {
       title={DRILL_MODES.reading.title}
       index={index}
       count={questions.length}
-      footer={<Button label="Continue" isDisabled={!isAnswered} onPress={advanceQuestion} />}
+      // On a short screen, a disabled button would hide the question.
+      footer={
+        (isAnswered || !isShortScreen) && (
+          <Button label="Continue" isDisabled={!isAnswered} onPress={advanceQuestion} />
+        )
+      }
     >
       <Card>
         <AppText variant="overline" tone="primary">

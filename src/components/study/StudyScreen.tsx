@@ -11,6 +11,7 @@ import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { TabHeader } from "@/components/ui/TabHeader";
 import { useDueCards } from "@/hooks/useDueCards";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { useSavedPhrases } from "@/hooks/useSavedPhrases";
 import { useAppTheme } from "@/theme/theme";
 import { formatCount } from "@/utils/text";
@@ -20,6 +21,7 @@ import { ReviewSummaryCard } from "./ReviewSummaryCard";
 export function StudyScreen() {
   const navigation = useNavigation();
   const { colors } = useAppTheme();
+  const isShortScreen = useIsShortScreen();
   const dueQuery = useDueCards();
   const cardCount = dueQuery.data?.cardCount;
   const phraseCount = useSavedPhrases().data?.length;
@@ -27,8 +29,8 @@ export function StudyScreen() {
     <Screen header={<TabHeader title="Study" />}>
       <Card style={styles.search} onPress={() => navigation.navigate("Dictionary", {})}>
         <Icon name="magnify" colour={colors.onSurfaceVariant} />
-        <AppText tone="secondary" numberOfLines={1} style={styles.searchText}>
-          Look up a word: 食べた, taberu, eat
+        <AppText tone="secondary" style={styles.searchText}>
+          {isShortScreen ? "Look up a word" : "Look up a word: 食べた, taberu, eat"}
         </AppText>
       </Card>
       <QueryView

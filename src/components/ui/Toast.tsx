@@ -5,7 +5,7 @@ import { Snackbar } from "react-native-paper";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { dismissToast, registerToastHost, useToastStore } from "@/stores/toast";
 import { useAppTheme } from "@/theme/theme";
-import { RADIUS } from "@/theme/tokens";
+import { MAXIMUM_FOOTER_FONT_SCALE, RADIUS } from "@/theme/tokens";
 
 import { AppText } from "./AppText";
 
@@ -29,7 +29,11 @@ export function Toast() {
       wrapperStyle={styles.aboveFooter}
       style={styles.toast}
     >
-      <AppText variant="caption" style={{ color: colors.inverseOnSurface }}>
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={MAXIMUM_FOOTER_FONT_SCALE}
+        style={{ color: colors.inverseOnSurface }}
+      >
         {toast.message}
       </AppText>
     </Snackbar>

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { CoverKanji } from "@/components/course/CoverKanji";
 import { AppText } from "@/components/ui/AppText";
 import type { CourseUnit } from "@/data/course";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { useAppTheme } from "@/theme/theme";
 import { GAP, SCREEN_MARGIN } from "@/theme/tokens";
 import { capitaliseText } from "@/utils/text";
@@ -16,6 +17,7 @@ const MINIMUM_WIDTH_FOR_COVER = 300;
 export function UnitHero({ unit }: Props) {
   const backgroundColor = useAppTheme().colors.primaryContainer;
   const { width, height, fontScale } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={[styles.hero, { backgroundColor }]}>
       <View style={[styles.overscroll, { height, backgroundColor }]} />
@@ -23,7 +25,7 @@ export function UnitHero({ unit }: Props) {
         <AppText variant="overline" tone="primary">
           {`Unit ${unit.order} · ${capitaliseText(unit.level)}`}
         </AppText>
-        <AppText role="heading" variant="display">
+        <AppText role="heading" variant={isShortScreen ? "title" : "display"}>
           {unit.title}
         </AppText>
         <AppText>{unit.description}</AppText>
