@@ -46,16 +46,18 @@ class UtcDateTime(TypeDecorator[datetime]):
         return value and value.replace(tzinfo=UTC)
 
 
-class PydanticJson(TypeDecorator[Any]):
-    """Stores a value of any type that pydantic can validate as JSON text."""
-
-    impl = mysql.MEDIUMTEXT
-    cache_ok = True
-
+class _ValidatedType(TypeDecorator[Any]):
     def __init__(self, value_type: Any) -> None:  # noqa: ANN401
         super().__init__()
         self.value_type = value_type
         self.adapter: TypeAdapter[object] = TypeAdapter(value_type)
+
+
+class PydanticJson(_ValidatedType):
+    """Stores a value of any type that pydantic can validate as JSON text."""
+
+    impl = mysql.MEDIUMTEXT
+    cache_ok = True
 
     def process_bind_param(self, value: object, dialect: Dialect) -> str | None:
         return None if value is None else self.adapter.dump_json(value).decode()
@@ -64,7 +66,7 @@ class PydanticJson(TypeDecorator[Any]):
         return None if value is None else self.adapter.validate_json(value)
 
 
-class CompressedJson(TypeDecorator[Any]):
+class CompressedJson(_ValidatedType):
     """Like PydanticJson, for a large value that no query filters on and the export omits.
 
     Short rows keep a scan of the other columns in InnoDB's buffer pool. The format is that of
@@ -73,11 +75,6 @@ class CompressedJson(TypeDecorator[Any]):
 
     impl = mysql.MEDIUMBLOB
     cache_ok = True
-
-    def __init__(self, value_type: Any) -> None:  # noqa: ANN401
-        super().__init__()
-        self.value_type = value_type
-        self.adapter: TypeAdapter[object] = TypeAdapter(value_type)
 
     def process_bind_param(self, value: object, dialect: Dialect) -> bytes | None:
         if value is None:

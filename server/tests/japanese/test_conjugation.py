@@ -5,7 +5,6 @@ from hanaseba.japanese.conjugation import (
     Form,
     WordClass,
     build_paradigm,
-    conjugate_word,
     get_word_class,
 )
 
@@ -50,7 +49,7 @@ def test_godan_paradigm_has_every_form():
     ],
 )
 def test_godan_te_form_follows_the_ending(lemma, expected):
-    assert conjugate_word(lemma, WordClass.GODAN, Form.TE) == expected
+    assert build_paradigm(lemma, WordClass.GODAN)[Form.TE] == expected
 
 
 @pytest.mark.parametrize(
@@ -70,7 +69,7 @@ def test_godan_te_form_follows_the_ending(lemma, expected):
     ],
 )
 def test_other_classes_and_irregular_words_conjugate(lemma, word_class, form, expected):
-    assert conjugate_word(lemma, word_class, form) == expected
+    assert build_paradigm(lemma, word_class)[form] == expected
 
 
 def test_lemma_of_another_class_is_refused():
@@ -78,9 +77,8 @@ def test_lemma_of_another_class_is_refused():
         build_paradigm("飲む", WordClass.ICHIDAN)
 
 
-def test_form_that_the_class_lacks_is_refused():
-    with pytest.raises(ConjugationError, match="passive"):
-        conjugate_word("寒い", WordClass.I_ADJECTIVE, Form.PASSIVE)
+def test_paradigm_omits_a_form_that_the_class_lacks():
+    assert Form.PASSIVE not in build_paradigm("寒い", WordClass.I_ADJECTIVE)
 
 
 @pytest.mark.parametrize(

@@ -144,14 +144,6 @@ def can_conjugate(lemma: str, word_class: WordClass) -> bool:
     return lemma.endswith(_LEMMA_ENDINGS[word_class])
 
 
-def conjugate_word(lemma: str, word_class: WordClass, form: Form) -> str:
-    """Return one form of lemma. Raises ConjugationError if it has none."""
-    paradigm = build_paradigm(lemma, word_class)
-    if form not in paradigm:
-        raise ConjugationError(f"word_class {word_class} has no form {form}")
-    return paradigm[form]
-
-
 def build_paradigm(lemma: str, word_class: WordClass) -> dict[Form, str]:
     """Return every form of lemma. Raises ConjugationError if its ending does not fit word_class."""
     if not can_conjugate(lemma, word_class):
