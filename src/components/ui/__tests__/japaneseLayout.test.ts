@@ -1,4 +1,4 @@
-import { attachPunctuation, fitFontSize } from "../japaneseLayout";
+import { attachPunctuation, findOverhangingSegments, fitFontSize } from "../japaneseLayout";
 
 function createWord(text, furigana = null, lemma = text) {
   return { lemma, segments: [{ text, furigana }] };
@@ -29,4 +29,16 @@ it.each([
 ])("fitFontSize measures a word in the %s script", (script, expected) => {
   const text = { phrases: [{ words: [createWord("会社員", "かいしゃいん")] }] };
   expect(fitFontSize(text, script, 36, 120)).toBe(expected);
+});
+
+it("lets furigana overhang neighbours that have none", () => {
+  const word = createWord("卵", "たまご");
+  const text = { phrases: [{ words: [word, createWord("が")] }] };
+  expect([...findOverhangingSegments(text)]).toEqual(word.segments);
+});
+
+it("keeps furigana from overhanging the furigana of the next phrase", () => {
+  const words = [createWord("毎日", "まいにち"), createWord("卵", "たまご")];
+  const text = { phrases: words.map((word) => ({ words: [word] })) };
+  expect([...findOverhangingSegments(text)]).toEqual([]);
 });
