@@ -69,6 +69,34 @@ def test_romaji_with_or_without_macrons_scores_100(subscriber, target_text, type
     assert (attempt["score"], attempt["issues"]) == (100, [])
 
 
+@pytest.mark.parametrize(
+    ("target_text", "typed_text"),
+    [
+        pytest.param("何人いますか。", "なんににますか", id="nanninimasuka"),
+        pytest.param("うん、ありがとう。", "うなりがと", id="unarigato"),
+        pytest.param("えっ、本当？", "え、ほんとう？", id="e, hontō?"),
+        pytest.param("もっと大きいの。", "もっとおうきいの", id="motto ōkii no"),
+        pytest.param("信号を右です。", "しんごをみぎです", id="shingo o migi desu"),
+    ],
+)
+def test_romaji_that_converts_to_other_kana_scores_100(subscriber, target_text, typed_text):
+    attempt = post_attempt(subscriber, targetText=target_text, typedText=typed_text).json()
+    assert (attempt["score"], attempt["issues"]) == (100, [])
+
+
+@pytest.mark.parametrize(
+    ("target_text", "typed_text", "romaji"),
+    [
+        ("おはようございます。", "おはよございます", "ohayo gozaimasu"),
+        ("卵、入ってますか。", "たまごはいってますか", "tamago haittemasu ka"),
+        ("こんばんは。", "こんばわ", "konbawa"),
+    ],
+)
+def test_typed_romaji_is_shown_as_it_was_typed(subscriber, target_text, typed_text, romaji):
+    attempt = post_attempt(subscriber, targetText=target_text, typedText=typed_text).json()
+    assert attempt["annotatedTranscript"]["romaji"] == romaji
+
+
 def test_answer_past_300_characters_is_refused(learner):
     message = type_answer(learner, "あ" * 301)["message"]
     assert message == "The answer can have at most 300 characters."

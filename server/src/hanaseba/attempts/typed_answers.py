@@ -1,10 +1,13 @@
 """Scores a typed answer, for grammar only."""
 
+import re
+import unicodedata
 from difflib import SequenceMatcher
 
 from hanaseba.attempts.schemas import AttemptOutcome, AttemptResult, Prompt
 from hanaseba.grammar.checker import check_text
 from hanaseba.issues import Issue, IssueType
+from hanaseba.japanese.annotated_text import AnnotatedText
 from hanaseba.japanese.annotation import annotate_text
 from hanaseba.japanese.kana import (
     contains_japanese,
@@ -13,9 +16,11 @@ from hanaseba.japanese.kana import (
     split_morae,
     to_hiragana,
 )
-from hanaseba.japanese.pronunciation import LONG_VOWEL, pronounce_reading
+from hanaseba.japanese.pronunciation import pronounce_reading
+from hanaseba.japanese.romaji import convert_kana_to_romaji
 from hanaseba.japanese.tokenizer import tokenize_text
 from hanaseba.japanese.utterance import build_utterance
+from hanaseba.japanese.variants import annotate_kana_variant
 from hanaseba.media.schemas import Line
 
 GRAMMAR_ISSUE_PENALTY = 25
@@ -32,6 +37,10 @@ LIGHT_VERB_READINGS = {"する", "いる", "ある", "なる", "くださる", "
 POLITE_ENDINGS = ("ください", "ございます", "でした", "です", "ました", "ません", "ます")
 # Someone typing by sound writes the particles は, を and へ as わ, お and え.
 HOMOPHONE_SPELLINGS = str.maketrans("はをへぢづ", "わおえじず")
+CONVERTED_ROMAJI_PATTERN = re.compile("[ぁ-ゖー、。？！]+")
+# Romaji has no letter for the っ of えっ.
+FINAL_GEMINATE_PATTERN = re.compile(r"[っッ](?!\w)")
+LENGTHENING_LETTER_PATTERN = re.compile(r"(?<=o)[ou]+|(?<=([aue]))\1+")
 
 
 def assess_typed_answer(typed_text: str, prompt: Prompt) -> AttemptResult:
@@ -47,7 +56,9 @@ def assess_typed_answer(typed_text: str, prompt: Prompt) -> AttemptResult:
     )
     for index, answer in enumerate(prompt.answers):
         if _is_same_sentence(text, reading, answer):
-            return result.model_copy(update={"target_index": index})
+            result.target_index = index
+            result.annotated_transcript = _annotate_attempt(typed_text, answer)
+            return result
     if prompt.answers:
         similarities = [_compute_similarity(reading, answer.reading) for answer in prompt.answers]
         if max(similarities) < MIN_RELATED_SIMILARITY and not _shares_content_word(text, prompt):
@@ -60,7 +71,15 @@ def assess_typed_answer(typed_text: str, prompt: Prompt) -> AttemptResult:
     result.correction = annotate_text(check.correction) if check.issues else None
     if prompt.answers and not prompt.is_open_ended and not check.issues:
         result.issues = [_describe_difference(typed_text, prompt.answers[0])]
+        result.annotated_transcript = _annotate_attempt(typed_text, prompt.answers[0])
     return result
+
+
+def _annotate_attempt(typed_text: str, answer: Line) -> AnnotatedText:
+    """Split hiragana as answer is split. The tokenizer reads おはよ as owa yo."""
+    if not CONVERTED_ROMAJI_PATTERN.fullmatch(typed_text):
+        return annotate_text(typed_text)
+    return annotate_kana_variant(typed_text, build_utterance(answer.text, answer.reading))
 
 
 def _describe_difference(typed_text: str, target: Line) -> Issue:
@@ -81,7 +100,7 @@ def _is_same_sentence(text: str, reading: str, answer: Line) -> bool:
     return (
         _strip_punctuation(text) == _strip_punctuation(normalise_text(answer.text))
         or _list_sounds(reading) == _list_sounds(answer.reading)
-        or _list_short_sounds(reading) == _list_short_sounds(answer.reading)
+        or _fold_sounds(reading) == _fold_sounds(answer.reading)
     )
 
 
@@ -108,13 +127,15 @@ def _list_sounds(reading: str) -> list[str]:
     return pronounce_reading(_normalise_spelling(reading))
 
 
-def _list_short_sounds(reading: str) -> list[str]:
-    """Omit the long vowels that romaji shows as macrons, because sō is often typed as so.
+def _fold_sounds(reading: str) -> str:
+    """Return romaji without what typed romaji often omits: macrons, apostrophes and spaces.
 
-    A lengthening い stays: romaji writes it out, and it can be an adjective's ending.
+    Without its space, nannin imasu arrives as なんににます. A lengthening い stays: romaji writes
+    it out, and it can be an adjective's ending.
     """
-    pairs = zip(split_morae(_normalise_spelling(reading)), _list_sounds(reading), strict=True)
-    return [sound for mora, sound in pairs if sound != LONG_VOWEL or mora == "い"]
+    kana = _normalise_spelling(FINAL_GEMINATE_PATTERN.sub("", reading))
+    letters = re.sub("[^a-z]", "", unicodedata.normalize("NFD", convert_kana_to_romaji(kana)))
+    return LENGTHENING_LETTER_PATTERN.sub("", letters)
 
 
 def _normalise_spelling(reading: str) -> str:

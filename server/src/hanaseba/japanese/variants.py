@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from dataclasses import replace
 from difflib import SequenceMatcher
-from itertools import pairwise
+from itertools import accumulate, pairwise
 
 from hanaseba.japanese.alignment import get_literal_reading
 from hanaseba.japanese.annotated_text import AnnotatedText
@@ -24,6 +24,17 @@ def annotate_variant(text: str, original: Utterance) -> AnnotatedText:
         romaji=convert_words_to_romaji(words, [pronunciations for _, pronunciations in pairs]),
         phrases=annotate_words(words, is_authored=True),
     )
+
+
+def annotate_kana_variant(text: str, original: Utterance) -> AnnotatedText:
+    """Annotate text, which spells roughly original in hiragana, with the words of original."""
+    surfaces = [word.reading or word.surface for word in original.words]
+    offsets = pairwise([0, *accumulate(map(len, surfaces))])
+    words = tuple(
+        replace(word, surface=surface, start_offset=start, end_offset=end)
+        for word, surface, (start, end) in zip(original.words, surfaces, offsets, strict=True)
+    )
+    return annotate_variant(text, replace(original, text="".join(surfaces), words=words))
 
 
 def _respell_words(text: str, original: Utterance) -> Iterator[tuple[Word, list[str]]]:
