@@ -135,6 +135,8 @@ def test_shipped_course_has_no_faults():
         ("title: Ordering", "title: Ordering: tea", "", "line 2"),
         ("title: Ordering", "title:\u3000Ordering", "line 2", "full-width"),
         ("    slug: water", "\u3000\u3000slug: water", "line 6", "full-width"),
+        ("    slug: water", "\tslug: water", "line 6", "tab"),
+        ("register: polite", "register: ｐｏｌｉｔｅ", "register", "not 'ｐｏｌｉｔｅ'"),
     ],
 )
 def test_lesson_fault_names_its_file_field_and_cause(content_directory, old, new, field, cause):
@@ -200,8 +202,19 @@ def test_phrase_translation_defaults_to_the_meaning_of_its_intent(content_direct
         FILES[LESSON_FILE].encode("utf-8-sig"),
         unicodedata.normalize("NFD", FILES[LESSON_FILE]).encode(),
         FILES[LESSON_FILE].replace("ください。\n", "ください。\u3000\n").encode(),
+        FILES[LESSON_FILE].replace("polite\n", "polite\u3000\n").encode(),
+        FILES[LESSON_FILE].replace("answer_index: 0\n", "answer_index: 0\u3000\n").encode(),
+        FILES[LESSON_FILE].replace("をください", "を\u3000ください").encode(),
     ],
-    ids=["crlf", "byte-order-mark", "decomposed-kana", "trailing-full-width-space"],
+    ids=[
+        "crlf",
+        "byte-order-mark",
+        "decomposed-kana",
+        "trailing-full-width-space",
+        "space-after-choice",
+        "space-after-number",
+        "space-in-japanese",
+    ],
 )
 def test_file_as_editors_save_it_loads_the_same(content_directory, data):
     expected = load_course(content_directory)

@@ -1,5 +1,6 @@
 """The course as editors write it; docs/editing-content.md describes each field."""
 
+import re
 import unicodedata
 from enum import StrEnum
 from typing import Annotated, Literal
@@ -22,8 +23,12 @@ from hanaseba.japanese.level import Level
 from hanaseba.japanese.register import Register
 from hanaseba.speech.synthesis import Voice
 
+# Japanese is written without spaces, but an input method's space key types a full-width one.
+_JAPANESE_SPACE_PATTERN = re.compile(r"(?<=[^\x00-\x7f])\u3000+(?=[^\x00-\x7f])")
+
 
 def _normalise_spelling(text: str) -> str:
+    text = _JAPANESE_SPACE_PATTERN.sub("", text)
     # NFC rather than NFKC, which would narrow the ？ and ！ that Japanese text is written with.
     return " ".join(unicodedata.normalize("NFC", text).split())
 

@@ -13,11 +13,26 @@ from hanaseba.catalogue.content.traversal import format_field_path
 
 ContentT = TypeVar("ContentT")
 
-_FULL_WIDTH_SYNTAX_PATTERN = re.compile(r"[ -]*(?:[\u3000\xa0]|[a-z_]+(?:：|:[\u3000\xa0]))")
+# What an input method or an editor types in place of YAML's spaces and colons.
+_BAD_CHARACTER_MESSAGES = {
+    r"[ -]*(?:[\u3000\xa0]|[a-z_]+(?:：|:[\u3000\xa0]))": (
+        "has a full-width or no-break space or colon; use ASCII there"
+    ),
+    r" *\t": "is indented with a tab; use spaces",
+}
+# YAML itself trims only ASCII spaces from a value.
+_NON_ASCII_SPACES = "\u3000\xa0"
 
 
-class _UniqueKeyLoader(yaml.CSafeLoader):
-    """Rejects a repeated key, of which PyYAML would silently keep the last value."""
+class _ContentLoader(yaml.CSafeLoader):
+    """Trims values, and rejects a repeated key, of which PyYAML would keep the last value."""
+
+    def resolve(self, kind: Any, value: Any, implicit: Any) -> str:  # noqa: ANN401 (overloaded)
+        trimmed_value = value and value.strip(_NON_ASCII_SPACES)
+        return str(super().resolve(kind, trimmed_value, implicit))
+
+    def construct_scalar(self, node: yaml.ScalarNode | yaml.MappingNode) -> str:
+        return str(super().construct_scalar(node)).strip(_NON_ASCII_SPACES)
 
     def construct_mapping(self, node: yaml.MappingNode, deep: bool = False) -> dict[Any, Any]:
         keys = [key_node.value for key_node, _ in node.value]
@@ -34,29 +49,29 @@ def read_yaml_file(content_directory: Path, path: Path, adapter: TypeAdapter[Con
     file = path.relative_to(content_directory).as_posix()
     try:
         text = path.read_text(encoding="utf-8-sig")
-        return adapter.validate_python(yaml.load(text, Loader=_UniqueKeyLoader))
+        return adapter.validate_python(yaml.load(text, Loader=_ContentLoader))
     except OSError as error:
         faults = [("", f"cannot be read: {error.strerror}")]
     except UnicodeDecodeError:
         faults = [("", "is not UTF-8; save it with that encoding")]
     except ValidationError as error:
-        faults = _find_full_width_syntax(text) or [
+        faults = _find_bad_characters(text) or [
             _describe_validation_error(details) for details in error.errors()
         ]
     # PyYAML raises ValueError for an impossible date, such as 2025-13-45.
     except (yaml.YAMLError, ValueError) as error:
-        faults = _find_full_width_syntax(text) or [("", _describe_syntax_error(error))]
+        faults = _find_bad_characters(text) or [("", _describe_syntax_error(error))]
     raise ContentError(
         [ContentFault(file=file, field=field, message=message) for field, message in faults]
     )
 
 
-def _find_full_width_syntax(text: str) -> list[tuple[str, str]]:
-    """Find what an input method types in place of YAML's spaces and colons."""
+def _find_bad_characters(text: str) -> list[tuple[str, str]]:
     return [
-        (f"line {line_number}", "has a full-width or no-break space or colon; use ASCII there")
+        (f"line {line_number}", message)
         for line_number, line in enumerate(text.split("\n"), start=1)
-        if _FULL_WIDTH_SYNTAX_PATTERN.match(line)
+        for pattern, message in _BAD_CHARACTER_MESSAGES.items()
+        if re.match(pattern, line)
     ]
 
 
@@ -72,4 +87,6 @@ def _describe_validation_error(details: ErrorDetails) -> tuple[str, str]:
         message = "is empty"
     elif details["type"] == "string_type":
         message += f", not {details['input']!r}; put the value in quotation marks"
+    elif details["type"] in ("enum", "int_type"):
+        message += f", not {details['input']!r}"
     return format_field_path(path), message
