@@ -124,7 +124,7 @@ export const LESSON: Api.LessonResponse = {
       meaning: null,
       audioKey: TARGET.audioKey,
       prompt: createLine("いきましょう。", "Let's go."),
-      answers: [TARGET],
+      answers: [TARGET, createLine("しょうしょうおまちください。", "One moment, please.")],
       tip: null,
     },
     {

@@ -16,11 +16,13 @@ export function useDueCards() {
   const now = useNow();
   const data = useMemo(() => {
     if (!list) return undefined;
-    const dueCards = cards.filter((card) => isCardDue(card, now) && !gradesByCardId.has(card.id));
+    const allDueCards = cards.filter((card) => isCardDue(card, now));
+    // A card that comes due again before its grade has synced is counted, but cannot be offered.
+    const dueCards = allDueCards.filter(({ id }) => !gradesByCardId.has(id));
     return {
       dueCards,
       kanji: list.kanji,
-      dueCount: dueCards.length + list.omittedDueCount,
+      dueCount: allDueCards.length + list.omittedDueCount,
       cardCount: list.cardCount - removedCount,
       nextReviewDescription: describeNextReview(cards, now),
     };

@@ -1,4 +1,4 @@
-import { isKana, toKana, toRomaji } from "wanakana";
+import { isKana, toHiragana, toKana, toRomaji } from "wanakana";
 
 import type { AnnotatedText } from "@/data/generated";
 
@@ -29,6 +29,49 @@ export function convertKanaToRomaji(word: string): string | null {
   return toRomaji(spelling) || null;
 }
 
+/** The combining mark of ō, once decomposed. */
+export const MACRON = "\u0304";
+const MORA = /.[ゃゅょぁぃぅぇぉャュョァィゥェォ]?/g;
+const WORD_SEPARATOR = `[^a-z${MACRON}]*`;
+/** Kana whose romaji depends on their context. */
+const CONTEXTUAL_PATTERNS: Record<string, string> = {
+  は: "[hw]a",
+  へ: "h?e",
+  を: "o",
+  っ: "[b-df-hj-np-tv-z]?",
+  ー: `[aiueo${MACRON}]`,
+};
+
+function getMoraPattern(mora: string, index: number): string {
+  const kana = toHiragana(mora, { convertLongVowelMark: false });
+  const romaji = toRomaji(kana).replace(/[^a-z]/g, "");
+  const canLengthen = index > 0 && /^[aiueo]$/.test(romaji);
+  return CONTEXTUAL_PATTERNS[kana] ?? (canLengthen ? `[${romaji}${MACRON}]` : romaji);
+}
+
+/**
+ * Finds `morae` in the server's romaji of their sentence, which alone tells a particle or a long
+ * vowel from the same kana elsewhere. The match is decomposed, and has a group for each mora.
+ */
+export function findMorae(morae: string[], sentenceRomaji: string): RegExpMatchArray | null {
+  const pattern = morae.map((mora, index) => `(${getMoraPattern(mora, index)})`);
+  return sentenceRomaji.normalize("NFD").match(pattern.join(WORD_SEPARATOR));
+}
+
+/** Romanises kana as the first of `sources` that has them does, or else by their spelling. */
+export function convertExcerptToRomaji(
+  excerpt: string,
+  sources: (AnnotatedText | null)[],
+): string | null {
+  const kana = excerpt.replace(/[、。？！]/g, "");
+  const spelling = convertKanaToRomaji(kana);
+  const morae = kana.match(MORA) ?? [];
+  // One mora would be found in any word.
+  if (spelling === null || morae.length < 2) return spelling;
+  const matches = sources.map((source) => findMorae(morae, source?.romaji ?? "")?.[0]);
+  return matches.find(Boolean)?.normalize().trim() ?? spelling;
+}
+
 /** In a pitch hint, follows the last high beat. */
 const PITCH_FALL_MARK = "＼";
 
@@ -48,7 +91,7 @@ export function convertSpanToRomaji(
         segment.furigana === null ? text : text.replaceAll(segment.text, segment.furigana),
       span,
     );
-  return convertKanaToRomaji(reading);
+  return convertExcerptToRomaji(reading, sources);
 }
 
 export function containsRomaji(text: string): boolean {

@@ -13,6 +13,10 @@ const LENGTHENING_KANA: Record<string, string> = {
 };
 /** Spellings that romaji cannot tell from another kana. */
 const ROMAJI_HOMOPHONES: Record<string, string> = { づ: "ず", ぢ: "じ", を: "お" };
+const PARTICLE_SOUNDS: Record<string, string> = { は: "わ", へ: "え" };
+/** Romaji has no letter for the っ of えっ. */
+const FINAL_GEMINATE = /[っッ](?=[、。！？…]|$)/g;
+const LENGTHENING_LETTERS = /(?<=o)[ou]+|(?<=([aue]))\1+/g;
 
 /** Ignores width, case, spaces and punctuation. */
 export function foldText(text: string): string {
@@ -60,5 +64,20 @@ export function isSpellingOf(typedText: string, expectedText: string): boolean {
   return (
     areSameSpelling(listKana(typedText), listKana(expectedText)) ||
     (containsRomaji(typedText) && isRomajiOf(typedText, expectedText))
+  );
+}
+
+/** Romaji without macrons, apostrophes or spaces, as `_fold_sounds` on the server computes it. */
+function foldSounds(text: string): string {
+  const kana = listKana(convertRomajiToKana(text).replace(FINAL_GEMINATE, ""))
+    .map((kana) => PARTICLE_SOUNDS[kana] ?? ROMAJI_HOMOPHONES[kana] ?? kana)
+    .join("");
+  return toRomaji(kana).replace(/['-]/g, "").replace(LENGTHENING_LETTERS, "");
+}
+
+/** Looser than `isSpellingOf`: vowel length and the beat of ん may differ, as typed romaji loses them. */
+export function isSoundOf(typedText: string, expectedText: string): boolean {
+  return (
+    isSpellingOf(typedText, expectedText) || foldSounds(typedText) === foldSounds(expectedText)
   );
 }

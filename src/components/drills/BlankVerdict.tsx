@@ -6,13 +6,14 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { usePreferencesStore } from "@/stores/preferences";
 import { getToneColours, useAppTheme } from "@/theme/theme";
 import { GAP, RADIUS } from "@/theme/tokens";
-import { convertKanaToRomaji } from "@/utils/romaji";
+import { convertExcerptToRomaji, convertKanaToRomaji, MACRON } from "@/utils/romaji";
 
 import type { Blank } from "./blanks";
 
 const VERDICTS = {
   correct: { tone: "success", icon: "check-circle", title: "That’s it" },
   incorrect: { tone: "error", icon: "close-circle", title: "Not quite. The answer is" },
+  nearMiss: { tone: "warning", icon: "metronome", title: "Nearly, but count the beats. It’s" },
   skipped: { tone: "warning", icon: "lightbulb-outline", title: "The answer is" },
 } as const;
 
@@ -25,12 +26,19 @@ function describeAnswer({ item, text, reading }: Blank): string {
   return item.word.includes(text) ? answer : `${answer}, from ${item.word}`;
 }
 
+/** A phone's keyboard hides macrons, so their spelling in plain letters is given too. */
+function describeRomaji({ reading, example }: Blank): string | null {
+  const romaji = convertExcerptToRomaji(reading, [example]);
+  const hasMacron = romaji?.normalize("NFD").includes(MACRON);
+  return hasMacron ? `${romaji} (type ${convertKanaToRomaji(reading)})` : romaji;
+}
+
 export function BlankVerdict({ verdict, blank }: Props) {
   const { tone, icon, title } = VERDICTS[verdict];
   const { foreground: color, container } = getToneColours(useAppTheme(), tone);
   const isRomajiShown = usePreferencesStore((state) => state.isRomajiShown);
   const answer = describeAnswer(blank);
-  const romaji = isRomajiShown ? convertKanaToRomaji(blank.reading) : null;
+  const romaji = isRomajiShown ? describeRomaji(blank) : null;
   useAnnouncement(`${title} ${answer}`);
   return (
     <View role="alert" style={[styles.verdict, { backgroundColor: container }]}>

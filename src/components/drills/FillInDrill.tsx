@@ -17,7 +17,7 @@ import { BlankVerdict, type Verdict } from "./BlankVerdict";
 import { DrillFrame } from "./DrillFrame";
 import { formatMeanings, scoreItems, type DrillProps } from "./drillItems";
 import { DRILL_MODES } from "./drillModes";
-import { isAnswerCorrect } from "./typedAnswers";
+import { judgeAnswer } from "./typedAnswers";
 import { useDrillTimer } from "./useDrillTimer";
 
 const MAXIMUM_BLANKS = 10;
@@ -43,7 +43,7 @@ export function FillInDrill({ source, onFinish }: DrillProps) {
   }
 
   function checkAnswer() {
-    if (!isEmpty) recordVerdict(isAnswerCorrect(typedText, blank) ? "correct" : "incorrect");
+    if (!isEmpty) recordVerdict(judgeAnswer(typedText, blank));
   }
 
   function advanceBlank() {

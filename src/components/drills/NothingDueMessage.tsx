@@ -6,12 +6,17 @@ import { useDueCards } from "@/hooks/useDueCards";
 export function NothingDueMessage() {
   const navigation = useNavigation();
   const due = useDueCards().data;
+  const action = {
+    label: "Practise lesson words",
+    onPress: () => navigation.navigate("LessonWords"),
+  };
   if (due?.dueCount) {
     return (
       <StatusMessage
         icon="cloud-download-outline"
         title="More words are waiting"
         message="They’ll load as soon as your reviews have synced."
+        action={action}
       />
     );
   }
@@ -21,7 +26,7 @@ export function NothingDueMessage() {
       tone="success"
       title="All caught up"
       message={due?.nextReviewDescription}
-      action={{ label: "Practise lesson words", onPress: () => navigation.navigate("LessonWords") }}
+      action={action}
     />
   );
 }

@@ -9,6 +9,7 @@ import { PitchLine } from "@/components/ui/PitchLine";
 import { VoiceNote } from "@/components/ui/VoiceNote";
 import { usePreferencesStore } from "@/stores/preferences";
 import { GAP } from "@/theme/tokens";
+import { romaniseBeats } from "@/utils/beatRomaji";
 
 import { formatMeanings, type DrillItem } from "./drillItems";
 
@@ -26,14 +27,22 @@ export function Headword(props: Pick<ComponentProps<typeof JapaneseText>, "text"
 /** A word with its pitch, meaning, audio and example. */
 export function WordDetails({ item, action }: Props) {
   const { line, pitch, example } = item;
-  const isKanaOnly = usePreferencesStore(({ script }) => script === "kana");
+  const { script, isRomajiShown } = usePreferencesStore();
+  const beatRomaji = romaniseBeats(
+    pitch.map(({ kana }) => kana),
+    line.romaji,
+  );
   return (
     <>
       <View style={styles.word}>
-        {/* The pitch line spells out the reading, so furigana would repeat it. */}
-        <Headword text={line} script={isKanaOnly ? "kana" : "kanji"} />
+        {/* Unless it is in romaji, the pitch line spells out the reading, as furigana would. */}
+        <Headword text={line} script={script === "furigana" && !isRomajiShown ? "kanji" : script} />
         <PitchLine
-          morae={pitch}
+          morae={
+            isRomajiShown
+              ? pitch.map((mora, index) => ({ ...mora, kana: beatRomaji[index]! }))
+              : pitch
+          }
           spacing={Math.min(MAXIMUM_PITCH_SPACING, CONTENT_WIDTH / pitch.length)}
         />
         <AppText variant="title" isCentred>

@@ -1,5 +1,5 @@
 import type { AnnotatedText, Line, TextSegment, TextWord } from "@/data/generated";
-import { convertKanaToRomaji } from "@/utils/romaji";
+import { convertExcerptToRomaji } from "@/utils/romaji";
 
 import type { DrillItem } from "./drillItems";
 
@@ -78,10 +78,12 @@ function joinReadings(segments: readonly TextSegment[]): string {
 }
 
 /** The example's own romaji would give the word away, so the rest is romanised word by word. */
-function romaniseWords(words: readonly TextWord[]): string {
+function romaniseWords(words: readonly TextWord[], example: Line): string {
   return words
     .flatMap(({ segments }) => joinReadings(segments).split(new RegExp(`(${BLANK_MARK})`)))
-    .flatMap((kana) => (kana === BLANK_MARK ? "___" : (convertKanaToRomaji(kana) ?? [])))
+    .flatMap((kana) =>
+      kana === BLANK_MARK ? "___" : (convertExcerptToRomaji(kana, [example]) ?? []),
+    )
     .join(" ");
 }
 
@@ -104,7 +106,7 @@ function removeRange(example: Line, range: Range) {
   const words = phrases.flatMap((phrase) => phrase.words);
   const text = joinSegments(words.flatMap(({ segments }) => segments));
   return {
-    sentence: { text, reading: "", romaji: romaniseWords(words), phrases },
+    sentence: { text, reading: "", romaji: romaniseWords(words, example), phrases },
     removedSegments,
   };
 }

@@ -5,9 +5,7 @@ import { useContentWidth } from "@/hooks/useContentWidth";
 import { usePreferencesStore } from "@/stores/preferences";
 import { getToneColours, useAppTheme } from "@/theme/theme";
 
-import { getBeatRomaji } from "./beatRomaji";
-
-type Props = { kana: string; isCorrect: boolean; isLast: boolean };
+type Props = { kana: string; romaji: string; isCorrect: boolean };
 
 const CELL_MARGIN = 1;
 const NARROW_CONTENT_WIDTH = 320;
@@ -18,7 +16,7 @@ export function useBeatWidth(): number {
 }
 
 /** A wrong beat has a dashed border as well as a colour. */
-export function BeatCell({ kana, isCorrect, isLast }: Props) {
+export function BeatCell({ kana, romaji, isCorrect }: Props) {
   const width = useBeatWidth() - 2 * CELL_MARGIN;
   const isRomajiShown = usePreferencesStore((state) => state.isRomajiShown);
   const { foreground, container } = getToneColours(useAppTheme(), isCorrect ? "success" : "error");
@@ -38,7 +36,7 @@ export function BeatCell({ kana, isCorrect, isLast }: Props) {
       </AppText>
       {isRomajiShown && (
         <AppText allowFontScaling={false} style={[styles.romaji, { color: foreground }]}>
-          {getBeatRomaji(kana, isLast)}
+          {romaji}
         </AppText>
       )}
     </View>

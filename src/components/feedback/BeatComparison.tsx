@@ -3,20 +3,21 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import type { Issue, MoraFeedback } from "@/data/generated";
+import type { Issue } from "@/data/generated";
 import { playClips, type Clip } from "@/stores/playback";
 import { formatCount } from "@/utils/text";
 
 import { BeatCell } from "./BeatCell";
+import type { Beat } from "./beats";
 
-type Props = { issue: Issue; morae: MoraFeedback[]; spokenClip: Clip; exampleAudioKey: string };
+type Props = { issue: Issue; morae: Beat[]; spokenClip: Clip; exampleAudioKey: string };
 
 /** Fits the longer label, so that the two rows of beats line up. */
 const LABEL_WIDTH = 112;
 
 const ROWS = [
-  { label: "Target", field: "kana" },
-  { label: "You", field: "recognisedKana" },
+  { label: "Target", field: "kana", romajiField: "romaji" },
+  { label: "You", field: "recognisedKana", romajiField: "recognisedRomaji" },
 ] as const;
 
 /** For a slip of length: the beats of the word as it is and as it was said. */
@@ -30,7 +31,7 @@ export function BeatComparison({ issue, morae, spokenClip, exampleAudioKey }: Pr
   );
   return (
     <View style={styles.comparison}>
-      {ROWS.map(({ label, field }) => {
+      {ROWS.map(({ label, field, romajiField }) => {
         const beats = wordMorae.filter((mora) => mora[field] !== "");
         return (
           <View key={label} style={styles.row}>
@@ -47,7 +48,7 @@ export function BeatComparison({ issue, morae, spokenClip, exampleAudioKey }: Pr
                   key={index}
                   kana={mora[field]}
                   isCorrect={mora.verdict === "correct"}
-                  isLast={index === beats.length - 1}
+                  romaji={mora[romajiField]}
                 />
               ))}
             </View>

@@ -3,7 +3,6 @@ import { Skeleton } from "@/components/ui/Skeleton";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import type { AttemptOutcome, Line } from "@/data/generated";
 import type { AttemptState } from "@/hooks/useAttempt";
-import { isSpellingOf } from "@/utils/spelling";
 
 import { AttemptResult } from "./AttemptResult";
 import { ExampleRow } from "./ExampleRow";
@@ -12,6 +11,8 @@ import { TranscriptConfirmation } from "./TranscriptConfirmation";
 type Props = {
   state: AttemptState;
   example: Line | undefined;
+  /** The answer has not been sent, but is known to be right. */
+  isConfirmed: boolean;
   onConfirmText?: (text: string) => void;
 };
 
@@ -35,16 +36,10 @@ const UNSCORED_OUTCOMES: Partial<Record<AttemptOutcome, Status>> = {
   },
 };
 
-/** Offline, only an answer that spells the example can be judged. Any other may be right too. */
-function isExampleTyped(typedText: string | null, example: Line | undefined): boolean {
-  if (typedText === null || !example) return false;
-  return [example.text, example.reading].some((text) => isSpellingOf(typedText, text));
-}
-
-function getStatus(state: AttemptState, example: Line | undefined): Status | undefined {
+function getStatus(state: AttemptState, isConfirmed: boolean): Status | undefined {
   switch (state.status) {
     case "offline":
-      return isExampleTyped(state.typedText, example)
+      return isConfirmed
         ? {
             icon: "check-bold",
             tone: "success",
@@ -78,8 +73,8 @@ function getStatus(state: AttemptState, example: Line | undefined): Status | und
   }
 }
 
-export function FeedbackBody({ state, example, onConfirmText }: Props) {
-  const status = getStatus(state, example);
+export function FeedbackBody({ state, example, isConfirmed, onConfirmText }: Props) {
+  const status = getStatus(state, isConfirmed);
   if (status) {
     return (
       <>

@@ -4,11 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import type { Line } from "@/data/generated";
-import { useAttempt } from "@/hooks/useAttempt";
+import { useAttempt, type AttemptState } from "@/hooks/useAttempt";
 import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { markAttemptRead } from "@/stores/attempts";
 import { stopPlayback } from "@/stores/playback";
 import { GAP } from "@/theme/tokens";
+import { isSoundOf } from "@/utils/spelling";
 
 import { FeedbackBody } from "./FeedbackBody";
 import { PanelAction } from "./PanelAction";
@@ -17,8 +18,8 @@ import { getScoreTone } from "./verdict";
 
 type Props = {
   attemptId: string;
-  /** Shown until the attempt names the accepted answer that it is closest to. */
-  example?: Line;
+  /** The accepted answers. The first is shown until the attempt names the closest. */
+  answers?: Line[];
   onConfirmText?: (text: string) => void;
   /** Returns to the prompt. Absent when the feedback is read later, away from its prompt. */
   onRetry?: () => void;
@@ -27,9 +28,18 @@ type Props = {
   onClose?: () => void;
 };
 
+/** Offline, only an accepted answer can be judged. Any other may be right too. */
+function isAcceptedOffline(state: AttemptState, answers: Line[]): boolean {
+  const typedText = state.status === "offline" ? state.typedText : null;
+  if (typedText === null) return false;
+  return answers.some(
+    ({ text, reading }) => isSoundOf(typedText, text) || isSoundOf(typedText, reading),
+  );
+}
+
 export function FeedbackPanel({
   attemptId,
-  example,
+  answers = [],
   onConfirmText,
   onRetry,
   onContinue,
@@ -37,9 +47,10 @@ export function FeedbackPanel({
 }: Props) {
   const state = useAttempt(attemptId);
   const isShortScreen = useIsShortScreen();
-  const target = (state.status === "done" ? state.attempt.target : null) ?? example;
+  const target = (state.status === "done" ? state.attempt.target : null) ?? answers[0];
   const retry = "retry" in state ? state.retry : onRetry;
-  const isFinal = state.status === "done" || state.status === "unreadable";
+  const isConfirmed = isAcceptedOffline(state, answers);
+  const isFinal = isConfirmed || state.status === "done" || state.status === "unreadable";
   const isPassed = state.status === "done" && getScoreTone(state.attempt.score ?? 0) !== "error";
   const isContinuePrimary =
     isPassed || !retry || state.status === "offline" || state.status === "analysing";
@@ -78,7 +89,13 @@ export function FeedbackPanel({
       onClose={onClose ?? onRetry ?? onContinue}
     >
       {/* Only the body is keyed, because iOS cannot present one modal as another closes. */}
-      <FeedbackBody key={attemptId} state={state} example={target} onConfirmText={onConfirmText} />
+      <FeedbackBody
+        key={attemptId}
+        state={state}
+        example={target}
+        isConfirmed={isConfirmed}
+        onConfirmText={onConfirmText}
+      />
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import type { AttemptResponse, Issue } from "@/data/generated";
 import { playClips, type Clip } from "@/stores/playback";
 
 import { BeatComparison } from "./BeatComparison";
+import { listBeats } from "./beats";
 import { IssueCard } from "./IssueCard";
 
 type Props = { attempt: AttemptResponse };
@@ -25,7 +26,7 @@ function getSpokenClip({ startSeconds, endSeconds }: Issue, audioKey: string | n
 }
 
 export function IssueList({ attempt }: Props) {
-  const { issues, morae, audioKey, target, annotatedTranscript, correction } = attempt;
+  const { issues, audioKey, target, annotatedTranscript, correction } = attempt;
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleIssues = isExpanded ? issues : issues.slice(0, INITIAL_ISSUE_COUNT);
   const hiddenCount = issues.length - visibleIssues.length;
@@ -43,7 +44,7 @@ export function IssueList({ attempt }: Props) {
             {clip && target && LENGTH_ISSUE_CODES.includes(issue.issueCode) && (
               <BeatComparison
                 issue={issue}
-                morae={morae}
+                morae={listBeats(attempt)}
                 spokenClip={clip}
                 exampleAudioKey={target.audioKey}
               />

@@ -1,22 +1,22 @@
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import type { MoraFeedback } from "@/data/generated";
 import { useContentWidth } from "@/hooks/useContentWidth";
 import { ColourScope } from "@/theme/ColourScope";
 import { useAppTheme } from "@/theme/theme";
 import { RADIUS } from "@/theme/tokens";
 
 import { BeatCell, useBeatWidth } from "./BeatCell";
+import type { Beat } from "./beats";
 import { PitchPlot } from "./PitchPlot";
 
-type Props = { morae: MoraFeedback[] };
+type Props = { morae: Beat[] };
 
 const PADDING = 10;
 
 /** Groups morae by accent phrase, and splits a phrase that is longer than a line. */
-function groupMorae(morae: MoraFeedback[], maximumLength: number): MoraFeedback[][] {
-  const groups: MoraFeedback[][] = [];
+function groupMorae(morae: Beat[], maximumLength: number): Beat[][] {
+  const groups: Beat[][] = [];
   for (const mora of morae) {
     const group = groups.at(-1);
     if (group?.[0]?.phraseIndex === mora.phraseIndex && group.length < maximumLength)
@@ -44,12 +44,12 @@ export function MoraStrip({ morae }: Props) {
             <View key={groupIndex}>
               <PitchPlot morae={group} />
               <View style={styles.beats}>
-                {group.map(({ kana, recognisedKana, verdict }, index) => (
+                {group.map(({ kana, recognisedKana, romaji, recognisedRomaji, verdict }, index) => (
                   <BeatCell
                     key={index}
                     kana={kana || `+${recognisedKana}`}
                     isCorrect={verdict === "correct"}
-                    isLast={index === group.length - 1}
+                    romaji={kana ? romaji : recognisedRomaji}
                   />
                 ))}
               </View>

@@ -96,7 +96,7 @@ export function HandsFreePlayer({ unit, items }: Props) {
       {isFinished ? (
         <StatusMessage
           icon="check"
-          title="お疲れさま！"
+          title="Nicely done"
           message="That was the last line. Your listening time counts towards today’s goal."
         />
       ) : (

@@ -12,6 +12,7 @@ import type { KanaChart } from "@/data/generated";
 import { kanaChartQuery } from "@/data/listening";
 
 import { KanaTile, type Syllabary } from "./KanaTile";
+import { SpellingNotes } from "./SpellingNotes";
 
 const SYLLABARY_OPTIONS = [
   { value: "hiragana", label: "あ Hiragana" },
@@ -70,6 +71,7 @@ function KanaGrid({ chart: { sections }, syllabary }: GridProps) {
           ))}
         </Section>
       ))}
+      <SpellingNotes syllabary={syllabary} />
       {isSynthetic && (
         <AppText variant="footnote" tone="secondary" isCentred>
           Synthetic voice

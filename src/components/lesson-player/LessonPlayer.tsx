@@ -91,6 +91,7 @@ export function LessonPlayer(props: Props) {
           key={step.id}
           task={{
             example: step.answers[0]!,
+            otherAnswers: step.answers.slice(1),
             cue: step.mode === "respond" ? step.text : undefined,
             question: step.prompt,
             tip: step.tip,

@@ -17,6 +17,7 @@ import { useCourse } from "@/hooks/useCourse";
 import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { useToday } from "@/hooks/useToday";
 import { signalAnswer } from "@/services/haptics";
+import { useIsOnline } from "@/stores/connection";
 import { usePendingWrites } from "@/stores/outbox/outbox";
 import { formatCount } from "@/utils/text";
 
@@ -42,6 +43,7 @@ export function LessonSummary({ lesson, isRedo }: Props) {
   const location = findLesson(units, lesson.id);
   const score = isPending ? null : (location?.lesson.progress?.score ?? null);
   const wordCount = formatCount(lesson.vocabulary.length, "word");
+  const newWordsCaption = useIsOnline() ? "added to review" : "to review once you’re online";
   useEffect(() => signalAnswer(true), []);
 
   return (
@@ -83,7 +85,7 @@ export function LessonSummary({ lesson, isRedo }: Props) {
       {today && <StreakCard today={today} />}
       <Card>
         <AppText variant="overline">
-          {isRedo ? `${wordCount} in your deck` : `${wordCount} added to review`}
+          {wordCount} {isRedo ? "in your deck" : newWordsCaption}
         </AppText>
         <View style={styles.words}>
           {lesson.vocabulary.map(({ id, line }) => (

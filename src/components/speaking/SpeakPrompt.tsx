@@ -15,6 +15,7 @@ import { ListenButtons } from "./ListenButtons";
 export type SpeakTask = {
   /** The sentence to repeat, or the example answer to a cue. */
   example: Line;
+  otherAnswers?: Line[];
   /** Present when the learner responds in their own words. */
   cue?: string;
   /** What the other person says first. */

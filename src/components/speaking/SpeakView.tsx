@@ -92,7 +92,7 @@ export function SpeakView({ header, task, prompt, onContinue }: Props) {
       {attemptId !== null && (
         <FeedbackPanel
           attemptId={attemptId}
-          example={task.example}
+          answers={[task.example, ...(task.otherAnswers ?? [])]}
           onConfirmText={checkText}
           onRetry={() => setAttemptId(null)}
           onContinue={onContinue}

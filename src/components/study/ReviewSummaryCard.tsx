@@ -8,6 +8,7 @@ import { PitchLine } from "@/components/ui/PitchLine";
 import { progressOperation } from "@/data/operations/learner";
 import type { DueSummary } from "@/hooks/useDueCards";
 import { usePendingWrites } from "@/stores/outbox/outbox";
+import { usePreferencesStore } from "@/stores/preferences";
 import { GAP } from "@/theme/tokens";
 import { formatCount } from "@/utils/text";
 
@@ -20,11 +21,17 @@ const PREVIEW_WORD_COUNT = 3;
 function describeDeck(
   { dueCards, dueCount, cardCount, nextReviewDescription }: DueSummary,
   hasUnsentLesson: boolean,
+  isRomajiShown: boolean,
 ) {
   if (dueCount > 0) {
-    const words = dueCards.slice(0, PREVIEW_WORD_COUNT).map(({ word }) => word);
+    const words = dueCards
+      .slice(0, PREVIEW_WORD_COUNT)
+      .map(({ word, line }) => (isRomajiShown ? line.romaji : word));
     const remainder = dueCount > words.length ? ` and ${dueCount - words.length} more` : "";
-    const message = words.length > 0 ? words.join("、") + remainder : "They’ll load once you sync.";
+    const message =
+      words.length > 0
+        ? words.join(isRomajiShown ? ", " : "、") + remainder
+        : "They’ll load once you sync.";
     return { title: `${formatCount(dueCount, "word")} due`, message };
   }
   if (hasUnsentLesson)
@@ -44,7 +51,8 @@ export function ReviewSummaryCard({ due }: Props) {
   const hasUnsentLesson = usePendingWrites(progressOperation).some(
     ({ state }) => state === "completed",
   );
-  const { title, message } = describeDeck(due, hasUnsentLesson);
+  const isRomajiShown = usePreferencesStore((state) => state.isRomajiShown);
+  const { title, message } = describeDeck(due, hasUnsentLesson, isRomajiShown);
   return (
     <Card style={styles.card}>
       <View aria-hidden>

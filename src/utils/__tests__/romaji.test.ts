@@ -51,4 +51,14 @@ describe("convertSpanToRomaji", () => {
   ])("converts %s to %s", (span, expected) => {
     expect(convertSpanToRomaji(span, sources)).toBe(expected);
   });
+
+  it.each([
+    ["おはよう", "ohayō gozaimasu.", "ohayō"],
+    ["おもう", "sō omou.", "omou"],
+    ["ではない", "sō de wa nai.", "de wa nai"],
+    ["こんばんは。", "konbanwa.", "konbanwa"],
+    ["は", "haha wa genki.", "wa"],
+  ])("spells %s as in its sentence, %s", (span, romaji, expected) => {
+    expect(convertSpanToRomaji(span, [{ phrases: [], romaji }])).toBe(expected);
+  });
 });

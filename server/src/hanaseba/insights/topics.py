@@ -3,10 +3,10 @@
 from hanaseba.grammar.issue_codes import ISSUE_TITLES
 
 _SPEECH_TOPICS = {
-    "geminate": ("The small っ", "Hold a silent beat for っ, as long as any other beat."),
+    "geminate": ("The small っ", "Hold a silent beat for っ, the double letter in matte."),
     "long_vowel": ("Long vowels", "A long vowel lasts two full beats. Tap them out as you speak."),
-    "moraic_nasal": ("The beat of ん", "Hum ん for a whole beat before you move on."),
-    "contracted_sound": ("Small ゃ, ゅ and ょ", "きょ is one beat, and きよ is two."),
+    "moraic_nasal": ("The beat of ん", "Hum ん (n) for a whole beat before you move on."),
+    "contracted_sound": ("Small ゃ, ゅ and ょ", "きょ (kyo) is one beat; きよ (kiyo) is two."),
     "consonant": ("Consonants", "Listen once at slow speed, and copy how each beat begins."),
     "vowel": ("Vowels", "Keep all five vowels short and steady, with no glide at the end."),
     "sound": ("Unclear sounds", "Listen once at slow speed, then copy it beat by beat."),

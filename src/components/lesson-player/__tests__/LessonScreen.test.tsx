@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
+import { useUnreadAttemptsStore } from "@/stores/attempts";
 import { LESSON } from "@dev/api/course";
 import { defineRoute } from "@dev/api/inMemoryApi";
 import { holdRecordButton, pressButton } from "@dev/testing/actions";
@@ -180,6 +181,27 @@ describe("typed answers", () => {
     await pressButton("Check");
 
     expect(await screen.findByText("That’s it")).toBeOnTheScreen();
+  });
+
+  it("confirms offline an accepted answer other than the example", async () => {
+    const { services } = await renderStep("respond", { prepare: denyMicrophone });
+    await userEvent.paste(await screen.findByLabelText("Your answer"), "shosho omachi kudasai");
+    await act(() => services.network.setConnection({ isOnline: false }));
+
+    await pressButton("Check");
+
+    expect(await screen.findByText("That’s it")).toBeOnTheScreen();
+  });
+
+  it("keeps no feedback for later on an answer that was confirmed offline", async () => {
+    const { services } = await renderStep("repeat", { prepare: denyMicrophone });
+    await userEvent.paste(await screen.findByLabelText("Your answer"), "chotto matte kudasai");
+    await act(() => services.network.setConnection({ isOnline: false }));
+
+    await pressButton("Check");
+    await screen.findByText("That’s it");
+
+    expect(useUnreadAttemptsStore.getState().attempts).toEqual([]);
   });
 
   it("sends romaji as kana", async () => {

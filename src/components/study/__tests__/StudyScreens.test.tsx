@@ -1,12 +1,14 @@
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { searchCards } from "@/data/generated";
+import { gradeOperation } from "@/data/operations/reviews";
 import { gradeCard } from "@/stores/deck";
 import { retryDelivery, startDelivery, stopDelivery } from "@/stores/outbox/delivery";
 import { loadOutbox, useOutboxStore } from "@/stores/outbox/items";
+import { queueWrite } from "@/stores/outbox/outbox";
 import { loadConnection } from "@/stores/connection";
 import { LESSON } from "@dev/api/course";
-import { createLine } from "@dev/api/fixtures";
+import { createId, createLine } from "@dev/api/fixtures";
 import { createErrorResponse, defineRoute } from "@dev/api/inMemoryApi";
 import { createCard, createReviewRoutes } from "@dev/api/reviews";
 import { createTestContext } from "@dev/testing/createTestContext";
@@ -44,6 +46,12 @@ async function expectText(text) {
 }
 
 describe("Study", () => {
+  it("previews the due words in romaji for a beginner", async () => {
+    await renderDeck([{ ...WATER, line: createLine("水", "water", "mizu") }], STUDY_TAB);
+
+    await expectText("mizu");
+  });
+
   it("shows 0 due on Today for a new learner", async () => {
     await renderApp();
 
@@ -123,6 +131,28 @@ describe("flashcards", () => {
 
     await expectText("1 word due");
     await expectText("You’re offline. 1 review will sync later.");
+  });
+
+  it("counts a card that comes due again before its grade has synced", async () => {
+    const { services } = await renderDeck([WATER, BOOK], STUDY_TAB);
+    await expectText("2 words due");
+    await act(() => services.network.setConnection({ isOnline: false }));
+    const gradedAt = new Date(Date.now() - 2 * 86_400_000).toISOString();
+
+    for (const [index, { id }] of [WATER, BOOK].entries()) {
+      const grade = { id: createId(index), cardId: id, grade: "good", gradedAt };
+      await act(() => queueWrite(gradeOperation, grade));
+    }
+
+    await expectText("They’ll load once you sync.");
+  });
+
+  it("gives a beginner a kanji's readings in romaji", async () => {
+    await renderDeck([WATER], route);
+
+    await pressButtons("Show answer");
+
+    await expectText("sui, mizu");
   });
 
   it("repeats a lesson's missed word without grading it", async () => {
@@ -219,6 +249,12 @@ describe("fill in the blank", () => {
     await pressButtons("Continue");
 
     await expectText("1 of 1 right first time.");
+  });
+
+  it("says so when only a vowel's length is wrong", async () => {
+    await submitAnswer("mizuu");
+
+    await expectText("Nearly, but count the beats. It’s");
   });
 
   it("shows the word after a wrong answer", async () => {
