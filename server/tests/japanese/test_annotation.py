@@ -127,3 +127,18 @@ def test_furigana_spells_the_authored_reading(words):
 
     spelled = "".join(segment.furigana or segment.text for segment in segments)
     assert spelled.replace("パン", "ぱん") == reading
+
+
+@pytest.mark.parametrize(
+    ("name", "expected"), [("Dwayne", "どうぇいん"), ("Olga", "おるが"), ("García", "がーしあ")]
+)
+def test_unknown_name_in_latin_letters_is_pronounced(name, expected):
+    assert annotate_text(f"{name}と行きました").reading == f"{expected}といきました"
+
+
+def test_acronym_is_spelled_out():
+    assert annotate_text("BTSが好き").reading == "びーてぃーえすがすき"
+
+
+def test_tenth_day_is_spelled_with_two_o():
+    assert annotate_text("2月10日です").reading == "にがつとおかです"

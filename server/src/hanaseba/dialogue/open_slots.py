@@ -8,14 +8,13 @@ from hanaseba.dialogue.glossary import find_gloss
 from hanaseba.dialogue.keywords import Span
 from hanaseba.dialogue.lines import Line
 from hanaseba.dialogue.message import Message, Morpheme
-from hanaseba.dialogue.name_readings import approximate_reading
 from hanaseba.japanese.kana import contains_kanji, is_kana, to_hiragana, to_katakana
 from hanaseba.japanese.tokenizer import tokenize_text
 
 _MAX_NOUN_LENGTH = 14
 _MIN_HIRAGANA_NOUN_LENGTH = 3
 _AFTER_NOUN = re.compile(r"[がをはもにでとのへやだか]|すき|\W|$")
-_INNER_SPACE = re.compile("(?<![A-Za-z]) | (?![A-Za-z])")
+_INNER_SPACE = re.compile("(?<![A-Za-zÀ-ž]) | (?![A-Za-zÀ-ž])")
 _NAME_PREAMBLE = re.compile(
     "はじめまして|初めまして|こんにち[はわ]|こんばん[はわ]|おはようございます|どうも|^はい|^あの[うー]?"
     "|えー?っ?と|(?:私|わたし|わたくし|僕|ぼく|俺|おれ)[はのわ]?|(?:名前|なまえ)[はわ]?"
@@ -23,7 +22,7 @@ _NAME_PREAMBLE = re.compile(
 )
 _NAME = re.compile(
     r"(?:^|[、。,.!]|(?<=[^ぁ-ん])の|の(?=[ァ-ヴ]))"
-    r"(?P<name>[A-Za-z ]{2,30}|[ァ-ヴー・]{2,20}|[一-鿿々]{1,4}|[ぁ-んー]{2,7}?)"
+    r"(?P<name>[A-Za-zÀ-ž' -]{2,30}|[ァ-ヴー・]{2,20}|[一-鿿々]{1,4}|[ぁ-んー]{2,7}?)"
     r"(?:(?P<cue>(?:と|って)(?:言|い|申|もう|呼|よん))|です|でお|でござ|で予約|だよ|[、。.!]|$)"
 )
 
@@ -35,7 +34,7 @@ def find_name(message: Message) -> Line | None:
         name = match["name"]
         if match["cue"] or _resembles_name(name):
             written_name = to_katakana(name)
-            return Line(written_name, approximate_reading(written_name), name)
+            return Line(written_name, written_name, name)
     return None
 
 

@@ -11,11 +11,9 @@ from hanaseba.japanese.annotated_text import (
     TextWord,
 )
 from hanaseba.japanese.grouping import group_inflections, is_phrase_start
+from hanaseba.japanese.latin_words import is_spelled_out
 from hanaseba.japanese.romaji import convert_to_romaji
 from hanaseba.japanese.utterance import Utterance, Word, build_utterance
-
-# The name of each Latin letter has at least this many kana: えー, びー.
-_KANA_PER_LETTER = 2
 
 
 def annotate_text(text: str, reading: str | None = None) -> AnnotatedText:
@@ -59,6 +57,6 @@ def _annotate_word(group: Sequence[Word], *, is_authored: bool) -> TextWord:
 def _shows_furigana(run: Run, reading: str, *, is_authored: bool) -> bool:
     if not (run.text.isascii() and run.text.isalpha()):
         return run.needs_reading and bool(reading)
-    # A predicted reading spells English out letter by letter, and can be passed back as authored.
-    is_spelled_out = not run.text.isupper() and len(reading) >= _KANA_PER_LETTER * len(run.text)
-    return is_authored and bool(reading) and not is_spelled_out
+    # A predicted reading can spell a word out letter by letter, and be passed back as authored.
+    is_pronounced = run.text.isupper() or not is_spelled_out(run.text, reading)
+    return is_authored and bool(reading) and is_pronounced

@@ -10,6 +10,8 @@ from hanaseba.japanese.pronunciation import LONG_VOWEL
 from hanaseba.japanese.tokenizer import split_into_chunks
 
 DEVOICING_MARK = "’"
+# Misspellings in Open JTalk's dictionary, by surface and reading.
+_CORRECTED_READINGS = {("十日", "トウカ"): "トオカ"}
 
 
 @dataclass(frozen=True, slots=True)
@@ -71,7 +73,8 @@ def _build_phrase_morae(
 
 
 def _build_morae(morpheme: SurfacePhonemeMapping, chunk_offset: int) -> list[PredictedMora]:
-    kana_morae = split_morae(to_hiragana(extract_kana(morpheme["read"])))
+    reading = _CORRECTED_READINGS.get((morpheme["surface"], morpheme["read"]), morpheme["read"])
+    kana_morae = split_morae(to_hiragana(extract_kana(reading)))
     pronunciations: list[str] = []
     devoiced_indices = set()
     for mora in split_morae(morpheme["pron"]):

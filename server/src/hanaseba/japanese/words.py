@@ -17,10 +17,11 @@ from hanaseba.japanese.alignment import (
 )
 from hanaseba.japanese.frontend import PredictedMora
 from hanaseba.japanese.kana import split_morae
+from hanaseba.japanese.latin_words import approximate_reading, is_spelled_out
 from hanaseba.japanese.tokenizer import Token, tokenize_text
 
 _COUNTER_TAGS = frozenset({"助数詞", "助数詞可能"})
-_LATIN_NAME_PATTERN = re.compile("[A-Z]?[a-z]{2,}")
+_LATIN_NAME_PATTERN = re.compile("(?:Ma?c)?[A-ZÀ-Þ]?[a-zß-ž]{2,}")
 
 
 @dataclass(frozen=True, slots=True)
@@ -149,8 +150,11 @@ def _distribute_prediction(block: Sequence[Token], reading: str) -> list[str]:
     if not any(needs_reading(token.surface) for token in block):
         return [get_literal_reading(token.surface) for token in block]
     # Open JTalk spells out a name that it lacks, such as Sam, which Sudachi often knows.
-    if len(block) == 1 and _LATIN_NAME_PATTERN.fullmatch(block[0].surface) and predictions[0][1]:
-        return [predictions[0][1]]
+    surface, dictionary_reading = predictions[0]
+    if len(block) == 1 and _LATIN_NAME_PATTERN.fullmatch(surface):
+        is_unknown = not surface.isascii() or is_spelled_out(surface, reading)
+        approximation = approximate_reading(surface) if is_unknown else None
+        return [dictionary_reading or approximation or reading]
     if len(block) == 1 and reading:
         return [reading]
     try:
