@@ -22,12 +22,13 @@ revision: ^やっぱり ^やっぱ ^間違えました に変えて
 digression: ^ところで ^そういえば ^それより 話は変わ 話変《はなしか》わ
 # A liking or a past event that gives no yes or no to a question that needs one.
 unprompted_remark: polar+like+anything+!takes_side polar+past+anything+!takes_side+!negative
+story: long+past+!takes_side
 takes_side: yes_word no_word echo
 volunteered_answer: like+!polar 今日+!polar 週末+past+!polar 降る+!polar+!past 晴れる+!polar+!past $job echo
 ask_back: >-
   ask_advice あなた ゆい ユイ そっち そちら 君は きみは どうですか =どう どう思う
 bare_ask_back: ask_back+!何《なに》+!何《なん》+!どこ+!誰+!いつ+!どんな+!like
-open_question: 何《なに》 何《なん》 どこ 誰 いつ どう どんな どれ どっち なぜ どうして いくら ですか ますか あなた ゆい
+open_question: 何《なに》 何《なん》 何時 なんで どこ 誰 いつ どう どんな どれ どっち なぜ どうして いくら ですか ますか あなた ゆい
 
 # Agreeing and refusing.
 yes_word: ^はい+!^入る ^うん ^ええ+!^ええと ^そうです+!^そうですね+!^そうですか =そうですね =そう ^そうだよ ^そうそう もちろん ^イエス
@@ -42,7 +43,7 @@ okay: >-
   承知 かしこまりました かまいません 構いません 問題ない 問題ありません 問題ございません ぜひ 喜んで
   そうしよう そうします そうしましょう そうする 賛成 それで それにし 平気 任せて しょうがない 仕方ない
   仕方がない
-decline: no_word 結構 -要る やめる 遠慮 negative+!yes_word
+decline: no_word 結構 -要る やめる 遠慮 ダイエット おなかいっぱい お腹がいっぱい negative+!yes_word
 no_thanks: decline 大丈夫+!yes_word =いいです そのまま
 busy: 用事 予定がある 都合が悪い 忙しい 厳しい バイト 仕事がある
 unavailable: no busy 難しい ごめん
@@ -60,6 +61,8 @@ acknowledge: okay yes_word なるほど そうですか そうなんだ そっ�
 backchannel: =realisation =approval ^realisation+approval+!anything+!question
 realisation: なるほど へえ そうなんだ そっか そうですか そうなんですね そうなんですか
 approval: いいね いいですね いいなあ 私も 僕も すごい おもしろい 面白い かわいい 楽しそう おいしそう うらやましい
+apology_for_japanese: 日本語+下手+sorry 日本語+-上手+sorry
+self_correction: さっき+間違い さっき+間違える =間違えました =間違えた
 hesitate: =えっと =ええと =えーと =うーん =あの =あのう ちょっと待って 待ってください 少々お待ち
 closing: thanks farewell acknowledge pleased_to_meet お願い 楽しみ
 
@@ -73,6 +76,8 @@ bad: >-
   つまらない 退屈 最悪 ひどい 残念 悲しい 寂しい つらい まずい いまいち -楽しい -面白い -おいしい
   -よい -いい
 hard: 大変 難しい きつい しんどい 忙しい 疲れる ストレス 面倒 めんどくさい 残業
+mishap: >-
+  past+最悪 past+ひどい past+落とす past+なくす past+盗む past+壊れる past+遅れる past+事故 past+迷子
 so_so: まあまあ まあね 普通 そこそこ ぼちぼち 悪くない まずまず
 well: 元気 いい 絶好調 おかげさまで 大丈夫 good
 often: 毎日 毎朝 毎晩 毎週 いつも よく+!negative しょっちゅう たくさん ほとんど+!negative

@@ -24,6 +24,10 @@ answers:
     say: 28歳(だよ/です)。 | I'm 28.
   - when: 今+何してる 今+何をしている 今+何をしています
     say: 猫をひざにのせて、おしゃべりして(るところ/いるところです)。 | I'm chatting to you with the cat on my lap.
+  - when: =本当 =本当に =ほんと =ほんとに =まじ =まじで =うそ
+    say: (ほんとだよ/本当ですよ)。 | Yes, really.
+  - when: =なんで =どうして =なぜ
+    say: (うーん、なんとなくかな/うーん、なんとなくです)。 | Hmm, no particular reason.
   - when: 元気 調子
     say: (元気だよ、ありがとう！/元気です。ありがとうございます。) | I'm well, thank you!
   - when: 結婚 彼氏 恋人 独身

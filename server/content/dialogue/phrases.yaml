@@ -50,9 +50,18 @@ use_japanese:
   - 短くていいので、日本語でどうぞ。「$hint」でも大丈夫(だよ/です)。 | Short is fine, but have a go in Japanese. “$hint” would do.
 # The gloss is a quoted sentence of its own, which is shown and not spoken.
 meaning:
-  - 「$word」の意味は、英語で(書くね/書きますね/お書きします)。「$gloss」。 | “$word” means “$gloss”.
+  - 「$word」の意味は、英語で(書くね/書きますね/お書《か》きします)。「$gloss」。 | “$word” means “$gloss”.
 unknown_meaning:
   - (ごめん/すみません/申し訳ございません)、「$word」はうまく説明(できないや/できません)。 | Sorry, I can't explain “$word”.
+reading:
+  - 「$word」は「$reading」(って読むよ/と読みます)。 | “$word” is read “$reading”.
+use_dictionary:
+  - (ごめん/すみません/申し訳ございません)、英語は(苦手なんだ。辞書で調べてみて/苦手なんです。辞書で調べてみてください)。 | Sorry, my English isn't good. Try looking it up in the dictionary.
+acknowledgement:
+  - (へえ、そうなんだ/へえ、そうなんですね)。 | Oh, is that so?
+  - (なるほどね/なるほど、そうなんですか)。 | I see.
+  - (そっかそっか/そうですか)。 | Right, I see.
+  - (教えてくれてありがとう/教えてくれて、ありがとうございます)。 | Thanks for telling me.
 unknown_answer:
   - (うーん、それはわからないなあ。/うーん、それはちょっとわかりません。) | Hmm, I don't know the answer to that.
   - (ごめん、その質問にはうまく答えられないや。/すみません、その質問にはうまく答えられません。) | Sorry, I can't really answer that one.

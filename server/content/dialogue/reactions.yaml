@@ -6,6 +6,8 @@ scenario:
     say: (ゆっくりでいいよ/ゆっくりで大丈夫ですよ/どうぞ、ごゆっくり)。 | Take your time.
   - when: 英語+question
     say: (ごめん、英語はできないんだ/すみません、英語はできないんです/申し訳ございません、日本語のみでございます)。 | Sorry, I don't speak English.
+  - when: apology_for_japanese
+    say: (大丈夫、伝わってるよ/大丈夫、伝わっていますよ)。 | Don't worry, I can understand you.
   - when: =はじめまして =初めまして =よろしくお願いします
     say: (よろしくね/よろしくお願いします/よろしくお願いいたします)。 | Nice to meet you.
   - when: =おはよう =おはようございます
@@ -22,6 +24,8 @@ scenario:
     say: (うん/ええ/はい)。 | Yes.
   - when: yes_word+polar
     say: (オッケー/はい/かしこまりました)。 | All right.
+  - when: question+open_question+!okay
+    say: (ごめん、それはちょっとわからないな/すみません、それはちょっとわかりません/申し訳ございません、その点はわかりかねます)。 | Sorry, I don't know about that.
 
 # In free chat, before the rules of the current question.
 chat_first:
@@ -32,6 +36,17 @@ chat_first:
   - when: 亡くなりました 亡くなった 死にました 死んだ 死んじゃ 死んでしま
     next: end
     say: (そうだったんだ。それはつらかったね/そうでしたか。それはつらかったですね)。少し別の話を(しようか/しましょうか)。ええと、 | I'm so sorry. That must have been hard. Let's talk about something else for a bit…
+  - when: apology_for_japanese
+    next: stay
+    say: (大丈夫、ちゃんと伝わってるよ/大丈夫、ちゃんと伝わっていますよ)。 | Don't worry, I can understand you.
+  - when: self_correction
+    next: stay
+    say: (あ、そうだったんだ。気にしないで/あ、そうでしたか。気にしないでください)。 | Oh, I see. No problem.
+  - when: long+mishap+!reason
+    next: stay
+    say:
+      - (うわ、それは大変だったね/それは大変でしたね)。 | That must have been a pain.
+      - (それは災難だったね/それは災難でしたね)。 | What bad luck.
 
 # In free chat, when no rule of the question matches. The question still stands afterwards.
 chat_asides:

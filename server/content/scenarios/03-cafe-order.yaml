@@ -8,6 +8,8 @@ register: polite
 voice: female
 goals: { drink: Order a drink, cake: Choose a cake, pay: Pay }
 opening: いらっしゃいませ。 | Welcome.
+intents:
+  ask_payment: card+question mobile_pay+question
 states:
   drink:
     ask: お飲み物は何《なに》にしますか。 | What would you like to drink?
@@ -83,7 +85,7 @@ states:
       - カードでお願いします。 | By card, please.
       - 現金で。 | Cash.
     replies:
-      - when: card mobile_pay
+      - when: card mobile_pay ask_payment
         goal: pay
         say: はい、こちらにタッチしてください。$order、すぐにご用意します。 | Tap here, please. $order coming right up.
       - when: cash
@@ -94,6 +96,8 @@ anytime:
     say: 飲み物は400円、ケーキは500円です。 | Drinks are 400 yen and cakes are 500.
   - when: ask_advice メニュー 何+ある+question
     say: コーヒー、紅茶、ジュースがあります。おすすめはカフェラテです。 | We have coffee, tea and juice. I recommend the latte.
+  - when: ask_payment
+    say: はい、お使いいただけます。 | Yes, we take that.
   - when: トイレ お手洗い
     say: お手洗いは奥の右側です。 | The toilet is at the back, on the right.
   - when: ワイファイ WiFi Wi-Fi

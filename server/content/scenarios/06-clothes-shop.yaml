@@ -18,7 +18,7 @@ states:
       - セーターを探しています。 | I'm looking for a jumper.
       - シャツはありますか。 | Do you have shirts?
     replies:
-      - when: $clothes $belonging $thing+探す $thing+欲しい $thing+ある
+      - when: $clothes $belonging $thing+探す $thing+見たい $thing+欲しい $thing+ある
         goal: item
         remember: item
         say: $itですね。こちらです。 | $it? Over here.

@@ -42,12 +42,15 @@ states:
       - はい、高速でお願いします。 | Yes, the expressway, please.
       - このままでいいです。 | This way is fine.
     replies:
-      - when: このまま 安い 普通 下の道 高い no_thanks
+      - when: このまま 安い 普通 下の道 高い+reason 高すぎ no_thanks
         goal: route
         say: では、このまま行きますね。 | We'll stay on this road, then.
       - when: 高速 早い 速い accept either
         goal: route
         say: では、高速に乗りますね。 | We'll take the expressway, then.
+      - when: 高い
+        next: stay
+        say: そうですね。 | It is, rather.
   stop:
     ask: もうすぐです。どこで止めますか。 | Nearly there. Where shall I stop?
     easier: ここでいいですか。 | Is here all right?

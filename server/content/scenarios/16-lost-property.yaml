@@ -15,7 +15,7 @@ states:
       - 電車にかばんを忘れました。 | I left my bag on the train.
       - 財布をなくしました。 | I've lost my wallet.
     replies:
-      - when: $belonging $clothes $thing+!電車
+      - when: $belonging $clothes $instrument $thing+!電車 -$thing+-見つかる -$belonging+-見つかる
         goal: report
         remember: item
         say: $itですね。それは大変。 | Your $it? Oh dear.

@@ -46,7 +46,7 @@ states:
       - いいえ、測っていません。 | No, I haven't.
     replies:
       - when: -測る まだ
-        say: では、測りましょう。37度5分《ぶ》ですね。軽い風邪でしょう。 | Let's take it, then. 37.5. It's probably a mild cold.
+        say: では、測りましょう。37度5分《さんじゅうななどごぶ》ですね。軽い風邪でしょう。 | Let's take it, then. 37.5. It's probably a mild cold.
       - when: no 平熱 36
         say: 熱はないんですね。疲れから来る軽い風邪でしょう。 | No fever, then. It's probably a mild cold from being run down.
       - when: $number yes 少し 熱
@@ -58,8 +58,10 @@ states:
       - いいえ、特にありません。 | No, none.
       - ペニシリンのアレルギーがあります。 | I'm allergic to penicillin.
     replies:
-      - when: edible $drink $animal $thing 花粉
+      - when: edible $drink $animal -edible+-食べる -$drink+-飲む $thing+!$month+!$day+!$past_day+!$duration+!$time
         say: $itですね。それに気をつけて選びます。 | $it. I'll bear that in mind.
+      - when: 花粉 花粉症
+        say: 花粉症ですね。それに気をつけて選びます。 | Hay fever. I'll bear that in mind.
       - when: no nothing 大丈夫
         say: では、いつもの薬で大丈夫ですね。 | Then the usual medicine will be fine.
       - when: "yes"
@@ -72,10 +74,10 @@ states:
       - はい、毎日運転します。 | Yes, I drive every day.
       - いいえ、しません。 | No, I don't.
     replies:
-      - when: -眠い 困る
+      - when: -眠い 困る 運転+!no_word
         goal: medicine
         say: では、眠くならない薬にしましょう。食後に飲んでください。お大事に。 | Then I'll give you a non-drowsy one. Take it after meals. Get well soon.
-      - when: no 電車 大丈夫
+      - when: no 電車 自転車 バス 歩く 大丈夫
         goal: medicine
         say: では、これを1日3回、食後に飲んでください。お大事に。 | Then take this three times a day after meals. Get well soon.
       - when: yes often sometimes 運転

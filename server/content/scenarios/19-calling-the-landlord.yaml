@@ -17,7 +17,7 @@ states:
       - エアコンが動かないんです。 | The air conditioner isn't working.
       - お湯が出なくなってしまいました。 | The hot water has stopped.
     replies:
-      - when: ~$fixture ~$thing+壊れる ~$thing+故障
+      - when: ~$fixture ~$thing+壊れる ~$thing+故障 -$thing+-動く
         goal: problem
         remember: fixture
         say: $itですか。それは困りましたね。 | $it? That's a nuisance.

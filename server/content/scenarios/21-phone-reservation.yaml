@@ -66,6 +66,9 @@ states:
       - when: accept $duration テーブル 後 待つ either
         goal: time
         say: では、30分後にテーブル席をお取りします。 | I'll reserve a table for half an hour later, then.
+      - when: -カウンター
+        next: stay
+        say: では、30分後のテーブル席はいかがですか。 | Then how about a table half an hour later?
       - when: decline また
         next: end
         say: 申し訳ございません。またのお電話をお待ちしております。 | I'm very sorry. We hope to hear from you again.

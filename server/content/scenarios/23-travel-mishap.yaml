@@ -77,7 +77,7 @@ states:
       - 結局なんとかなって、今ではいい思い出だよ。 | It worked out in the end, and now it's a good memory.
       - 結局だめで、そのまま帰ってきた。 | It was no good, and I just came home.
     replies:
-      - when: 見つかる 戻る 届く 届ける なんとか 無事 間に合う 治る 思い出 着く ある 帰れた good okay
+      - when: 見つかる 戻る 届く 届ける くれる 返す なんとか 無事 間に合う 治る 思い出 着く ある 帰れた good okay
         goal: ending
         say: よかったあ！それ、一生使えるネタじゃん。 | What a relief! You'll be telling that one for life.
       - when: no 諦める bad 帰る 高い

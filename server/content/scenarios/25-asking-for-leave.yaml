@@ -65,7 +65,7 @@ states:
         goal: solve
         say: 資料があれば、私が代わりに出ましょう。 | If the materials are ready, I'll go in your place.
   thank:
-    ask: では、申請を出しておいてください。 | Go ahead and put in the request, then.
+    ask: あとは、申請を出しておいてください。 | Go ahead and put in the request, then.
     easier: 休んでいいですよ。 | You can have the day off.
     hints:
       - ありがとうございます。ご迷惑をおかけします。 | Thank you. I'm sorry for the trouble.

@@ -46,7 +46,7 @@ states:
       - 納豆が苦手(/です)。 | I don't like natto.
       - なんでも(食べるよ/食べます)。 | I eat anything.
     replies:
-      - when: -edible edible+!食べる+!like+!大丈夫
+      - when: -edible edible+dislike edible+!食べる+!like+!大丈夫
         say: $it(か。苦手な人、けっこういるよね/ですか。苦手な人、けっこういますよね)。 | $it? Quite a few people feel that way.
       - when: ベジタリアン ビーガン ヴィーガン
         say: じゃあ、お店を探すのが少し大変(だね/ですね)。 | It must be a bit tricky finding restaurants, then.

@@ -7,7 +7,7 @@ states:
     ask: どんな仕事をして(るの？/いますか。) | What do you do for work?
     easier: 会社員(？学生？/ですか。学生ですか。) | Are you an office worker, or a student?
     answer: 私は本屋で働いて(るよ/います)。 | I work in a bookshop.
-    asked: 仕事+!どう+!楽しい 働く 学生 職業
+    asked: 仕事+!どう+!楽しい+!like 働く 学生 職業
     hints:
       - エンジニア(だよ/です)。 | I'm an engineer.
       - まだ学生(だよ/です)。 | I'm still a student.
@@ -26,7 +26,7 @@ states:
     ask: 仕事は楽しい(？/ですか。) | Do you enjoy your work?
     easier: 仕事は好き(？/ですか。) | Do you like your job?
     answer: 私は、本をすすめて喜んでもらえると(うれしいな/うれしいです)。 | I love it when someone enjoys a book that I recommended.
-    asked: 仕事+どう 仕事+楽しい
+    asked: 仕事+どう 仕事+楽しい 仕事+like
     hints:
       - 忙しいけど、楽しい(よ/です)。 | It's busy but fun.
       - ちょっと大変(/です)。 | It's a bit tough.

@@ -40,7 +40,9 @@ states:
       - 家族に(送るよ/送ります)。 | I send them to my family.
       - 誰にも(見せない/見せません)。 | I don't show anyone.
     replies:
-      - when: person インスタ SNS 載せる yes
+      - when: インスタ SNS 載せる
+        say: たくさんの人に見て(もらえるね/もらえますね)。 | So lots of people get to see them.
+      - when: person yes
         say: きっと喜んで(くれるね/くれますね)。 | I'm sure they enjoy them.
       - when: no 自分
         say: 自分だけの思い出(だね/ですね)。 | Memories just for you.

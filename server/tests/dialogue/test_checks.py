@@ -64,3 +64,9 @@ def test_line_without_a_translation_is_reported(check_edited_scenario):
     assert check_edited_scenario(" | Welcome.", "") == [
         ("opening[0]", "expected 'Japanese | English', got 'いらっしゃいませ。'")
     ]
+
+
+def test_reading_of_only_the_last_kanji_of_a_run_is_reported(check_edited_scenario):
+    assert check_edited_scenario("いらっしゃいませ。 |", "37度5分《ぶ》です。 |") == [
+        ("opening[0]", "the reading ぶ is too short: it replaces all of 37度5分")
+    ]

@@ -144,3 +144,44 @@ def test_turn_39_winds_up_without_a_question(scripted_partner):
 def test_state_survives_json(play_chat):
     state = play_chat("food", "寿司です")[-1].state
     assert json.loads(json.dumps(state)) == state
+
+
+def test_negation_in_an_unrelated_story_is_not_a_no(play_chat):
+    story = "昨日、駅まで走ったんですけど、結局間に合いませんでした"
+    assert play_chat("food", "寿司です", story)[-1].state["state_name"] == "frequency"
+
+
+def test_long_reply_that_matches_no_rule_is_acknowledged(play_chat):
+    reply = play_chat("pets", "いいえ", "アパートがペット禁止だから、どっちも飼えません")[-1]
+    assert reply.jp == "へえ、そうなんですね。犬と猫、どっちが好きですか。"
+
+
+def test_mishap_gets_sympathy_and_not_praise_of_the_place(play_chat):
+    reply = play_chat("travel", "北海道に行きましたけど、飛行機が遅れて、最悪でした")[-1]
+    assert reply.jp.startswith("それは大変でしたね。")
+
+
+def test_another_persons_liking_is_not_the_learners(play_chat):
+    assert "犬が好きなんですね" not in play_chat("dreams", "友達は犬が好きです")[-1].jp
+
+
+def test_new_topic_skips_the_question_that_the_remark_answered(play_chat):
+    reply = play_chat("photos", "弟は来月アメリカに行きます")[-1]
+    assert reply.jp.endswith("家族とはよく話しますか。")
+
+
+def test_opinion_on_another_subject_is_not_the_personas_last_answer(play_chat):
+    reply = play_chat("pets", "日本の政治についてどう思いますか")[-1]
+    assert reply.en.startswith("Hmm, I don't know the answer to that.")
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("ほんとに？", "本当ですよ。"),
+        ("なんで？", "うーん、なんとなくです。"),
+        ("日本語が下手ですみません", "大丈夫、ちゃんと伝わっていますよ。"),
+    ],
+)
+def test_aside_gets_its_own_reaction(play_chat, text, expected):
+    assert play_chat("food", text)[-1].jp.startswith(expected)

@@ -95,3 +95,54 @@ def test_repeating_the_verb_of_the_question_means_yes(create_matcher):
 
 def test_question_is_detected_without_a_question_mark(create_matcher):
     assert create_matcher("トイレはどこ").matches("question")
+
+
+@pytest.mark.parametrize(
+    ("text", "pattern"),
+    [
+        ("ほんとに？", "本"),
+        ("食べたことがあります", "$ingredient $food"),
+        ("寒いのは嫌いじゃない", "-寒い"),
+    ],
+)
+def test_lookalike_does_not_match(create_matcher, text, pattern):
+    assert not create_matcher(text).matches(pattern)
+
+
+@pytest.mark.parametrize(
+    ("text", "pattern", "expected"),
+    [
+        ("ともだちときょうとにいった", "$japan_place", "京都"),
+        ("金曜日から日曜日までです", "$day", "金曜日から日曜日"),
+        ("東京の新宿です", "$japan_place", "新宿"),
+        ("友達はコーヒーが好きですが、私は紅茶です", "$drink", "紅茶"),
+        ("昨日焼き鳥を食べたから、今日は刺身がいい", "$food", "刺身"),
+    ],
+)
+def test_slot_captures_the_answer_among_several_words(create_matcher, text, pattern, expected):
+    assert create_matcher(text).match_pattern(pattern)["it"].jp == expected
+
+
+def test_category_that_the_question_names_is_not_captured(create_matcher):
+    captures = create_matcher("猫の写真が多い", "何の写真が多い？").match_pattern("anything")
+    assert captures["it"].jp == "猫"
+
+
+@pytest.mark.parametrize(
+    "text", ["誕生日は十二月三日です", "猫がキーボードの上に乗りました", "プリンターを買いました"]
+)
+def test_noun_of_an_unrelated_remark_is_not_a_thing(create_matcher, text):
+    assert not create_matcher(text, "好きな食べ物は何ですか。").matches("$thing")
+
+
+@pytest.mark.parametrize(
+    "text", ["キッシュです", "母が焼いたキッシュが好き", "よくキッシュを焼きます"]
+)
+def test_noun_in_an_answer_is_a_thing(create_matcher, text):
+    captures = create_matcher(text, "好きな食べ物は何ですか。").match_pattern("$thing")
+    assert captures["it"].jp == "キッシュ"
+
+
+@pytest.mark.parametrize("name", ["Nguyen Van An", "O'Connor", "José García"])
+def test_name_in_latin_letters_is_taken_whole(create_matcher, name):
+    assert create_matcher(f"{name}と申します").match_pattern("$name")["it"].jp == name

@@ -64,3 +64,18 @@ def test_unrelated_replies_get_a_request_to_rephrase_then_the_easier_question(pl
 )
 def test_any_text_gets_a_reply(play_chat, text):
     assert play_chat("food", text)[-1].jp
+
+
+@pytest.mark.parametrize("text", ["質問の意味がわかりません", "言っていることの意味がわからない"])
+def test_not_understanding_the_question_is_not_a_query_for_a_word(play_chat, text):
+    assert play_chat("food", text)[-1].jp.endswith("寿司とラーメン、どっちが好きですか。")
+
+
+@pytest.mark.parametrize("text", ["「趣味」の読み方は何ですか", "趣味ってなんて読むの？"])
+def test_question_about_a_reading_gets_the_kana(play_chat, text):
+    assert play_chat("hobbies", text)[-1].jp.startswith("「趣味」は「しゅみ」と読みます。")
+
+
+@pytest.mark.parametrize("text", ["How do you say layover?", "layoverは日本語で何ですか"])
+def test_request_for_a_translation_is_referred_to_the_dictionary(play_chat, text):
+    assert "辞書で調べてみてください" in play_chat("travel", text)[-1].jp

@@ -69,3 +69,30 @@ def test_state_of_a_removed_script_state_restarts_the_scenario(scripted_partner)
         state={"script_slug": "cafe-order", "state_name": "removed"},
     )
     assert scripted_partner.generate_reply(request).jp.startswith("いらっしゃいませ。")
+
+
+@pytest.mark.parametrize("text", ["誕生日は十二月三日です", "3月15日です", "先週の火曜日です"])
+def test_date_is_not_an_allergy(play_scenario, text):
+    reply = play_scenario("at-the-clinic", "熱があります", "昨日からです", "はい", text)[-1]
+    assert reply.state["state_name"] == "allergy"
+
+
+def test_food_that_cannot_be_eaten_is_an_allergy(play_scenario):
+    lines = "熱があります", "昨日からです", "はい", "薬は大丈夫ですが、えびが食べられません"
+    assert play_scenario("at-the-clinic", *lines)[-1].jp.startswith("えびですね。")
+
+
+def test_each_of_two_side_questions_is_answered(play_scenario):
+    reply = play_scenario("cafe-order", "トイレはどこですか。あと、値段を教えてください")[-1]
+    assert reply.jp.startswith("お手洗いは奥の右側です。飲み物は400円、")
+
+
+def test_side_question_without_an_answer_is_admitted(play_scenario):
+    reply = play_scenario("cafe-order", "郵便局はどこですか")[-1]
+    assert reply.jp.startswith("すみません、それはちょっとわかりません。")
+
+
+def test_refusing_one_of_two_offers_does_not_end_the_call(play_scenario):
+    assert not play_scenario("phone-reservation", "金曜日の7時に4人", "カウンターはちょっと…")[
+        -1
+    ].is_over

@@ -5,15 +5,13 @@ from pathlib import Path
 
 from hanaseba.catalogue.content.faults import ContentError, ContentFault
 from hanaseba.dialogue.library import load_dialogue_library
-from hanaseba.dialogue.lines import Line, list_placeholders, render_line
+from hanaseba.dialogue.lines import render_sample
 from hanaseba.dialogue.partner import HistoryTurn, PartnerRequest, SessionSettings, TurnRole
 from hanaseba.dialogue.reference_checks import check_references
 from hanaseba.dialogue.scripted_partner import ScriptedPartner
 from hanaseba.dialogue.scripts import END_STATE, Scenario, Topic
 from hanaseba.dialogue.turn import Memory, find_rule
 from hanaseba.japanese.register import Register
-
-_SAMPLE_VALUE = Line("これ", "これ", "this")
 
 
 def check_dialogue_content(
@@ -50,18 +48,13 @@ def _check_hints(
     """Each hint must match a rule of the script, both as written and in kana."""
     side_rules = script.anytime if isinstance(script, Scenario) else []
     for state_name, state in script.states.items():
-        question = _render_sample(state.ask[-1], register).jp
+        question = render_sample(state.ask[-1], register).jp
         for index, template in enumerate(state.hints):
-            hint = _render_sample(template, register)
+            hint = render_sample(template, register)
             for text in dict.fromkeys([hint.jp, hint.build_reading()]):
                 matcher = partner.create_matcher(text, script, question)
                 if not find_rule([*state.replies, *side_rules], matcher):
                     yield f"states.{state_name}.hints[{index}]", f"{text} matches no rule"
-
-
-def _render_sample(template: str, register: Register) -> Line:
-    slots = dict.fromkeys(list_placeholders(template), _SAMPLE_VALUE)
-    return render_line(template, register, slots)
 
 
 def _check_goals(partner: ScriptedPartner, scenario: Scenario) -> Iterator[tuple[str, str]]:

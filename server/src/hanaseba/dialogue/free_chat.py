@@ -4,6 +4,7 @@ import random
 from dataclasses import dataclass, replace
 
 from hanaseba.dialogue.patterns import Matcher
+from hanaseba.dialogue.questions import asks_about_past
 from hanaseba.dialogue.repair import ask_for_another_reply
 from hanaseba.dialogue.scripts import SAME_STATE, Rule, Topic, TopicState, get_next_state
 from hanaseba.dialogue.turn import Turn, find_rule
@@ -55,7 +56,7 @@ class FreeChat:
             new_topic = None
         is_answer = rule is not None
         if rule is None and not self._react(reactions.chat_asides, statements):
-            rule = self._react(reactions.chat, statements)
+            rule = self._react_to_remark(statements)
         if questions.message.clauses:
             # In 元気です。あなたは？ the statement says what is being asked.
             is_about_statement = not is_answer and questions.matches("bare_ask_back")
@@ -76,17 +77,33 @@ class FreeChat:
         if statements.matches("digression"):
             return True
         match = find_rule(self.state.replies, statements)
+        if match and match.captures:
+            return False
+        if statements.matches("story") and not asks_about_past(statements.question):
+            return statements.is_off_topic
         return (
-            (match is None or not match.captures)
-            and statements.matches("unprompted_remark")
+            statements.matches("unprompted_remark")
             and self._find_mentioned_topic(statements) is not None
         )
+
+    def _react_to_remark(self, statements: Matcher) -> Rule | None:
+        """React to statements that no rule of the question took."""
+        remark = statements.keep_clauses(statements.list_own_clauses())
+        if not statements.message.is_long:
+            return self._react(self.turn.library.reactions.chat, remark)
+        # A long remark makes its point last, and a negation in it is not a no.
+        conclusion = replace(remark.keep_clauses(remark.message.clauses[-1:]), question="")
+        rule = self._react(self.turn.library.reactions.chat, conclusion)
+        if rule is None:
+            self.turn.say_phrase(self.turn.library.phrases.acknowledgement)
+        return rule
 
     def _answer_first_question(self, topic: Topic, statements: Matcher) -> Rule | None:
         """Enter topic without asking if its first question is answered already: ジャズが好き."""
         state_name, state = next(iter(topic.states.items()))
         question = self.turn.render_variants(state.ask, {})[state.ask[-1]].jp
-        statements = replace(statements, question=question)
+        own_statements = statements.keep_clauses(statements.list_own_clauses())
+        statements = replace(own_statements, question=question)
         match = find_rule(state.replies, statements)
         if match is None or not statements.matches("volunteered_answer"):
             return None
@@ -97,7 +114,14 @@ class FreeChat:
         if not self.turn.lines:
             captures = matcher.match_pattern(f"{topic.keywords} anything")
             self.turn.say_link(self.turn.library.phrases.topic_noticed, captures)
-        self._start_topic(topic)
+        # Someone who has mentioned a brother is not asked whether they have one.
+        first_name, *later_names = topic.states
+        statements = matcher.select_clauses(is_question=False)
+        is_known = find_rule(topic.states[first_name].replies, statements) is not None
+        names = [name for name in later_names if is_known and topic.states[name].asked]
+        if names:
+            self.turn.enter_state(topic.slug, first_name)
+        self._ask_state(topic, names[0] if names else first_name)
 
     def _change_topic(self, link: list[str]) -> None:
         self.turn.say_link(link)
@@ -133,7 +157,10 @@ class FreeChat:
                         topic.slug, state_name
                     )
                     return topic if is_new else None
-        if questions.matches("ask_back"):
+        # 政治についてどう思う has a subject of its own, and does not return the question.
+        if questions.matches("ask_back") and (
+            not questions.is_off_topic or questions.matches("ask_advice")
+        ):
             self._give_answer(self.state)
         elif opinion := find_rule(self.turn.library.persona.opinions, questions):
             self.turn.say_line(opinion.rule.say, opinion.captures)
@@ -183,7 +210,21 @@ class FreeChat:
     def _find_mentioned_topic(self, matcher: Matcher) -> Topic | None:
         if matcher.matches(self.script.keywords) and not matcher.matches("digression change_topic"):
             return None
-        return next((t for t in self._list_new_topics() if matcher.matches(t.keywords)), None)
+        clauses = matcher.message.clauses
+        if matcher.message.is_long and not matcher.matches("digression change_topic"):
+            clauses = clauses[-1:]
+        # 弟はアメリカに行く is about family before travel.
+        subjects = [
+            replace(clause, end=morpheme.start)
+            for clause in clauses
+            for morpheme in matcher.message.list_morphemes(clause.start, clause.end)
+            if morpheme.token.surface == "は" and clause not in matcher.list_own_clauses()
+        ]
+        for candidates in (matcher.keep_clauses(subjects), matcher.keep_clauses(clauses)):
+            for topic in self._list_new_topics():
+                if candidates.matches(topic.keywords):
+                    return topic
+        return None
 
     def _choose_next_topic(self) -> Topic:
         """Prefer a topic that uses a due word, then one that follows on from the current topic."""

@@ -19,6 +19,8 @@ _PARTICLE_SOUNDS = "がをはもにでとのへやわお"
 _WORD_END = re.compile(
     f"[{_PARTICLE_SOUNDS}]|だ[よねっ]|な|かな|から|まえ|さま|び|じゃ|すき|くださ|$"
 )
+# In kana, these look like a shorter word and a particle: ほんと is not 本と.
+_UNSPLITTABLE_FORMS = frozenset({"本当", "本の", "一寸", "仕事"})
 _EQUIVALENT_KANA = {"を": "[をお]", "づ": "[づず]", "ず": "[づず]", "ぢ": "[ぢじ]", "は": "[はわ]"}
 _LONG_VOWEL = re.compile(
     "ー|(?<=[おこそとのほもよろごぞどぼぽょくすつゆゅふ])う|(?<=[えけせてねめれげ])い"
@@ -35,6 +37,7 @@ _STEM_SUFFIX = "(?=ま[すしせ]|た|て|な[いかきくけが]|よう|られ|
 @dataclass(frozen=True)
 class Keyword:
     text: str
+    sound: str
     forms: tuple[str, ...]
     sound_pattern: re.Pattern[str]
     is_inflected: bool
@@ -65,7 +68,7 @@ def compile_keyword(markup: str) -> Keyword:
     # Only a whole word or a final predicate inflects: 行きたい must not match 行きたかった.
     has_forms = is_inflected or last_token.conjugation_type == "*"
     forms = tuple(token.normalised_form for token in tokens) if has_forms else ()
-    return Keyword(line.jp, forms, re.compile(pattern), is_inflected)
+    return Keyword(line.jp, sound, forms, re.compile(pattern), is_inflected)
 
 
 def find_keyword(keyword: Keyword, message: Message) -> list[Span]:
@@ -158,6 +161,15 @@ def _is_same_word(keyword: Keyword, message: Message, span: Span) -> bool:
         return span.start == 0
     if surface != to_hiragana(surface):
         return is_on_boundaries
+    # 食べたこと has no たこ.
+    if (
+        first.token.surface == "た"
+        and first.token.part_of_speech == "助動詞"
+        and last.end > span.end
+    ):
+        return False
+    if first.token.normalised_form in _UNSPLITTABLE_FORMS and first.end > span.end:
+        return False
     # Tokenization of unspaced hiragana is unreliable, so a particle also counts as a boundary.
     has_start = first.start == span.start or (
         length + keyword.is_inflected > 2 and message.sounds[span.start - 1] in _PARTICLE_SOUNDS

@@ -39,6 +39,11 @@ def parse_japanese(markup: str, en: str) -> Line:
     return Line(_AUTHORED_READING.sub(r"\1", markup), _AUTHORED_READING.sub(r"\2", markup), en)
 
 
+def list_authored_readings(markup: str) -> list[tuple[str, str]]:
+    """Return each run of kanji, digits and letters that has a reading, with that reading."""
+    return _AUTHORED_READING.findall(markup)
+
+
 def validate_template(template: str) -> str:
     if template.count(_LANGUAGE_SEPARATOR) != 1:
         raise ValueError(f"expected 'Japanese | English', got {template!r}")
@@ -62,6 +67,12 @@ def render_line(template: str, register: Register, slots: Mapping[str, Line]) ->
         spoken=Template(line.spoken).substitute({name: s.spoken for name, s in slots.items()}),
         en=_SENTENCE_START.sub(lambda match: match[0].upper(), en),
     )
+
+
+def render_sample(template: str, register: Register) -> Line:
+    """Return template with これ for each placeholder."""
+    slots = dict.fromkeys(list_placeholders(template), Line("これ", "これ", "this"))
+    return render_line(template, register, slots)
 
 
 def join_lines(lines: Iterable[Line], jp_separator: str = "", en_separator: str = " ") -> Line:

@@ -1,6 +1,7 @@
 """Splits a learner's message into clauses, and finds its negations and questions."""
 
 import re
+from collections.abc import Iterable
 from dataclasses import dataclass, field, replace
 from itertools import pairwise
 
@@ -27,24 +28,28 @@ _NEGATING_SOUNDS = re.compile(
     "ません|じゃない|くない|にがて|きらいで|はけっこう|なしで"
     "|(?:はちょっと|あん?まり|ぜんぜん)(?=(?:です)?(?:[ねー。.!…]|かな|$))"
 )
-# Set phrases that are negative in form only.
+# Set phrases that are negative in form only, and double negatives.
 _FALSE_NEGATIONS = re.compile(
     "す[みい]ません|もうしわけ(?:ない|ありません|ございません)|かもしれ(?:ない|ません)"
     "|(?:なければ|なきゃ|なくちゃ|なくては|ないと)(?:(?:いけ|なら|なり)(?:ない|ません)|だめ)?"
     "|(?:しょうが|しかたが?|もんだい|まちがい)(?:ない|ありません|ございません)|かまいません"
     "|しか.{0,5}?(?:ない|ません)|わすれられ(?:ない|ません)"
+    "|(?:きらい|にがて|ないこと|ないわけ)(?:じゃ|では|は)(?:ない|ありません)"
 )
 _INTERROGATIVES = frozenset({
     "何", "何処", "どこ", "誰", "いつ", "何時", "どう", "どんな", "どの", "どれ", "どちら",
     "どっち", "何故", "幾ら", "幾つ", "如何",
 })  # fmt: skip
 _QUESTION_ENDING = re.compile(
-    r"(?:\?|(?:です|ます|ません|でした|ました|でしょう|ましょう)か)[。.!]*$"
+    r"(?:\?|(?:です|ます|ません|でした|ました|でしょう|ましょう)か|おしえて(?:ください)?)[。.!]*$"
 )
 _RHETORICAL_ENDING = re.compile(r"(?:かなあ?|かも|そうですか|そうなの|そうなんですか)[ー?。.!]*$")
 # After an interrogative, these make a statement: 何も, どこかに, どこにあるかわからない.
 _INDEFINITE_SUFFIX = re.compile("[にでとへ]?も|か(?!ら)|.*[かて]も|.*か(?:わか|しら)")
+_REASON = re.compile("ので(?![すしはも])")
 _TOPIC_ENDING = re.compile(r"(?:さん|ちゃん|あなた|そっち|そちら|きみ|ゆい)は[。.]*$")
+# Nearly all hints and direct answers are shorter.
+_LONG_MESSAGE_KANA_COUNT = 22
 
 
 @dataclass(frozen=True)
@@ -61,6 +66,7 @@ class Clause:
     start: int
     end: int
     is_question: bool
+    is_reason: bool
     negation_ends: tuple[int, ...]
 
 
@@ -73,9 +79,9 @@ class Message:
     clauses: tuple[Clause, ...]
     forms: frozenset[str] = field(repr=False)
 
-    def select_clauses(self, *, is_question: bool) -> "Message":
-        """Return the message with only its questions, or only its statements, open to matching."""
-        return replace(self, clauses=tuple(c for c in self.clauses if c.is_question == is_question))
+    def keep_clauses(self, clauses: Iterable[Clause]) -> "Message":
+        """Return the message with only clauses open to matching."""
+        return replace(self, clauses=tuple(clauses))
 
     def find_clause(self, offset: int) -> Clause | None:
         return next((c for c in self.clauses if c.start <= offset < c.end), None)
@@ -92,6 +98,10 @@ class Message:
     @property
     def has_question(self) -> bool:
         return any(clause.is_question for clause in self.clauses)
+
+    @property
+    def is_long(self) -> bool:
+        return sum(c.end - c.start for c in self.clauses) >= _LONG_MESSAGE_KANA_COUNT
 
 
 def get_sound(token: Token) -> str:
@@ -157,7 +167,12 @@ def _build_clause(sounds: str, morphemes: list[Morpheme], negation_ends: list[in
     is_question = _is_question(sounds[:end], morphemes)
     # A negative question is an invitation or a request: 行きませんか.
     ends = () if is_question else tuple(offset for offset in negation_ends if start < offset <= end)
-    return Clause(start, end, is_question, ends)
+    is_reason = any(
+        (m.token.surface == "から" and m.token.part_of_speech_details[0] == "接続助詞")
+        or (m.token.part_of_speech_details[0] == "準体助詞" and _REASON.match(sounds, m.start))
+        for m in morphemes
+    )
+    return Clause(start, end, is_question, is_reason, ends)
 
 
 def _is_question(sounds: str, morphemes: list[Morpheme]) -> bool:

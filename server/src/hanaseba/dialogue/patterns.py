@@ -1,21 +1,25 @@
-"""Matches `when` patterns against a message. docs/conversation.md has the syntax."""
+"""Matches `when` patterns against a message. docs/editing-conversations.md has the syntax."""
 
 import re
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterable, Iterator, Mapping
 from dataclasses import dataclass, replace
 from enum import StrEnum
 from functools import cache
+from itertools import pairwise
 
 from hanaseba.dialogue.keywords import Span, compile_keyword, find_keyword
 from hanaseba.dialogue.lines import Line, join_lines
-from hanaseba.dialogue.message import Message
+from hanaseba.dialogue.message import Clause, Message
 from hanaseba.dialogue.questions import find_predicate, is_polar_question
+from hanaseba.dialogue.relevance import Vocabulary, is_off_topic
 from hanaseba.dialogue.slots import Mention
 
 Captures = dict[str, Line]
 
 FIRST_CAPTURE_NAME = "it"
-BUILT_IN_INTENTS = frozenset({"question", "negative", "wish", "past", "polar", "echo"})
+BUILT_IN_INTENTS = frozenset(
+    {"question", "negative", "wish", "past", "polar", "echo", "long", "reason"}
+)
 _MAX_CAPTURED_VALUE_COUNT = 3
 _TERM = re.compile(r"(!?)([-~^=]?)(.+)")
 _INTENT_NAME = re.compile("[a-z_]+")
@@ -25,6 +29,7 @@ _LEADING_FILLERS = re.compile(
 _TRAILING_FILLERS = re.compile(r"(?:[\Wー]|です|だ|よ|ね|か|な|ください)*")
 # The word before these is the option that was passed over: 犬より猫, バスじゃなくて電車.
 _PASSED_OVER = re.compile("より|(?:じゃ|では)なく")
+_PERSON_SLOT_NAMES = frozenset({"relative", "companion"})
 
 
 class Modifier(StrEnum):
@@ -78,9 +83,28 @@ class Matcher:
     intents: Mapping[str, str]
     question: str
     """The partner's last question, whose predicate the intent echo looks for."""
+    vocabulary: Vocabulary
+
+    @property
+    def is_off_topic(self) -> bool:
+        return is_off_topic(self.message, self.vocabulary)
+
+    def keep_clauses(self, clauses: Iterable[Clause]) -> "Matcher":
+        return replace(self, message=self.message.keep_clauses(clauses))
 
     def select_clauses(self, *, is_question: bool) -> "Matcher":
-        return replace(self, message=self.message.select_clauses(is_question=is_question))
+        """Return the matcher for only the questions, or only the statements."""
+        return self.keep_clauses(c for c in self.message.clauses if c.is_question == is_question)
+
+    def list_own_clauses(self) -> list[Clause]:
+        """Return the clauses that are not about another person, as 友達は猫が好き is."""
+        others = [
+            self.message.find_clause(mention.span.start)
+            for mention in self.mentions
+            if mention.slot_name in _PERSON_SLOT_NAMES
+            and self.message.sounds.startswith("は", mention.span.end)
+        ]
+        return [clause for clause in self.message.clauses if clause not in others]
 
     def matches(self, pattern: str) -> bool:
         return self.match_pattern(pattern) is not None
@@ -122,13 +146,24 @@ class Matcher:
         ]
         if not mentions:
             return None
+        clauses = [self.message.find_clause(mention.span.start) for mention in mentions]
+        main_clauses = [clause for clause in self.list_own_clauses() if not clause.is_reason]
         # A later clause usually adds detail: 紅茶です。ミルクを入れます。
-        clause = self.message.find_clause(mentions[0].span.start)
-        mentions = [m for m in mentions if self.message.find_clause(m.span.start) == clause]
-        # The last noun of a Japanese phrase is its head: 母のアップルパイ.
-        values = [mentions[-1].value] if slot_name == "thing" else [m.value for m in mentions]
-        value = join_lines(list(dict.fromkeys(values))[:_MAX_CAPTURED_VALUE_COUNT], "と", " and ")
+        clause = next((clause for clause in clauses if clause in main_clauses), clauses[0])
+        mentions = [m for m, other in zip(mentions, clauses, strict=True) if other == clause]
+        value = self._join_values(mentions[-1:] if slot_name == "thing" else mentions)
         return {slot_name: value, FIRST_CAPTURE_NAME: value}
+
+    def _join_values(self, mentions: list[Mention]) -> Line:
+        """Join a list or a range. Of お風呂のお湯, only the head is kept."""
+        connectors = [
+            self.message.sounds[first.span.end : second.span.start]
+            for first, second in pairwise(mentions)
+        ]
+        heads = [m for m, kana in zip(mentions, [*connectors, ""], strict=True) if kana != "の"]
+        values = list(dict.fromkeys(mention.value for mention in heads))
+        separators = ("から", " to ") if connectors == ["から"] else ("と", " and ")
+        return join_lines(values[:_MAX_CAPTURED_VALUE_COUNT], *separators)
 
     def _has_keyword(self, markup: str, modifier: Modifier) -> bool:
         spans = find_keyword(compile_keyword(markup), self.message)
@@ -139,6 +174,10 @@ class Matcher:
             return self.message.has_question
         if name == "negative":
             return any(clause.negation_ends for clause in self.message.clauses)
+        if name == "long":
+            return self.message.is_long
+        if name == "reason":
+            return any(clause.is_reason for clause in self.message.clauses)
         if name == "polar":
             return is_polar_question(self.question)
         if name == "past":

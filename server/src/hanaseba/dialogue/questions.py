@@ -12,6 +12,10 @@ def offers_choices(question: str) -> bool:
     return _CHOICES.search(question) is not None
 
 
+def asks_about_past(question: str) -> bool:
+    return any(token.normalised_form == "た" for token in tokenize_text(question))
+
+
 def is_polar_question(question: str) -> bool:
     """Return whether yes or no answers question."""
     is_open = offers_choices(question) or _INTERROGATIVE.search(question) is not None

@@ -8,7 +8,7 @@ from pydantic import BaseModel
 
 from hanaseba.catalogue.content.faults import ContentFault
 from hanaseba.dialogue.library import DialogueLibrary
-from hanaseba.dialogue.lines import Line, list_placeholders, render_line
+from hanaseba.dialogue.lines import Line, list_authored_readings, list_placeholders, render_line
 from hanaseba.dialogue.patterns import BUILT_IN_INTENTS, FIRST_CAPTURE_NAME, iterate_terms
 from hanaseba.dialogue.scripts import END_STATE, SAME_STATE, Scenario, Topic
 from hanaseba.dialogue.slots import BUILT_IN_SLOT_NAMES
@@ -125,3 +125,6 @@ def _check_line(template: str, scope: _Scope) -> Iterator[str]:
     line = render_line(template, Register.POLITE, dict.fromkeys(names, Line("", "", "")))
     if _UNRESOLVED_MARKUP.search(line.jp):
         yield "has a malformed register choice or reading"
+    for text, reading in list_authored_readings(template):
+        if len(reading) < len(text):
+            yield f"the reading {reading} is too short: it replaces all of {text}"

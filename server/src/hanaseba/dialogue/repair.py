@@ -8,6 +8,7 @@ from hanaseba.dialogue.message import get_sound
 from hanaseba.dialogue.patterns import Matcher
 from hanaseba.dialogue.scripts import State
 from hanaseba.dialogue.turn import Turn
+from hanaseba.japanese.annotation import annotate_text
 from hanaseba.japanese.kana import contains_japanese, to_hiragana
 from hanaseba.japanese.tokenizer import tokenize_text
 
@@ -23,6 +24,14 @@ _WHAT_IS_QUESTION = re.compile(
 # After these, どういう意味 asks about the whole turn.
 _PLACEHOLDER_WORD = re.compile(
     "[あえん][っー]?|え[えー]?っ?と|あの[うー]?|す[みい]ません|ごめん(?:なさい)?|[こそ]れ|今の|いまの"
+    "|さっきの?|.*(?:質問|しつもん|[言い]って?い?(?:る|た)こと)"
+)
+_READING_QUESTION = re.compile(
+    r"(?P<word>[^、。,.!?「」\"]{1,20}?)[」\"]?(?:って|は|の|、)、?"
+    r"(?:[読よ]み(?:方|かた)|(?:何|なん)[てと][読よ]|どう[読よ])"
+)
+_TRANSLATION_QUESTION = re.compile(
+    "(?:は|って)、?(?:日本語|にほんご)で(?:何|なん|なに|どう)|howdo(?:you|i)say", re.IGNORECASE
 )
 # Three words in a row: one or two are usually a name or a title inside a Japanese sentence.
 _ENGLISH_PHRASE = re.compile(r"(?:[A-Za-z']+[ ,]+){2}[a-z']+")
@@ -36,6 +45,11 @@ def answer_repair_request(turn: Turn, matcher: Matcher, state: State) -> bool:
     turn.is_slow = matcher.matches("slower")
     if queried_word:
         _explain_word(turn, queried_word, state)
+    elif match := _READING_QUESTION.search(text):
+        _give_reading(turn, match["word"], state)
+    elif _TRANSLATION_QUESTION.search(text.replace(" ", "")):
+        turn.say_line(turn.library.phrases.use_dictionary)
+        turn.ask_again(state)
     elif turn.memory.last_reply and (turn.is_slow or matcher.matches("repeat")):
         turn.lines.append(turn.memory.last_reply)
     elif _is_english(text):
@@ -89,6 +103,13 @@ def _explain_word(turn: Turn, word: str, state: State) -> None:
         turn.say_line(turn.library.phrases.meaning, captures | {"gloss": Line(gloss, gloss, gloss)})
     else:
         turn.say_line(turn.library.phrases.unknown_meaning, captures)
+    turn.ask_again(state)
+
+
+def _give_reading(turn: Turn, word: str, state: State) -> None:
+    reading = annotate_text(word).reading
+    captures = {"word": Line(word, reading, word), "reading": Line(reading, reading, reading)}
+    turn.say_line(turn.library.phrases.reading, captures)
     turn.ask_again(state)
 
 

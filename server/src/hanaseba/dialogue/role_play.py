@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from hanaseba.dialogue.lines import list_placeholders
+from hanaseba.dialogue.lines import join_lines, list_placeholders
 from hanaseba.dialogue.patterns import Matcher
 from hanaseba.dialogue.repair import ask_for_another_reply, suggest_reply
 from hanaseba.dialogue.scripts import END_STATE, Scenario, ScenarioState, get_next_state
@@ -34,7 +34,7 @@ class RolePlay:
         aside = self._find_side_question(matcher.select_clauses(is_question=True))
         is_question_last = aside is not None and not matcher.message.clauses[0].is_question
         if aside:
-            self._apply_aside(aside)
+            self._answer_side_questions(aside, matcher.select_clauses(is_question=True))
             matcher = matcher.select_clauses(is_question=False)
         reply = find_rule(self.state.replies, matcher)
         if reply:
@@ -83,6 +83,17 @@ class RolePlay:
         if find_rule(rules, questions):
             return None
         return find_rule(self.script.anytime, questions)
+
+    def _answer_side_questions(self, aside: RuleMatch, questions: Matcher) -> None:
+        """Answer each question in one line, because _move_side_answer moves only the first."""
+        matches = [
+            self._find_side_question(questions.keep_clauses([clause]))
+            for clause in questions.message.clauses
+        ]
+        matches_by_pattern = {match.rule.when: match for match in [*matches, aside] if match}
+        for match in matches_by_pattern.values():
+            self._apply_aside(match)
+        self.turn.lines[:] = [join_lines(self.turn.lines)]
 
     def _has_unanswered_question(self, matcher: Matcher) -> bool:
         questions = matcher.select_clauses(is_question=True)

@@ -1,8 +1,10 @@
 """The built-in partner: an interpreter of the scenario and topic scripts."""
 
+from collections.abc import Iterator
+
 from hanaseba.dialogue.free_chat import FreeChat
 from hanaseba.dialogue.library import DialogueLibrary
-from hanaseba.dialogue.lines import Line, join_lines
+from hanaseba.dialogue.lines import Line, join_lines, parse_japanese, render_sample
 from hanaseba.dialogue.message import parse_message
 from hanaseba.dialogue.partner import (
     FREE_CHAT_SLUG,
@@ -11,12 +13,14 @@ from hanaseba.dialogue.partner import (
     PartnerReply,
     PartnerRequest,
 )
-from hanaseba.dialogue.patterns import Matcher
+from hanaseba.dialogue.patterns import Matcher, iterate_terms
+from hanaseba.dialogue.relevance import Vocabulary, build_vocabulary
 from hanaseba.dialogue.repair import answer_repair_request
 from hanaseba.dialogue.role_play import RolePlay
-from hanaseba.dialogue.scripts import Script
+from hanaseba.dialogue.scripts import Scenario, Topic
 from hanaseba.dialogue.slots import compile_words, find_mentions
 from hanaseba.dialogue.turn import Memory, Turn
+from hanaseba.japanese.register import Register
 
 
 class ScriptedPartner:
@@ -25,6 +29,7 @@ class ScriptedPartner:
     def __init__(self, library: DialogueLibrary) -> None:
         self._library = library
         self._shared_words = compile_words(library.words)
+        self._vocabularies: dict[str, Vocabulary] = {}
 
     def generate_reply(self, request: PartnerRequest) -> PartnerReply:
         turn = Turn(self._library, request, Memory.model_validate(request.state))
@@ -47,11 +52,15 @@ class ScriptedPartner:
     def translate_text(self, jp: str) -> str:
         raise PartnerError("The built-in partner only has translations of its own replies.")
 
-    def create_matcher(self, text: str, script: Script, question: str) -> Matcher:
+    def create_matcher(self, text: str, script: Scenario | Topic, question: str) -> Matcher:
         message = parse_message(text)
         words = [*compile_words(script.words), *self._shared_words]
         intents = self._library.intents | script.intents
-        return Matcher(message, find_mentions(message, words, question), intents, question)
+        if script.slug not in self._vocabularies:
+            self._vocabularies[script.slug] = build_vocabulary(_iterate_texts(script))
+        vocabulary = self._vocabularies[script.slug]
+        mentions = find_mentions(message, words, question, vocabulary)
+        return Matcher(message, mentions, intents, question, vocabulary)
 
     def _create_flow(self, turn: Turn) -> FreeChat | RolePlay:
         slug = turn.request.settings.scenario_slug
@@ -64,6 +73,20 @@ class ScriptedPartner:
         slug = memory.script_slug
         script = self._library.scenarios.get(slug) or self._library.topics.get(slug)
         return script is not None and memory.state_name in script.states
+
+
+def _iterate_texts(script: Scenario | Topic) -> Iterator[str]:
+    """Yield the Japanese of the questions, hints and keywords of script."""
+    patterns = []
+    if isinstance(script, Topic):
+        patterns = [script.keywords, *(state.asked or "" for state in script.states.values())]
+    for state in script.states.values():
+        patterns += [rule.when for rule in state.replies]
+        for template in [*state.ask, state.easier, *state.hints]:
+            yield render_sample(template, Register.POLITE).jp
+    for term in iterate_terms(" ".join(patterns)):
+        if not term.slot_name and not term.is_intent:
+            yield parse_japanese(term.body, "").jp
 
 
 def _build_reply(turn: Turn, hints: list[Line]) -> PartnerReply:

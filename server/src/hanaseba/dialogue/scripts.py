@@ -1,4 +1,4 @@
-"""Models of the scenario, topic and shared YAML files. docs/conversation.md has the format."""
+"""Models of the scenario, topic and shared YAML files. See docs/editing-conversations.md."""
 
 from typing import Annotated, Literal
 
@@ -99,6 +99,9 @@ class Phrases(ScriptModel):
     use_japanese: Variants
     meaning: Variants
     unknown_meaning: Variants
+    reading: Variants
+    use_dictionary: Variants
+    acknowledgement: Variants
     unknown_answer: Variants
     said_before: Variants
     your_turn: Variants

@@ -8,11 +8,13 @@ from hanaseba.dialogue.lines import Line, parse_japanese
 from hanaseba.dialogue.message import Message
 from hanaseba.dialogue.open_slots import describe_noun, find_name, find_nouns
 from hanaseba.dialogue.quantities import QUANTITY_SLOT_NAMES, find_quantities
-from hanaseba.dialogue.questions import offers_choices
+from hanaseba.dialogue.questions import asks_about_past, offers_choices
+from hanaseba.dialogue.relevance import Vocabulary, find_unrelated_predicate
 from hanaseba.dialogue.scripts import WordClasses
 from hanaseba.japanese.tokenizer import tokenize_text
 
 BUILT_IN_SLOT_NAMES = QUANTITY_SLOT_NAMES | {"name", "thing"}
+_PAST_ENDING = re.compile("(?:まし|ちゃっ)?た(?![いくかりら])")
 _COUNT_CONNECTOR = re.compile("[をおはもが、]?")
 
 
@@ -40,16 +42,26 @@ def compile_words(word_classes: WordClasses) -> list[Word]:
     return words
 
 
-def find_mentions(message: Message, words: list[Word], question: str) -> list[Mention]:
+def find_mentions(
+    message: Message, words: list[Word], question: str, vocabulary: Vocabulary
+) -> list[Mention]:
     """Return the mentions in order. A noun that only repeats question is not a $thing."""
     quantities = [Mention(q.slot_name, q.span, q.value) for q in find_quantities(message)]
     listed_words = _find_words(message, words)
-    mentions = [*quantities, *(_add_count(m, quantities, message) for m in listed_words)]
-    mentions += _find_things(message, listed_words, quantities, question)
+    mentions = quantities + [
+        _add_count(mention, quantities, message)
+        for mention in listed_words
+        if not _is_asked_category(mention, question)
+    ]
+    mentions += [
+        thing
+        for thing in _find_things(message, listed_words, quantities, question)
+        if _is_in_answer_position(thing.span, message, question, vocabulary)
+    ]
     name = find_name(message)
     if name and not any(mention.value.jp == name.jp for mention in listed_words):
         mentions.append(Mention("name", Span(0, len(message.sounds)), name))
-    return sorted(mentions, key=lambda mention: mention.span.start)
+    return sorted(dict.fromkeys(mentions), key=lambda mention: mention.span.start)
 
 
 def _find_words(message: Message, words: list[Word]) -> list[Mention]:
@@ -59,7 +71,26 @@ def _find_words(message: Message, words: list[Word]) -> list[Mention]:
         Mention(word.class_name, span, word.value)
         for word, span in hits
         if not any(_is_part_of(word, span, *other) for other in hits)
+        and (_is_exact(word, span, message) or not _overlaps_exact_hit(span, hits, message))
     ]
+
+
+def _is_exact(word: Word, span: Span, message: Message) -> bool:
+    return message.sounds[span.start : span.end] == word.keyword.sound
+
+
+def _overlaps_exact_hit(span: Span, hits: list[tuple[Word, Span]], message: Message) -> bool:
+    """ともだちときょうと has 京都, and has 東京 only if a long vowel is taken to be missing."""
+    return any(
+        span.start < other_span.start < span.end < other_span.end
+        and _is_exact(other_word, other_span, message)
+        for other_word, other_span in hits
+    )
+
+
+def _is_asked_category(mention: Mention, question: str) -> bool:
+    """写真 does not answer 何の写真が多い？"""
+    return any(prefix + mention.value.jp in question for prefix in ("何の", "どんな"))
 
 
 def _is_part_of(word: Word, span: Span, other_word: Word, other_span: Span) -> bool:
@@ -91,19 +122,31 @@ def _find_things(
         for span, noun in find_nouns(message)
         if noun not in question
         and message.sounds[span.start : span.end] not in question_sounds
-        and not _is_in_reason(span, message)
         and not any(_has_overlap(quantity.span, span) for quantity in quantities)
         and not any(_is_listed(span, word.span) for word in listed_words)
     ]
 
 
-def _is_in_reason(span: Span, message: Message) -> bool:
-    """The noun of 部屋が狭いから explains an answer, and is not the answer."""
+def _is_in_answer_position(
+    span: Span, message: Message, question: str, vocabulary: Vocabulary
+) -> bool:
+    """False for the subject of a reason (部屋が狭いから) or of an unrelated predicate (猫が鳴く),
+    for a topic (誕生日は3月です), and for any noun of an unrelated event (車を買いました).
+    """
     clause = message.find_clause(span.start)
-    return clause is not None and any(
-        morpheme.token.surface == "から" and morpheme.token.part_of_speech_details[0] == "接続助詞"
-        for morpheme in message.list_morphemes(span.end, clause.end)
-    )
+    if clause is None:
+        return False
+    following = message.list_morphemes(span.end, clause.end)
+    particle = message.sounds[span.end : span.end + 1]
+    predicate = find_unrelated_predicate(following, vocabulary)
+    if predicate and _PAST_ENDING.match(message.sounds, predicate.end):
+        return asks_about_past(question) and particle != "が"
+    if particle == "は" and any(
+        m.token.part_of_speech == "名詞" and m.token.normalised_form not in vocabulary
+        for m in following
+    ):
+        return False
+    return particle not in {"が", "は"} or not (predicate or clause.is_reason)
 
 
 def _has_overlap(span: Span, other_span: Span) -> bool:
