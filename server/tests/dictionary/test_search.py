@@ -164,3 +164,15 @@ def test_lone_surrogate_is_refused(learner):
     headers = {"Content-Type": "application/json"}
     response = learner.post("/dictionary/search", content='{"search": "\\ud800"}', headers=headers)
     assert response.status_code == 422
+
+
+def test_romaji_that_is_also_english_keeps_its_word_in_the_top_three(session):
+    assert "万" in list_words(session, "man")[:3]
+
+
+def test_query_with_a_macron_is_not_read_as_english(session):
+    assert "に" not in list_words(session, "tō")
+
+
+def test_macron_also_stands_for_a_double_o(session):
+    assert list_words(session, "ōkikatta")[0] == "大きい"

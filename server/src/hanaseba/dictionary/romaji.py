@@ -41,6 +41,11 @@ def convert_romaji_to_kana(text: str) -> str | None:
     return None if _LATIN_PATTERN.search(kana) else unicodedata.normalize("NFC", kana)
 
 
+def has_long_vowel_mark(text: str) -> bool:
+    """Whether text has a macron, which English lacks: tō is not to."""
+    return "\u0304" in unicodedata.normalize("NFKD", text)
+
+
 def list_respellings(kana: str) -> list[str]:
     """Return what else the romaji of kana can stand for: long vowels, or the particle は."""
     parts = _SHORT_VOWEL_PATTERN.split(kana, maxsplit=_MAX_LENGTHENED_VOWEL_COUNT)

@@ -12,7 +12,7 @@ from hanaseba.dictionary.english import find_english
 from hanaseba.dictionary.entries import Entry
 from hanaseba.dictionary.indexing import MAX_RESULT_COUNT, PREFIX_PENALTY
 from hanaseba.dictionary.models import Posting, TermKind
-from hanaseba.dictionary.romaji import convert_romaji_to_kana, list_respellings
+from hanaseba.dictionary.romaji import convert_romaji_to_kana, has_long_vowel_mark, list_respellings
 from hanaseba.dictionary.terms import (
     clean_japanese,
     get_japanese_term,
@@ -34,6 +34,7 @@ SENTENCE_POSITION_PENALTY = 1000
 # A whole gloss scores above this, and a stray word of the query rarely does.
 MIN_ENGLISH_PHRASE_SCORE = 50
 MAX_INFLECTED_HOMOPHONE_COUNT = 15
+MAX_ROMAJI_INDEX = 2
 _TRAILING_CONSONANTS_PATTERN = re.compile("[b-df-hj-np-tv-z]+$")
 
 
@@ -58,14 +59,20 @@ def search_entries(session: Session, query: str) -> list[Match]:
         return _rank_candidates(session, candidates, query) or _search_sentence(session, query)
     # JMdict also has headwords in Latin letters, such as ＡＴＭ.
     candidates = _find_japanese(session, query, -ROMAJI_PENALTY)
-    candidates += _list_candidates(find_english(session, query), 0)
-    if kana := convert_romaji_to_kana(query):
+    kana = convert_romaji_to_kana(query)
+    if kana and has_long_vowel_mark(query):
+        # ō stands for おお as well as おう.
+        other_kana = convert_romaji_to_kana(query.lower().replace("ō", "oo")) or kana
+        candidates += _find_japanese(session, other_kana, -ROMAJI_PENALTY)
+    else:
+        candidates += _list_candidates(find_english(session, query), 0)
+    if kana:
         candidates += _find_romaji(session, kana)
     if matches := _rank_candidates(session, candidates):
         # Part of a romaji sentence can be a gloss, as the e of "gakkō e" is.
         if kana and " " in kana and matches[0].score < MIN_ENGLISH_PHRASE_SCORE:
             return _search_sentence(session, kana) or matches
-        return matches
+        return _promote_reading(matches, kana) if kana else matches
     # Romaji that is still being typed, such as tabem.
     if kana_prefix := convert_romaji_to_kana(_TRAILING_CONSONANTS_PATTERN.sub("", query.lower())):
         matches = _rank_candidates(session, _find_completions(session, kana_prefix))
@@ -112,6 +119,17 @@ def _find_romaji(session: Session, kana: str) -> list[Candidate]:
     for postings in index.load_postings(session, TermKind.JAPANESE, terms).values():
         candidates += _list_candidates(postings, 0)
     return candidates
+
+
+def _promote_reading(matches: list[Match], kana: str) -> list[Match]:
+    """Keep the best common word that is read kana in view: man is also 万, not only 男."""
+    term = get_japanese_term(kana)
+    for rank, match in enumerate(matches):
+        if match.entry.is_common and get_japanese_term(match.entry.headword.reading) == term:
+            others = [*matches[:rank], *matches[rank + 1 :]]
+            others.insert(min(rank, MAX_ROMAJI_INDEX), match)
+            return others
+    return matches
 
 
 def _search_sentence(session: Session, text: str) -> list[Match]:
