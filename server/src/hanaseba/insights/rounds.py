@@ -1,7 +1,8 @@
 """A short speaking round: the learner's missed sentences, then similar ones from the course."""
 
 import random
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Iterator, Sequence
+from itertools import islice
 from uuid import UUID
 
 from sqlalchemy import and_, select
@@ -65,26 +66,34 @@ def _has_issue(issues: Sequence[Issue], issue_code: str | None) -> bool:
 def _list_missed_attempts(
     session: Session, access: Access, issue_code: str | None
 ) -> list[SpeechAttempt]:
-    """Return each sentence's latest miss: first those not yet put right, then the most recent."""
+    """Return the latest miss of up to CANDIDATE_COUNT sentences.
+
+    Those not yet put right come first, then the most recent.
+    """
     rows = session.execute(
         select_recent_attempts(access.user_id, access.now)
         .with_only_columns(SpeechAttempt.id, SpeechAttempt.target_text)
         .add_columns(SpeechAttempt.issues, SpeechAttempt.score)
         .where(SpeechAttempt.score.is_not(None), SpeechAttempt.target_text.is_not(None))
-        .order_by(SpeechAttempt.created_at)
+        .order_by(SpeechAttempt.created_at.desc())
     ).all()
-    latest_ids = {text: attempt_id for attempt_id, text, *_ in rows}
-    missed_ids = {
-        text: attempt_id
-        for attempt_id, text, issues, score in rows
-        if _has_issue(issues, issue_code) or (issue_code is None and score < WEAK_SCORE)
-    }
-    attempts = session.scalars(
-        select(SpeechAttempt)
-        .where(SpeechAttempt.user_id == access.user_id, SpeechAttempt.id.in_(missed_ids.values()))
-        .order_by(SpeechAttempt.id.in_(latest_ids.values()).desc(), SpeechAttempt.created_at.desc())
-    )
-    return [attempt for attempt in attempts if access.can_open(attempt.prompt.scope)]
+    latest_ids = {text: attempt_id for attempt_id, text, *_ in reversed(rows)}
+    missed_ids: dict[str | None, UUID] = {}
+    for attempt_id, text, issues, score in rows:
+        if _has_issue(issues, issue_code) or (issue_code is None and score < WEAK_SCORE):
+            missed_ids.setdefault(text, attempt_id)
+    texts = sorted(missed_ids, key=lambda text: missed_ids[text] != latest_ids[text])
+    attempts = _load_attempts(session, [missed_ids[text] for text in texts])
+    open_attempts = (attempt for attempt in attempts if access.can_open(attempt.prompt.scope))
+    return list(islice(open_attempts, CANDIDATE_COUNT))
+
+
+def _load_attempts(session: Session, attempt_ids: Sequence[UUID]) -> Iterator[SpeechAttempt]:
+    """In batches, because parsing a month's prompts and results would take most of the request."""
+    for index in range(0, len(attempt_ids), CANDIDATE_COUNT):
+        batch_ids = attempt_ids[index : index + CANDIDATE_COUNT]
+        batch = session.scalars(select(SpeechAttempt).where(SpeechAttempt.id.in_(batch_ids)))
+        yield from sorted(batch, key=lambda attempt: batch_ids.index(attempt.id))
 
 
 def _build_attempt_line(
