@@ -94,3 +94,6 @@ export const TEXT_STYLES = {
     textTransform: "uppercase",
   },
 } satisfies Record<string, TextStyle>;
+
+/** A long list's `windowSize`, in viewport heights. The default of 21 mounts over 100 rows. */
+export const LIST_WINDOW_SIZE = 5;

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View, type FlatListProps } from "react-native";
 import { Divider } from "react-native-paper";
 
 import { useAppTheme } from "@/theme/theme";
-import { GAP, RADIUS, SCREEN_MARGIN } from "@/theme/tokens";
+import { GAP, LIST_WINDOW_SIZE, RADIUS, SCREEN_MARGIN } from "@/theme/tokens";
 
 type Props<Item> = Pick<
   FlatListProps<Item>,
@@ -24,6 +24,7 @@ export function CardList<Item extends { id: string | number }>({
     <FlatList
       tabIndex={0}
       data={items}
+      windowSize={LIST_WINDOW_SIZE}
       keyExtractor={({ id }) => String(id)}
       renderItem={({ item, index }) => (
         <View
