@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
+import { FontScaleLimit } from "@/components/ui/fontScaleLimit";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { useAppTheme } from "@/theme/theme";
@@ -12,6 +13,9 @@ export type TileState = "idle" | "selected" | "mismatched" | "matched";
 type Props = { state: TileState; onPress: () => void; children: ReactNode };
 
 export const LEAVE_MILLISECONDS = 450;
+
+/** Two tiles share the width, so larger text would break a word. */
+const MAXIMUM_SCALE = 1.4;
 
 export function MatchingTile({ state, onPress, children }: Props) {
   const { colors } = useAppTheme();
@@ -41,7 +45,7 @@ export function MatchingTile({ state, onPress, children }: Props) {
         onPress={onPress}
         style={[styles.tile, { backgroundColor, borderColor }]}
       >
-        {children}
+        <FontScaleLimit value={MAXIMUM_SCALE}>{children}</FontScaleLimit>
         {state === "mismatched" && (
           <View style={styles.mark}>
             <Icon name="close-circle" size={18} colour={colors.error} />

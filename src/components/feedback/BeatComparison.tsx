@@ -14,6 +14,8 @@ type Props = { issue: Issue; morae: Beat[]; spokenClip: Clip; exampleAudioKey: s
 
 /** Fits the longer label, so that the two rows of beats line up. */
 const LABEL_WIDTH = 112;
+/** Above this text size, each label has a line of its own. */
+const LARGE_FONT_SCALE = 1.3;
 
 const ROWS = [
   { label: "Target", field: "kana", romajiField: "romaji" },
@@ -38,7 +40,7 @@ export function BeatComparison({ issue, morae, spokenClip, exampleAudioKey }: Pr
             <AppText
               variant="caption"
               tone="secondary"
-              style={{ minWidth: LABEL_WIDTH * fontScale }}
+              style={{ minWidth: fontScale > LARGE_FONT_SCALE ? "100%" : LABEL_WIDTH * fontScale }}
             >
               {label} · {formatCount(beats.length, "beat")}
             </AppText>

@@ -7,6 +7,7 @@ import type { AttemptState } from "@/hooks/useAttempt";
 import { AttemptResult } from "./AttemptResult";
 import { ExampleRow } from "./ExampleRow";
 import { TranscriptConfirmation } from "./TranscriptConfirmation";
+import { needsConfirmation } from "./verdict";
 
 type Props = {
   state: AttemptState;
@@ -94,7 +95,7 @@ export function FeedbackBody({ state, example, isConfirmed, onConfirmText }: Pro
     );
   }
   const { attempt } = state;
-  if (attempt.outcome === "unmatched" && attempt.score === null && onConfirmText) {
+  if (needsConfirmation(attempt) && onConfirmText) {
     return <TranscriptConfirmation attempt={attempt} example={example} onConfirm={onConfirmText} />;
   }
   return <AttemptResult attempt={attempt} example={example} />;

@@ -14,7 +14,7 @@ import { isSoundOf } from "@/utils/spelling";
 import { FeedbackBody } from "./FeedbackBody";
 import { PanelAction } from "./PanelAction";
 import { SavePhraseButton } from "./SavePhraseButton";
-import { getScoreTone } from "./verdict";
+import { getScoreTone, needsConfirmation } from "./verdict";
 
 type Props = {
   attemptId: string;
@@ -54,6 +54,8 @@ export function FeedbackPanel({
   const isPassed = state.status === "done" && getScoreTone(state.attempt.score ?? 0) !== "error";
   const isContinuePrimary =
     isPassed || !retry || state.status === "offline" || state.status === "analysing";
+  const isCheckPrimary =
+    state.status === "done" && needsConfirmation(state.attempt) && Boolean(onConfirmText);
 
   useEffect(() => {
     if (isFinal) markAttemptRead(attemptId);
@@ -66,7 +68,7 @@ export function FeedbackPanel({
         <PanelAction
           label="Retry"
           icon="refresh"
-          variant={isContinuePrimary ? "tonal" : "filled"}
+          variant={isContinuePrimary || isCheckPrimary ? "tonal" : "filled"}
           onPress={retry}
         />
       )}

@@ -11,6 +11,11 @@ export function getScoreTone(score: number) {
   return score >= FAIR_SCORE ? "warning" : "error";
 }
 
+/** A spoken answer that matched none of the accepted ones has no score until its text is confirmed. */
+export function needsConfirmation({ outcome, score }: AttemptResponse): boolean {
+  return outcome === "unmatched" && score === null;
+}
+
 export function getHeadline({ score, issues, outcome }: AttemptResponse): string {
   if (outcome === "unmatched" || score === null) return "That sounded different";
   if (score >= GOOD_SCORE) return issues.length === 0 ? "Spot on" : "Nearly there";

@@ -33,6 +33,13 @@ export function QuizStepView({ step, header, onAnswer, onContinue }: Props) {
     onAnswer(choiceIndex);
   }
 
+  const explanation = isAnswered && (
+    <>
+      <LineCard line={step.audio} />
+      {step.explanation !== null && <AppText isCentred>{step.explanation}</AppText>}
+    </>
+  );
+
   return (
     <Screen
       header={header}
@@ -50,11 +57,7 @@ export function QuizStepView({ step, header, onAnswer, onContinue }: Props) {
         <AppText variant="title" isCentred>
           {step.text}
         </AppText>
-        {isAnswered ? (
-          <LineCard line={step.audio} />
-        ) : (
-          <ListenButtons audioKey={step.audio.audioKey} />
-        )}
+        {!isAnswered && <ListenButtons audioKey={step.audio.audioKey} />}
         {!isAnswered &&
           (isTextShown ? (
             <JapaneseText text={step.audio} size={24} lineWidth={lineWidth} isCentred />
@@ -67,7 +70,7 @@ export function QuizStepView({ step, header, onAnswer, onContinue }: Props) {
               onPress={() => setIsTextShown(true)}
             />
           ))}
-        {isAnswered && step.explanation !== null && <AppText isCentred>{step.explanation}</AppText>}
+        {!isShortScreen && explanation}
       </View>
       <AnswerChoices
         choices={step.choices}
@@ -75,6 +78,8 @@ export function QuizStepView({ step, header, onAnswer, onContinue }: Props) {
         selectedIndex={selectedIndex}
         onSelect={selectChoice}
       />
+      {/* Above the choices, it would push the marked ones off a short screen. */}
+      {isShortScreen && explanation}
     </Screen>
   );
 }

@@ -32,25 +32,25 @@ const QUESTIONS = [
     title: "How’s your Japanese?",
     detail: "This picks where you start. You can change it later.",
     colour: "indigo",
-    word: { kanji: "話", kana: "はなす", pitch: "LHL", caption: "hanasu · to speak" },
+    word: { kanji: "話す", kana: "はなす", pitch: "LHL", caption: "hanasu · to speak" },
   },
   {
     title: "How long each day?",
     detail: "A little every day beats a lot once a week.",
     colour: "green",
-    word: { kanji: "時", kana: "じかん", pitch: "LHH", caption: "jikan · time" },
+    word: { kanji: "時間", kana: "じかん", pitch: "LHH", caption: "jikan · time" },
   },
   {
     title: "Who will you talk to?",
     detail: "Lessons teach both. This sets how free chat begins.",
     colour: "orange",
-    word: { kanji: "友", kana: "ともだち", pitch: "LHHH", caption: "tomodachi · friend" },
+    word: { kanji: "友達", kana: "ともだち", pitch: "LHHH", caption: "tomodachi · friend" },
   },
   {
     title: "Make it a habit",
     detail: "One quiet reminder a day, and nothing else.",
     colour: "plum",
-    word: { kanji: "毎", kana: "まいにち", pitch: "HLLL", caption: "mainichi · every day" },
+    word: { kanji: "毎日", kana: "まいにち", pitch: "HLLL", caption: "mainichi · every day" },
   },
 ] as const;
 

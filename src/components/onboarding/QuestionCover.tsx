@@ -17,7 +17,7 @@ export function QuestionCover({ word: { kanji, kana, pitch, caption } }: Props) 
   const morae = [...kana].map((mora, index) => ({ kana: mora, isHigh: pitch[index] === "H" }));
   return (
     <Card style={[styles.cover, { backgroundColor: colors.primaryContainer }]}>
-      <CoverKanji kanji={kanji} size={72} />
+      <CoverKanji kanji={kanji} size={54} />
       <View style={styles.word}>
         <PitchLine morae={morae} spacing={34} />
         <AppText variant="label" tone="primary" isCentred>

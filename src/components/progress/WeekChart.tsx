@@ -66,7 +66,7 @@ export function WeekChart({ weeks }: Props) {
                 <View style={[styles.bar, { height, backgroundColor }]} />
               </View>
               <AppText {...LABEL_PROPS} tone={tone}>
-                {format(monday, isNarrow ? "d\nMMM" : "d MMM")}
+                {[format(monday, "d"), format(monday, "MMM")].join(isNarrow ? "\n" : " ")}
               </AppText>
             </View>
           );
