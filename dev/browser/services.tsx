@@ -82,7 +82,6 @@ export function addBrowserStandIns(services: Services): Services {
       // expo-audio's own check prompts in a browser.
       getPermission: async () =>
         PERMISSIONS[(await navigator.permissions.query({ name: "microphone" })).state],
-      openSystemSettings: async () => alert("Allow the microphone in the browser's site settings."),
     },
     reminders: {
       requestPermission: async () => true,
@@ -94,6 +93,7 @@ export function addBrowserStandIns(services: Services): Services {
       shareJsonFile: async (href) =>
         Object.assign(document.createElement("a"), { href, download: "hanaseba.json" }).click(),
     },
+    openSystemSettings: async () => alert("Allow the microphone in the browser's site settings."),
     // react-native-web always reports a screen reader.
     isScreenReaderEnabled: async () => false,
     TimePicker: BrowserTimePicker,

@@ -50,7 +50,6 @@ function createTestRecorder() {
   return {
     getPermission,
     requestPermission: jest.fn(() => getPermission()),
-    openSystemSettings: jest.fn(async () => {}),
     start: jest.fn(async () => {}),
     getStatus: jest.fn(() => ({ isRecording: true, durationMilliseconds: 2000, level: -20 })),
     stop: jest.fn(async () => "file:///recording.m4a"),
@@ -96,6 +95,7 @@ export function createTestServices(fetch: Services["fetch"]) {
       subscribe: jest.fn((_listener: () => void) => () => {}),
     },
     sharing: { shareJsonFile: jest.fn(async (_uri: string) => {}) },
+    openSystemSettings: jest.fn(async () => {}),
     isScreenReaderEnabled: jest.fn(async () => false),
     TimePicker: TestTimePicker,
   } satisfies Services;

@@ -1,6 +1,6 @@
 import type { AudioRecorder } from "expo-audio";
 import { Paths } from "expo-file-system";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Linking } from "react-native";
 
 import { createFileStore } from "./files";
 import { network } from "./network";
@@ -32,6 +32,7 @@ export function createPhoneServices(
     createPlaylist,
     reminders,
     sharing,
+    openSystemSettings: () => Linking.openSettings(),
     isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
     TimePicker,
   };

@@ -5,7 +5,7 @@ import {
   type AudioRecorder,
   type RecordingOptions,
 } from "expo-audio";
-import { Linking, Platform } from "react-native";
+import { Platform } from "react-native";
 
 import { applyAudioMode } from "./audioMode";
 
@@ -21,7 +21,6 @@ export type RecorderStatus = {
 export type Recorder = {
   getPermission(): Promise<MicrophonePermission>;
   requestPermission(): Promise<MicrophonePermission>;
-  openSystemSettings(): Promise<void>;
   start(): Promise<void>;
   getStatus(): RecorderStatus;
   /** Resolves to the URI of the recorded file. */
@@ -60,7 +59,6 @@ export function createRecorder(audioRecorder: AudioRecorder): Recorder {
       isRequestRefused = status === "denied";
       return status;
     },
-    openSystemSettings: () => Linking.openSettings(),
     async start() {
       await applyAudioMode({ allowsRecording: true });
       try {

@@ -30,6 +30,8 @@ export type Services = {
   createPlaylist: PlaylistFactory;
   reminders: Reminders;
   sharing: Sharing;
+  /** Opens the app's page in the system settings, where a refused permission can be granted. */
+  openSystemSettings: () => Promise<void>;
   isScreenReaderEnabled: () => Promise<boolean>;
   TimePicker: ComponentType<TimePickerProps>;
 };

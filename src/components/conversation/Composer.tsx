@@ -90,7 +90,7 @@ export function Composer({ sessionId, sender, areHintsShown, onToggleHints }: Pr
             icon="microphone-off"
             variant="text"
             isCompact
-            onPress={getServices().recorder.openSystemSettings}
+            onPress={getServices().openSystemSettings}
           />
         )}
       </View>

@@ -19,9 +19,7 @@ export function MicrophoneRow() {
   const { icon, tone, text } = STATUSES[permission];
   // The system prompts only once; after that the choice is in its settings.
   const changePermission =
-    permission === "undetermined"
-      ? requestMicrophonePermission
-      : getServices().recorder.openSystemSettings;
+    permission === "undetermined" ? requestMicrophonePermission : getServices().openSystemSettings;
   return (
     <ListRow
       leading={<IconBadge name={icon} tone={tone} />}

@@ -20,7 +20,7 @@ type Props = { profile: ProfileRequest };
 
 /** Changes are queued, so they show at once and work offline. */
 export function ProfileSections({ profile }: Props) {
-  const { reminders, recorder } = getServices();
+  const { reminders, openSystemSettings } = getServices();
 
   function changeProfile(changes: Partial<ProfileRequest>) {
     void updateProfile({ ...profile, ...changes });
@@ -33,7 +33,7 @@ export function ProfileSections({ profile }: Props) {
     } else {
       showToast("Notifications are off for Hanaseba.", {
         label: "Open settings",
-        onPress: () => void recorder.openSystemSettings(),
+        onPress: () => void openSystemSettings(),
       });
     }
   }

@@ -63,7 +63,7 @@ export function SpeakView({ header, task, prompt, onContinue }: Props) {
           icon="microphone-off"
           variant="text"
           isCompact
-          onPress={getServices().recorder.openSystemSettings}
+          onPress={getServices().openSystemSettings}
         />
       ) : (
         <Button

@@ -150,7 +150,7 @@ describe("typed answers", () => {
 
     await pressButton("Open settings");
 
-    expect(services.recorder.openSystemSettings).toHaveBeenCalledTimes(1);
+    expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
   it("notices a grant on return to the app", async () => {
