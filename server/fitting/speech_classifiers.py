@@ -21,21 +21,23 @@ from hanaseba.speech.edits import EditKind
 # The share of correct sentences that each family may flag. Together they stay under 8%, and the
 # slips of timing, which learners make most, get half.
 _FALSE_ALARM_RATES = {
-    Family.SOUND: 0.036,
+    Family.SOUND: 0.032,
     Family.DROPPED_GEMINATE: 0.005,
-    Family.ADDED_GEMINATE: 0.010,
-    Family.SHORTENED_VOWEL: 0.016,
-    Family.LENGTHENED_VOWEL: 0.015,
+    Family.ADDED_GEMINATE: 0.008,
+    Family.SHORTENED_VOWEL: 0.014,
+    Family.LENGTHENED_VOWEL: 0.012,
 }
 # False alarms are budgeted by the recording, so a short one can afford a lower threshold, and
 # weighting its correct morae less gives it one.
 _TYPICAL_MORA_COUNT = 20
 _MIN_WEIGHTED_MORA_COUNT = 7
 # Synthetic voices show how slips sound, but not how people vary. The word weights flag about 2%
-# of correct words in cross-validation, which leaves room for a new speaker under the 5% limit.
-_SOUND_DOMAIN_WEIGHTS = {"word": 1.6, "synthetic": 0.15, "synthetic_word": 0.8}
-_TIMING_DOMAIN_WEIGHTS = {"word": 0.45, "synthetic": 0.02, "synthetic_word": 0.3}
-_SPOKEN_SLIP_WEIGHT = 12.0
+# of correct words in cross-validation. A new speaker gets more.
+_SOUND_DOMAIN_WEIGHTS = {"word": 1.1, "synthetic": 0.06, "synthetic_word": 0.8}
+_TIMING_DOMAIN_WEIGHTS = {"word": 0.45, "synthetic": 0.02, "synthetic_word": 0.6}
+# A slip that was spoken counts for more than one that was made by changing the target.
+_SPOKEN_SOUND_SLIP_WEIGHT = 12.0
+_SPOKEN_TIMING_SLIP_WEIGHT = 24.0
 # びよ for びょ is common among English speakers, but few recordings have a びよ to simulate it on.
 _SPLIT_GLIDE_WEIGHT = 5.0
 _MAX_REFERENCE_CHARACTERS = 20
@@ -104,14 +106,16 @@ def is_reference(trial: Trial) -> bool:
 
 
 def _weigh_example(trial: Trial, example: Example) -> float:
+    is_sound = example.family == Family.SOUND
     if example.is_slip:
-        weight = _SPOKEN_SLIP_WEIGHT if trial.is_slip_spoken else 1.0
+        spoken_weight = _SPOKEN_SOUND_SLIP_WEIGHT if is_sound else _SPOKEN_TIMING_SLIP_WEIGHT
+        weight = spoken_weight if trial.is_slip_spoken else 1.0
         is_split_glide = f"kind {EditKind.SPLIT_GLIDE}" in example.features
         return weight * _SPLIT_GLIDE_WEIGHT if is_split_glide else weight
     if trial.slip_kind:
         # Next to a real slip, another edit is neither right nor a false alarm.
         return 0.0
-    weights = _SOUND_DOMAIN_WEIGHTS if example.family == Family.SOUND else _TIMING_DOMAIN_WEIGHTS
+    weights = _SOUND_DOMAIN_WEIGHTS if is_sound else _TIMING_DOMAIN_WEIGHTS
     mora_count = math.exp(example.features["recording mora_count"])
     length_weight: float = (max(mora_count, _MIN_WEIGHTED_MORA_COUNT) / _TYPICAL_MORA_COUNT) ** 1.3
     return weights.get(trial.clip.domain, 1.0) * length_weight

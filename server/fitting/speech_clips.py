@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
 
-from benchmarks.audio_conditions import add_noise_and_encode, add_reverberation
+from benchmarks.audio_conditions import add_noise_and_encode, add_reverberation, stretch_vowels
 from benchmarks.simulated_slips import CHANGE_LISTERS, simulate_slip
 from benchmarks.speech_data import (
     Recording,
@@ -36,9 +36,11 @@ CONDITIONS: dict[str, Callable[[Samples], Samples]] = {
     "higher and slow": lambda samples: change_tempo(
         resample_audio(samples, SAMPLE_RATE, 13_600), 0.7
     ),
+    "careful": lambda samples: stretch_vowels(samples, 1.4, 1.7),
+    "drawn out": lambda samples: stretch_vowels(samples, 1.1, 1.7),
     "fast": lambda samples: change_tempo(samples, 1.25),
 }
-# Clips of this domain train the phone network only. It never hears the production voices.
+# Clips of this domain train the phone network only. It is not trained on production voices.
 PACKAGED_VOICE_DOMAIN = "packaged_voice"
 SPEAKER_FOLD_COUNT = 3
 _PACKAGED_VOICE_SENTENCE_COUNT = 500
@@ -81,7 +83,7 @@ def list_clips(data_directory: Path) -> list[Clip]:
         clips += [Clip(it, name, it.domain, group, it.target) for name in ("clean", *altered)]
     for index, it in enumerate(words):
         altered = [("noisy", "room")[index % 2], ("slow", "fast")[index % 2]]
-        altered += ["higher", "higher and slow"]
+        altered += ["higher", "higher and slow", "careful", "drawn out"]
         clips += [Clip(it, name, "word", it.path.stem, it.target) for name in ("clean", *altered)]
 
     rng = random.Random(0)

@@ -57,10 +57,10 @@ class _Network(nn.Module):
             nn.Conv1d(32 * BAND_COUNT // 8, _CHANNEL_COUNT, 1),
         )
         self.blocks = nn.ModuleList(
-            _activate_before(nn.Conv1d(_CHANNEL_COUNT, _CHANNEL_COUNT, 3, padding=n, dilation=n))
+            _prepend_activation(nn.Conv1d(_CHANNEL_COUNT, _CHANNEL_COUNT, 3, padding=n, dilation=n))
             for n in _DILATIONS
         )
-        self.output = _activate_before(nn.ConvTranspose1d(_CHANNEL_COUNT, STATE_COUNT, 2, 2))
+        self.output = _prepend_activation(nn.ConvTranspose1d(_CHANNEL_COUNT, STATE_COUNT, 2, 2))
 
     def compute_logits(self, power: Tensor) -> Tensor:
         """Maps (clip_count, BAND_COUNT, frame_count) to (clip_count, STATE_COUNT, frame_count)."""
@@ -74,7 +74,7 @@ class _Network(nn.Module):
         return logits.log_softmax(2) - _PRIOR_EXPONENT * self.log_prior
 
 
-def _activate_before(layer: nn.Module) -> nn.Module:
+def _prepend_activation(layer: nn.Module) -> nn.Module:
     return nn.Sequential(nn.BatchNorm1d(_CHANNEL_COUNT), nn.ReLU(), layer)
 
 

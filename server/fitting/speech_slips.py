@@ -1,6 +1,6 @@
 """Fits the phone durations, phone network and slip classifiers in hanaseba/speech/parameters.
 
-Usage: python -m fitting.speech_slips DATA_DIRECTORY
+Usage, after `poetry install --with fitting`: python -m fitting.speech_slips DATA_DIRECTORY
 
 Recordings: Mozilla Common Voice (CC0), and Tofugu and WaniKani (CC BY-SA 4.0). Synthesised text:
 Tatoeba (CC BY 2.0 FR). Voices: Tohoku University (CC BY 4.0) and MMDAgent (CC BY 3.0).
@@ -69,7 +69,7 @@ def fit_parameters(
         # The workers read this file when they first extract features.
         DURATION_WEIGHTS_PATH.write_text(json.dumps(weights, indent=0) + "\n", encoding="utf-8")
 
-        # The classifiers must learn how the network scores a speaker whom it has not heard.
+        # The classifiers must learn how the network scores a speaker outside its training set.
         fold_paths = [directory / f"fold_{fold}.onnx" for fold in range(SPEAKER_FOLD_COUNT)]
         held_out_folds = [*range(SPEAKER_FOLD_COUNT), None]
         training_sets = [_list_training_frames(aligned_clips, fold) for fold in held_out_folds]
@@ -106,6 +106,7 @@ def _decode_clip(data_directory: Path, clip: Clip, frames_path: Path) -> _Aligne
     changed = label_frames_with_length_changes(
         frames.spectrogram, alignment.segments, random.Random(clip.spoken.text)
     )
+    # The original is listed twice, so that two thirds of the training frames are unchanged.
     return _AlignedClip(clip, list_phone_durations(alignment), [original, original, changed])
 
 

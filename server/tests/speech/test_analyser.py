@@ -70,7 +70,7 @@ class TestDroppedGeminate:
         ("ohayo-gozaimasu", "おはようございます。", ("long_vowel", "おはよ", "おはよう")),
         ("koohii-o-onegai-shimasu", "コヒーをお願いします。", ("long_vowel", "コーヒー", "コヒー")),
         ("futari-desu", "フターリです。", ("long_vowel", "フタリ", "フターリ")),
-        ("obaasan-desu", "叔母さんです。", ("long_vowel", "おばー", "おば")),
+        ("obaasan-desu", "叔母さんです。", ("long_vowel", "おばーさん", "おばさん")),
         ("ii-tenki-desu-ne", "いい敵ですね。", ("moraic_nasal", "てんき", "てき")),
         ("eiga-ga-suki-desu", "沿岸が好きです。", ("moraic_nasal", "えが", "えんがん")),
         pytest.param(

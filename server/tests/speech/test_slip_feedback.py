@@ -155,3 +155,9 @@ def test_same_slip_twice_in_one_word_is_one_issue():
     issues = describe_slips(slips, alignment, words, Timeline(np.arange(200) / 100))
 
     assert [(issue.span, issue.suggestion) for issue in issues] == [("かた", "かんたん")]
+
+
+def test_issue_shows_a_noun_with_its_prefix_and_suffix():
+    issue = describe("おばあさんです", Edit(EditKind.SHORTENED_VOWEL, 2, 3, ()))
+
+    assert (issue.span, issue.suggestion) == ("おばさん", "おばあさん")

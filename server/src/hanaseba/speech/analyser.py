@@ -9,6 +9,7 @@ from hanaseba.speech.analysis import AnalysisOutcome, SpeechAnalysis, SpeechTarg
 from hanaseba.speech.audio import SAMPLE_RATE, Samples
 from hanaseba.speech.feedback import build_feedback
 from hanaseba.speech.front_end import compute_frames
+from hanaseba.speech.phone_network import load_phone_network
 from hanaseba.speech.scoring import compute_score, measure_match
 from hanaseba.speech.search import build_trellis
 from hanaseba.speech.transcription.transcriber import Transcriber
@@ -20,6 +21,8 @@ class SpeechAnalyser:
     def __init__(self, model_path: Path, course_texts: Iterable[SpeechTarget] = ()) -> None:
         """The words of course_texts are added to the lexicon that transcribes free speech."""
         self._model = AcousticModel(model_path)
+        # A missing file then stops a worker at its start, and not at each attempt.
+        load_phone_network()
         self._transcriber = Transcriber(course_texts)
 
     def analyse_speech(

@@ -1,7 +1,7 @@
 """A small convolutional network that labels each frame with a third of a phone.
 
-It hears about 0.3 s on each side of a frame, so it cannot repair a slip from the rest of the word
-as the acoustic model does. Unlike that model, it tells long vowels from short ones.
+Its receptive field is about 0.3 s on each side, so it cannot repair a slip from the rest of the
+word as the acoustic model does. Unlike that model, it tells long vowels from short ones.
 """
 
 from functools import cache

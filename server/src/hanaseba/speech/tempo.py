@@ -5,6 +5,7 @@ from contextlib import suppress
 import av
 import av.filter
 import numpy as np
+from numpy.typing import NDArray
 
 from hanaseba.speech.acoustic_model import LogProbabilities
 from hanaseba.speech.audio import SAMPLE_RATE, Samples
@@ -35,17 +36,19 @@ def estimate_slowness(log_probabilities: LogProbabilities) -> float:
 
 
 def speed_up(samples: Samples, factor: float) -> Samples:
-    """Shortens samples by factor with waveform-similarity overlap-add (WSOLA).
+    """Its window is shorter than change_tempo's, which keeps the durations of single phones."""
+    return warp_time(samples, np.arange(int(len(samples) / factor) + 1) * factor)
 
-    Its window is shorter than change_tempo's, which keeps the durations of single phones.
-    """
-    hop_count = int(len(samples) / factor) // _HOP_SAMPLES
+
+def warp_time(samples: Samples, source_indices: NDArray[np.float64]) -> Samples:
+    """Moves sample source_indices[i] to index i, by waveform-similarity overlap-add (WSOLA)."""
+    hop_count = (len(source_indices) - 1) // _HOP_SAMPLES
     padded = np.pad(samples, (_SEARCH_SAMPLES + _HOP_SAMPLES, 2 * _WINDOW_SAMPLES))
     window = np.hanning(_WINDOW_SAMPLES + 1)[:-1]
     output = np.zeros((hop_count + 2) * _HOP_SAMPLES, dtype=np.float32)
     continuation = _SEARCH_SAMPLES
     for hop in range(hop_count + 1):
-        earliest = round(hop * _HOP_SAMPLES * factor)
+        earliest = round(source_indices[hop * _HOP_SAMPLES])
         similarity = np.correlate(
             padded[earliest : earliest + 2 * _SEARCH_SAMPLES + _WINDOW_SAMPLES],
             padded[continuation : continuation + _WINDOW_SAMPLES],

@@ -8,6 +8,7 @@ from hanaseba.issues import Issue, IssueType
 from hanaseba.japanese.grouping import group_inflections
 from hanaseba.japanese.kana import to_hiragana, to_katakana
 from hanaseba.japanese.utterance import Mora, Utterance
+from hanaseba.japanese.words import Word
 from hanaseba.speech.alignment import Alignment
 from hanaseba.speech.edits import Edit, EditKind
 from hanaseba.speech.mora_feedback import SpokenMora
@@ -35,7 +36,7 @@ ISSUE_CODES = {
 
 @dataclass(frozen=True)
 class SpokenWord:
-    """A word with its inflections, or a punctuation mark, which has no morae."""
+    """A word with its affixes and inflections, or a punctuation mark, which has no morae."""
 
     surface: str
     start_offset: int
@@ -69,9 +70,22 @@ def list_spoken_words(utterance: Utterance, morae: Sequence[SpokenMora]) -> list
             group[-1].end_offset,
             [mora for word in group for mora in morae_by_offset.get(word.start_offset, [])],
         )
-        for group in group_inflections(utterance.words)
+        for group in _join_affixes(group_inflections(utterance.words))
     ]
     return [part for word in words for part in _split_by_phrase(word)]
+
+
+def _join_affixes(groups: Sequence[list[Word]]) -> list[list[Word]]:
+    """The tokenizer splits おばあさん into three, but a learner knows it as one word."""
+    joined = list(groups[:1])
+    for group in groups[1:]:
+        previous, word = joined[-1][-1], group[0]
+        is_affixed = previous.part_of_speech == "接頭辞" or word.part_of_speech == "接尾辞"
+        if is_affixed and previous.reading and word.reading:
+            joined[-1] = [*joined[-1], *group]
+        else:
+            joined.append(group)
+    return joined
 
 
 def _split_by_phrase(word: SpokenWord) -> list[SpokenWord]:
