@@ -6,6 +6,7 @@ import type { AttemptState } from "@/hooks/useAttempt";
 
 import { AttemptResult } from "./AttemptResult";
 import { ExampleRow } from "./ExampleRow";
+import { SentenceRow } from "./SentenceRow";
 import { TranscriptConfirmation } from "./TranscriptConfirmation";
 import { needsConfirmation } from "./verdict";
 
@@ -33,7 +34,7 @@ const UNSCORED_OUTCOMES: Partial<Record<AttemptOutcome, Status>> = {
   unrelated: {
     icon: "comment-question-outline",
     title: "That doesn’t quite fit",
-    message: "Have a look at the example and try again. This one isn’t scored.",
+    message: "Compare your answer with the example. This one isn’t scored.",
   },
 };
 
@@ -77,10 +78,20 @@ function getStatus(state: AttemptState, isConfirmed: boolean): Status | undefine
 export function FeedbackBody({ state, example, isConfirmed, onConfirmText }: Props) {
   const status = getStatus(state, isConfirmed);
   if (status) {
+    const isUnrelated = state.status === "done" && state.attempt.outcome === "unrelated";
+    const unrelatedAnswer = isUnrelated ? state.attempt.annotatedTranscript : null;
     return (
       <>
         <StatusMessage {...status} />
         {example && <ExampleRow line={example} />}
+        {unrelatedAnswer && (
+          <SentenceRow
+            overline="Your answer"
+            text={unrelatedAnswer}
+            icon="keyboard-outline"
+            tone="neutral"
+          />
+        )}
       </>
     );
   }

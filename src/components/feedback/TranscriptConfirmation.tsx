@@ -3,6 +3,7 @@ import { useState } from "react";
 import { TypedAnswerForm } from "@/components/speaking/TypedAnswerForm";
 import { AppText } from "@/components/ui/AppText";
 import type { AttemptResponse, Line } from "@/data/generated";
+import { usePreferencesStore } from "@/stores/preferences";
 
 import { ExampleRow } from "./ExampleRow";
 import { SentenceRow } from "./SentenceRow";
@@ -15,7 +16,14 @@ type Props = {
 
 /** A recognised transcript can contain mistakes that the learner did not make, so they confirm it. */
 export function TranscriptConfirmation({ attempt, example, onConfirm }: Props) {
-  const [draft, setDraft] = useState(attempt.transcript);
+  const isRomajiShown = usePreferencesStore((state) => state.isRomajiShown);
+  const [initialDraft] = useState(
+    (isRomajiShown && attempt.annotatedTranscript?.romaji) || attempt.transcript,
+  );
+  const [draft, setDraft] = useState(initialDraft);
+  // Unedited romaji would lose the transcript's kanji, which the grammar check relies on.
+  const confirmText = (text: string) =>
+    onConfirm(draft === initialDraft ? attempt.transcript : text);
   return (
     <>
       <AppText role="heading" variant="title">
@@ -34,7 +42,7 @@ export function TranscriptConfirmation({ attempt, example, onConfirm }: Props) {
           playLabel="Play your recording"
         />
       )}
-      <TypedAnswerForm value={draft} onChange={setDraft} onSubmit={onConfirm} />
+      <TypedAnswerForm value={draft} onChange={setDraft} onSubmit={confirmText} />
       {example && <ExampleRow line={example} />}
     </>
   );

@@ -16,14 +16,20 @@ export function needsConfirmation({ outcome, score }: AttemptResponse): boolean 
   return outcome === "unmatched" && score === null;
 }
 
+function hasOnlyPitchHints(issues: Issue[]): boolean {
+  return issues.length > 0 && issues.every(({ issueCode }) => issueCode === "pitch_accent");
+}
+
 export function getHeadline({ score, issues, outcome }: AttemptResponse): string {
   if (outcome === "unmatched" || score === null) return "That sounded different";
+  if (score >= GOOD_SCORE && hasOnlyPitchHints(issues)) return "Well said";
   if (score >= GOOD_SCORE) return issues.length === 0 ? "Spot on" : "Nearly there";
   return score >= FAIR_SCORE ? "Getting there" : "Let’s try that again";
 }
 
 function describeIssues({ score, issues, outcome }: AttemptResponse): string {
   if (outcome === "unmatched") return "Listen to the example, then try again.";
+  if (hasOnlyPitchHints(issues)) return "No slips, just a hint on pitch.";
   if (issues.length === 1)
     return issues[0]!.type === "pronunciation" ? "One sound to fix." : "One thing to fix.";
   if (issues.length > 1) return `${formatCount(issues.length, "thing")} to work on.`;

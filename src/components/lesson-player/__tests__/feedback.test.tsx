@@ -2,6 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { navigationRef } from "@/navigation/navigationRef";
 import { ATTEMPT } from "@dev/api/course";
+import { createAnnotatedText } from "@dev/api/fixtures";
 import { createErrorResponse, defineRoute } from "@dev/api/inMemoryApi";
 import { holdRecordButton, pressButton } from "@dev/testing/actions";
 
@@ -169,6 +170,54 @@ it("asks the learner to confirm a response that matches no accepted answer", asy
   await holdRecordButton();
 
   expect(await screen.findByLabelText("Your answer")).toHaveDisplayValue("まってね");
+});
+
+describe("a transcript that a beginner confirms", () => {
+  const route = createAttemptRoute({
+    outcome: "unmatched",
+    score: null,
+    transcript: "待ってね",
+    annotatedTranscript: createAnnotatedText("待ってね", "matte ne"),
+  });
+
+  it("is editable in romaji", async () => {
+    await renderStep("respond", { routes: [route] });
+
+    await holdRecordButton();
+
+    expect(await screen.findByLabelText("Your answer")).toHaveDisplayValue("matte ne");
+  });
+
+  it("is checked with its kanji if unedited", async () => {
+    const { api } = await renderStep("respond", { routes: [route] });
+    await holdRecordButton();
+
+    await pressButton("Check");
+
+    await waitFor(() =>
+      expect(api.listRequests("POST", "/attempts").at(-1).body.typedText).toBe("待ってね"),
+    );
+  });
+});
+
+it("shows an unrelated answer beside the example", async () => {
+  const annotatedTranscript = createAnnotatedText("わかりません", "wakarimasen");
+  await renderStep("respond", {
+    routes: [createAttemptRoute({ outcome: "unrelated", score: null, annotatedTranscript })],
+  });
+
+  await holdRecordButton();
+
+  expect(await screen.findByText("wakarimasen")).toBeOnTheScreen();
+});
+
+it("does not call a pitch hint a sound to fix", async () => {
+  const issues = [{ ...ATTEMPT.issues[0], issueCode: "pitch_accent" }];
+  await renderStep("repeat", { routes: [createAttemptRoute({ score: 100, issues })] });
+
+  await holdRecordButton();
+
+  expect(await screen.findByText("No slips, just a hint on pitch.")).toBeOnTheScreen();
 });
 
 it("offers the feedback of an offline recording on Today after reconnecting", async () => {

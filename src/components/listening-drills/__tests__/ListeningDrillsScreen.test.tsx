@@ -107,6 +107,12 @@ describe("Listening drills", () => {
 });
 
 describe("Kana chart", () => {
+  it("explains the small っ that feedback mentions", async () => {
+    await renderApp({ routes: createListeningRoutes(), route: ["KanaChart"] });
+
+    expect(await screen.findByText("Small っ is a silent beat")).toBeOnTheScreen();
+  });
+
   it("plays a katakana for a free learner", async () => {
     const { services } = await renderApp({ routes: createListeningRoutes(), route: ["KanaChart"] });
 
