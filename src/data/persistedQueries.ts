@@ -24,13 +24,19 @@ export const CATALOGUE_SCHEMAS: Record<string, z.ZodType> = {
 
 export const LEARNER_SCHEMAS: Record<string, z.ZodType> = {
   activeSessions: zListSessionsResponse,
-  dueCards: zListDueCardsResponse,
   entitlement: zGetEntitlementResponse,
   insights: zGetInsightsResponse,
   lessonKanji: zListLessonKanjiResponse,
   profile: zGetProfileResponse,
   progress: zListProgressResponse,
-  savedPhrases: z.array(zSavedPhraseResponse),
   scenarios: zListScenariosResponse,
   today: zGetTodayResponse,
+};
+
+// These grow to megabytes. Each has its own file, so that no other query's change serialises it.
+
+export const DUE_CARD_SCHEMAS: Record<string, z.ZodType> = { dueCards: zListDueCardsResponse };
+
+export const SAVED_PHRASE_SCHEMAS: Record<string, z.ZodType> = {
+  savedPhrases: z.array(zSavedPhraseResponse),
 };

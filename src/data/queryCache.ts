@@ -10,7 +10,12 @@ import type { z } from "zod";
 
 import { getServices } from "@/services/services";
 
-import { CATALOGUE_SCHEMAS, LEARNER_SCHEMAS } from "./persistedQueries";
+import {
+  CATALOGUE_SCHEMAS,
+  DUE_CARD_SCHEMAS,
+  LEARNER_SCHEMAS,
+  SAVED_PHRASE_SCHEMAS,
+} from "./persistedQueries";
 import { queryClient } from "./queryClient";
 
 type Schemas = Record<string, z.ZodType>;
@@ -44,6 +49,8 @@ function createCache(key: string, storage: CacheStorage, schemas: Schemas) {
 const CACHES = [
   createCache("catalogueCache", AsyncStorage, CATALOGUE_SCHEMAS),
   createCache("query-cache.json", fileStorage, LEARNER_SCHEMAS),
+  createCache("due-cards.json", fileStorage, DUE_CARD_SCHEMAS),
+  createCache("saved-phrases.json", fileStorage, SAVED_PHRASE_SCHEMAS),
 ];
 
 export async function restoreQueryCache(): Promise<void> {

@@ -85,6 +85,31 @@ describe("stored data", () => {
     ).toEqual([["profile"]]);
   });
 
+  it("restores the due cards and saved phrases of storage version 1", async () => {
+    const { services } = await createTestContext();
+    const dueCards = { cards: [], kanji: [], cardCount: 7, omittedDueCount: 0 };
+    await AsyncStorage.setItem("storageVersion", "1");
+    await services.documents.writeFile(
+      "query-cache.json",
+      serialiseCache({ dueCards, savedPhrases: [] }),
+    );
+
+    await migrateStorage();
+    await restoreQueryCache();
+
+    expect(queryClient.getQueryData(["dueCards"])).toEqual(dueCards);
+    expect(queryClient.getQueryData(["savedPhrases"])).toEqual([]);
+  });
+
+  it("finishes migrating on a full disk", async () => {
+    const { services } = await createTestContext();
+    await AsyncStorage.setItem("storageVersion", "1");
+    await services.documents.writeFile("query-cache.json", serialiseCache({ savedPhrases: [] }));
+    jest.spyOn(services.documents, "writeFile").mockRejectedValue(new Error("No space left"));
+
+    await expect(migrateStorage()).resolves.toBeUndefined();
+  });
+
   it("runs only the migrations after the stored version", async () => {
     const migrations = [jest.fn(), jest.fn()];
     await AsyncStorage.setItem("storageVersion", "2");
