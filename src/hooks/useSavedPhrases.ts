@@ -10,9 +10,15 @@ import { savedPhrasesQuery } from "@/data/phrases";
 import { combineQueries, type QueryState } from "@/data/queryState";
 import { usePendingWrites } from "@/stores/outbox/outbox";
 
-/** Newest first, with the changes that have not reached the server yet. */
-export function useSavedPhrases(): QueryState<SavedPhrase[]> {
-  const query = useQuery(savedPhrasesQuery);
+/**
+ * Newest first, with the changes that have not reached the server yet. A fetch can be megabytes, so
+ * a stale list is fetched again only with `isRefreshed`.
+ */
+export function useSavedPhrases({ isRefreshed = false } = {}): QueryState<SavedPhrase[]> {
+  const query = useQuery({
+    ...savedPhrasesQuery,
+    enabled: ({ state }) => isRefreshed || state.data === undefined,
+  });
   const changes = usePendingWrites(phraseChangeOperation);
   const phrases = useMemo(() => {
     if (changes.length === 0) return query.data;

@@ -1,5 +1,5 @@
 import { CommonActions, useNavigation, type StaticScreenProps } from "@react-navigation/native";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
@@ -24,14 +24,14 @@ export function PhrasebookScreen({ route }: Props) {
   const [defaultTab] = useState<Tab>(useIsOnline() ? "all" : "saved");
   const { search, fieldProps } = useSearchText();
   const [openPhrase, setOpenPhrase] = useState<SavedPhrase | null>(null);
-  const savedCount = useSavedPhrases().data?.length;
+  const savedCount = useSavedPhrases({ isRefreshed: true }).data?.length;
   const tab = route.params?.tab ?? defaultTab;
   const List = tab === "all" ? CatalogueList : SavedList;
 
-  function openSheet(phrase: SavedPhrase) {
+  const openSheet = useCallback((phrase: SavedPhrase) => {
     Keyboard.dismiss();
     setOpenPhrase(phrase);
-  }
+  }, []);
 
   function addPhrase() {
     // An earlier search would hide the new phrase.

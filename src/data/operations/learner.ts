@@ -4,7 +4,16 @@ import { zPracticeEventRequest, zProfileRequest, zProgressRequest } from "../gen
 import { insightsQuery } from "../insights";
 import { profileQuery, progressQuery, todayQuery } from "../learner";
 import { queryClient } from "../queryClient";
+import { DECK_QUERY_KEY, dueCardsQuery } from "../reviews";
 import { defineOperation, MAXIMUM_BATCH_SIZE, type Operation } from "./operation";
+
+/** Completing a lesson adds its words to the deck, and counts on Today and Progress. */
+const COMPLETION_QUERY_KEYS = [
+  DECK_QUERY_KEY,
+  dueCardsQuery.queryKey,
+  insightsQuery.queryKey,
+  todayQuery.queryKey,
+];
 
 export const profileOperation = defineOperation<ProfileRequest>({
   kind: "profile",
@@ -23,13 +32,16 @@ export const progressOperation = defineOperation<ProgressRequest>({
   schema: zProgressRequest,
   async send(body) {
     const progress = await saveProgress({ body });
-    queryClient.setQueryData(
+    // A reply that is already on its way could predate the write.
+    const wasFetching = queryClient.isFetching(progressQuery) > 0;
+    const cachedRecords = queryClient.setQueryData(
       progressQuery.queryKey,
       (records) =>
         records && [...records.filter(({ lessonId }) => lessonId !== body.lessonId), progress],
     );
-    // Completing a lesson also adds its words to the deck.
-    void queryClient.invalidateQueries(body.state === "completed" ? {} : progressQuery);
+    if (wasFetching || !cachedRecords) void queryClient.invalidateQueries(progressQuery);
+    if (body.state !== "completed") return;
+    for (const queryKey of COMPLETION_QUERY_KEYS) void queryClient.invalidateQueries({ queryKey });
   },
 });
 
