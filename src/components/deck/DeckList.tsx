@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 
@@ -7,7 +7,7 @@ import { AppText } from "@/components/ui/AppText";
 import type { ReviewCardResponse } from "@/data/generated";
 import { useNow } from "@/hooks/useNow";
 import { useAppTheme } from "@/theme/theme";
-import { RADIUS, SCREEN_MARGIN } from "@/theme/tokens";
+import { LIST_WINDOW_SIZE, RADIUS, SCREEN_MARGIN } from "@/theme/tokens";
 import { formatDueTime, isCardDue } from "@/utils/dueCards";
 
 import { CardSheet } from "./CardSheet";
@@ -17,6 +17,13 @@ type Props = { cards: ReviewCardResponse[]; footer: ReactElement; onEndReached: 
 function formatDueLabel(card: ReviewCardResponse, now: number): string {
   return `Due ${isCardDue(card, now) ? "now" : formatDueTime(card.dueAt, now)}`;
 }
+
+type RowProps = { card: ReviewCardResponse; onOpen: (card: ReviewCardResponse) => void };
+
+/** Memoised, because the list renders again at each key press in the search field. */
+const CardRow = memo(function CardRow({ card, onOpen }: RowProps) {
+  return <WordRow item={card} onPress={() => onOpen(card)} />;
+});
 
 export function DeckList({ cards, footer, onEndReached }: Props) {
   const { colors } = useAppTheme();
@@ -43,7 +50,7 @@ export function DeckList({ cards, footer, onEndReached }: Props) {
           ]}
         >
           {!isFirst && <Divider bold />}
-          <WordRow item={item} onPress={() => setOpenCard(item)} />
+          <CardRow card={item} onOpen={setOpenCard} />
         </View>
       </>
     );
@@ -53,6 +60,7 @@ export function DeckList({ cards, footer, onEndReached }: Props) {
     <>
       <FlatList
         data={cards}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={renderCard}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

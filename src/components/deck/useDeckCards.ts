@@ -12,6 +12,7 @@ export function useDeckCards(search: string) {
   const isOnline = useIsOnline();
   const deckQuery = useInfiniteQuery(createDeckQuery(search));
   const dueQuery = useQuery(dueCardsQuery);
+  const { isLoading } = deckQuery;
   const pages = deckQuery.data?.pages;
   const dueList = dueQuery.data;
 
@@ -20,8 +21,10 @@ export function useDeckCards(search: string) {
       const matchesSearch = createTextMatcher(search);
       return dueList?.cards.filter(({ line }) => matchesSearch(line));
     }
-    return pages && removeRepeatedCards(pages.flatMap(({ items }) => items));
-  }, [isOnline, dueList, pages, search]);
+    if (pages) return removeRepeatedCards(pages.flatMap(({ items }) => items));
+    // The deck starts with the due list's cards, so they stand in while its first page loads.
+    return isLoading && search === "" && dueList?.cards.length ? dueList.cards : undefined;
+  }, [isOnline, isLoading, dueList, pages, search]);
   const { cards } = usePendingDeckChanges(serverCards);
 
   function loadNextPage() {

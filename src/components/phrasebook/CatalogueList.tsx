@@ -3,7 +3,6 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { CardList } from "@/components/ui/CardList";
-import { IconButton } from "@/components/ui/IconButton";
 import { QueryView } from "@/components/ui/QueryView";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import type { CataloguePhrase } from "@/data/generated";
@@ -12,12 +11,10 @@ import { createPhraseSearchQuery } from "@/data/phrases";
 import { omitPausedPlaceholder } from "@/data/placeholders";
 import { useHasSubscription } from "@/hooks/useHasSubscription";
 import { useSavedPhrases } from "@/hooks/useSavedPhrases";
-import { convertCataloguePhrase, removeSavedPhrase, storeSavedPhrase } from "@/stores/phrases";
 import { GAP } from "@/theme/tokens";
 
 import { CatalogueFilters, type Filters } from "./CatalogueFilters";
-import { PhraseRow } from "./PhraseRow";
-import { REGISTER_LABELS } from "./registerLabels";
+import { CatalogueRow } from "./CatalogueRow";
 
 const OFFLINE_MESSAGE = "The full phrasebook needs a connection. Your saved phrases work offline.";
 const ROW_HEIGHT = 84;
@@ -31,6 +28,9 @@ export function CatalogueList({ search, header, onOpen }: Props) {
   const savedPhrases = useSavedPhrases().data;
   const hasSubscription = useHasSubscription();
   const phrases = results.data?.pages.flatMap((page) => page.items) ?? [];
+  // A skeleton that stayed mounted below the last row would pulse unseen.
+  const isNextPagePending =
+    query.hasNextPage && (query.isFetchingNextPage || query.isPaused || query.isError);
   const isFiltered = Object.values(filters).some(Boolean);
 
   function loadNextPage() {
@@ -40,23 +40,11 @@ export function CatalogueList({ search, header, onOpen }: Props) {
   function renderRow(phrase: CataloguePhrase) {
     const savedPhrase = savedPhrases?.find(({ phraseId }) => phraseId === phrase.id);
     return (
-      <PhraseRow
+      <CatalogueRow
         phrase={phrase}
-        tag={REGISTER_LABELS[phrase.register].name}
-        isLocked={phrase.requiresSubscription && !hasSubscription}
-        onPress={() => onOpen(convertCataloguePhrase(phrase))}
-        trailing={
-          <IconButton
-            icon={savedPhrase ? "bookmark" : "bookmark-outline"}
-            label={savedPhrase ? `Remove ${phrase.jp} from saved` : `Save ${phrase.jp}`}
-            tone={savedPhrase ? "primary" : "neutral"}
-            onPress={() =>
-              void (savedPhrase
-                ? removeSavedPhrase(savedPhrase)
-                : storeSavedPhrase(convertCataloguePhrase(phrase)))
-            }
-          />
-        }
+        savedPhrase={savedPhrase}
+        hasSubscription={hasSubscription}
+        onOpen={onOpen}
       />
     );
   }
@@ -107,7 +95,7 @@ export function CatalogueList({ search, header, onOpen }: Props) {
         </>
       }
       ListEmptyComponent={emptyState}
-      ListFooterComponent={query.hasNextPage && phrases.length > 0 ? nextPageState : undefined}
+      ListFooterComponent={isNextPagePending && phrases.length > 0 ? nextPageState : undefined}
     />
   );
 }

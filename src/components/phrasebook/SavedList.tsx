@@ -3,16 +3,14 @@ import { useMemo, type ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { CardList } from "@/components/ui/CardList";
-import { IconButton } from "@/components/ui/IconButton";
 import { QueryView } from "@/components/ui/QueryView";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import type { SavedPhrase } from "@/data/operations/phrases";
 import { useHasSubscription } from "@/hooks/useHasSubscription";
 import { useSavedPhrases } from "@/hooks/useSavedPhrases";
-import { removeSavedPhrase } from "@/stores/phrases";
 import { createTextMatcher } from "@/utils/search";
 
-import { PhraseRow } from "./PhraseRow";
+import { SavedRow } from "./SavedRow";
 import { usePhrasePractice } from "./usePhrasePractice";
 
 /** About two minutes of speaking. */
@@ -21,6 +19,7 @@ const PRACTICE_PHRASE_COUNT = 5;
 type Props = { search: string; header: ReactNode; onOpen: (phrase: SavedPhrase) => void };
 
 function filterPhrases(phrases: SavedPhrase[], search: string): SavedPhrase[] {
+  if (search === "") return phrases;
   const isMatch = createTextMatcher(search);
   return phrases.filter(({ jp, reading, meaning, note, line }) =>
     isMatch({ text: jp, reading, romaji: line?.romaji ?? "", meaning: `${meaning} ${note ?? ""}` }),
@@ -36,30 +35,7 @@ export function SavedList({ search, header, onOpen }: Props) {
   const practiceLines = phrases.flatMap(({ line }) => line ?? []).slice(0, PRACTICE_PHRASE_COUNT);
 
   function renderRow(phrase: SavedPhrase) {
-    const action =
-      phrase.phraseId === null ? (
-        <IconButton
-          icon="pencil-outline"
-          label={`Edit ${phrase.jp}`}
-          onPress={() => navigation.navigate("PhraseEditor", { savedPhraseId: phrase.id })}
-        />
-      ) : (
-        <IconButton
-          icon="bookmark"
-          tone="primary"
-          label={`Remove ${phrase.jp} from saved`}
-          onPress={() => void removeSavedPhrase(phrase)}
-        />
-      );
-    return (
-      <PhraseRow
-        phrase={phrase}
-        tag={phrase.line ? undefined : "Waiting to sync"}
-        isLocked={phrase.requiresSubscription && !hasSubscription}
-        trailing={action}
-        onPress={() => onOpen(phrase)}
-      />
-    );
+    return <SavedRow phrase={phrase} hasSubscription={hasSubscription} onOpen={onOpen} />;
   }
 
   function renderEmptyState(allPhrases: SavedPhrase[]) {

@@ -273,6 +273,14 @@ describe("My deck", () => {
     await expectText("Due in 3 days");
   });
 
+  it("shows the cached due cards while its first page loads", async () => {
+    const pendingSearch = defineRoute("POST", "/review/cards/search", () => new Promise(() => {}));
+
+    await renderApp({ routes: [...createReviewRoutes([WATER]), pendingSearch], route: ["Deck"] });
+
+    await expectText("水（みず）");
+  });
+
   it.each([true, false])("searches the cards when isOnline is %s", async (isOnline) => {
     const { services } = await renderDeck([WATER, BOOK], ["Deck"]);
     await expectText("水（みず）");
