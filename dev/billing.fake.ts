@@ -1,4 +1,5 @@
-import { addDays, addMonths } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { addMonths } from "date-fns/addMonths";
 import { randomUUID } from "expo-crypto";
 
 import type { Plan } from "@/data/generated";

@@ -1,4 +1,6 @@
-import { addHours, differenceInCalendarDays, format } from "date-fns";
+import { addHours } from "date-fns/addHours";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
 
 import type { CardSchedule, GradeRequest } from "@/data/generated";
 

@@ -1,4 +1,4 @@
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 
 import type { IconName } from "@/components/ui/Icon";
 import type { EntitlementResponse } from "@/data/generated";

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { format, isThisYear } from "date-fns";
+import { format } from "date-fns/format";
+import { isThisYear } from "date-fns/isThisYear";
 
 import { countCompletedGoals, describeTurns } from "@/components/conversation/labels";
 import { ListRow } from "@/components/ui/ListRow";
