@@ -4,7 +4,7 @@ import { isEntitled } from "./entitlement";
 import { ApiError, NetworkError } from "./errors";
 import { getLesson, listUnits, type LessonResponse } from "./generated";
 import { entitlementQuery } from "./learner";
-import { readLessonFile } from "./lessonFiles";
+import { cacheLesson, readCachedLesson, readLessonFile } from "./lessonFiles";
 import { queryClient } from "./queryClient";
 
 /** Offline, a query first tries the downloads; if that fails, its retry pauses until reconnection. */
@@ -33,12 +33,19 @@ export async function loadLesson(lessonId: string, signal: AbortSignal): Promise
   const entitlement = queryClient.getQueryData(entitlementQuery.queryKey);
   const isOpen = summary && (!summary.requiresSubscription || isEntitled(entitlement, Date.now()));
   const downloadedLesson = isOpen ? await readLessonFile(lessonId) : null;
-  if (!downloadedLesson) return fetchLesson(lessonId, signal);
-  if (downloadedLesson.contentVersion === summary?.contentVersion) return downloadedLesson;
-  return fetchLesson(lessonId, signal).catch((error: unknown) => {
-    if (error instanceof ApiError && error.status < 500) throw error;
+  if (downloadedLesson && downloadedLesson.contentVersion === summary?.contentVersion)
     return downloadedLesson;
-  });
+  try {
+    const lesson = await fetchLesson(lessonId, signal);
+    void cacheLesson(lesson);
+    return lesson;
+  } catch (error) {
+    const isRefused = error instanceof ApiError && error.status < 500;
+    if (isRefused || !isOpen) throw error;
+    const storedLesson = downloadedLesson ?? (await readCachedLesson(lessonId));
+    if (!storedLesson) throw error;
+    return storedLesson;
+  }
 }
 
 export function createLessonQuery(lessonId: string) {

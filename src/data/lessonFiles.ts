@@ -1,3 +1,4 @@
+import type { FileStore } from "@/services/files";
 import { getServices } from "@/services/services";
 import { parseJson } from "@/storage/storedValue";
 
@@ -9,11 +10,27 @@ function getLessonPath(lessonId: string): string {
   return `lessons/${lessonId}.json`;
 }
 
-/** Resolves to null if the lesson is not downloaded, or if its file is unreadable or invalid. */
-export async function readLessonFile(lessonId: string): Promise<LessonResponse | null> {
-  const file = await getServices().documents.findFile(getLessonPath(lessonId));
+async function readLesson(store: FileStore, lessonId: string): Promise<LessonResponse | null> {
+  const file = await store.findFile(getLessonPath(lessonId));
   // iOS rejects when the bytes are not UTF-8.
   return file && parseJson(await file.blob.text().catch(() => null), zLessonResponse);
+}
+
+/** Resolves to null if the lesson is not downloaded, or if its file is unreadable or invalid. */
+export function readLessonFile(lessonId: string): Promise<LessonResponse | null> {
+  return readLesson(getServices().documents, lessonId);
+}
+
+/** Resolves to the lesson as it was last opened online, unless the system has emptied the cache. */
+export function readCachedLesson(lessonId: string): Promise<LessonResponse | null> {
+  return readLesson(getServices().cache, lessonId);
+}
+
+/** Never rejects, because a lesson must open on a full phone too. */
+export async function cacheLesson(lesson: LessonResponse): Promise<void> {
+  await getServices()
+    .cache.writeFile(getLessonPath(lesson.id), JSON.stringify(lesson))
+    .catch(() => {});
 }
 
 /** Resolves to the size of the file in bytes. */

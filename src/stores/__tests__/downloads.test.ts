@@ -187,6 +187,22 @@ describe("opening a download", () => {
   });
 });
 
+describe("a lesson that was opened without a download", () => {
+  it("opens again offline", async () => {
+    await loadLesson(LESSON.id, signal);
+    onlineManager.setOnline(false);
+
+    expect((await loadLesson(LESSON.id, signal)).title).toBe("Saying hello");
+  });
+
+  it("stays locked offline without a subscription", async () => {
+    await loadLesson(PAID_LESSON_ID, signal);
+    onlineManager.setOnline(false);
+
+    await expect(loadLesson(PAID_LESSON_ID, signal)).rejects.toThrow(NetworkError);
+  });
+});
+
 describe("automatic downloads", () => {
   it("does not fetch the next lesson again once the learner has removed it", async () => {
     await runAutomaticDownloads();
