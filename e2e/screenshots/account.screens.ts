@@ -1,6 +1,6 @@
 import { captureScreen } from "../support/capture";
 import { PASSWORD, readMailedCode, signIn } from "../support/learner";
-import { getButton } from "../support/lesson";
+import { getButton, getFeedbackPanel } from "../support/lesson";
 import { test } from "../support/test";
 
 async function openProgress(page) {
@@ -22,6 +22,16 @@ test("Progress and the weak-spot round", async ({ page }) => {
   await captureAt(page, "Try these again", "weak-spot");
   await getButton(page, /^Say \d sentences/).click();
   await getButton(page, "Hold to speak").waitFor();
+  await captureScreen(page, "speaking-round");
+  await getButton(page, "Can’t speak now").click();
+  const summary = page.getByText("Nicely done");
+  while (!(await summary.isVisible())) {
+    await page.getByLabel("Your answer").fill("はい");
+    await getButton(page, "Check").click();
+    await getButton(getFeedbackPanel(page), "Continue").click();
+    await getFeedbackPanel(page).waitFor({ state: "hidden" });
+  }
+  await captureScreen(page, "speaking-round-summary");
 });
 
 test("Progress without data", async ({ page, learner }) => {
@@ -43,11 +53,17 @@ test("Settings", async ({ page, context, learner }) => {
   await getButton(page, "Settings").click();
   await page.getByLabel("Daily reminder").click();
   await captureScreen(page, "settings");
+  await getButton(page, /Name/).click();
+  await captureScreen(page, "settings-name");
+  await page.keyboard.press("Escape");
   await getButton(page, /Level/).click();
   await captureScreen(page, "settings-level");
   await page.getByRole("radio", { name: "Beginner" }).click();
   await captureAt(page, "Restore purchases", "settings-subscription");
   await captureAt(page, "Privacy, credits and licences", "settings-data");
+  await getButton(page, /Delete my recordings/).click();
+  await captureScreen(page, "delete-recordings");
+  await page.keyboard.press("Escape");
   await getButton(page, /About/).click();
   await captureScreen(page, "about");
   await captureAt(page, "SwiftF0", "about-credits");
@@ -64,6 +80,23 @@ test("Settings", async ({ page, context, learner }) => {
   await page.getByLabel("Daily reminder").click();
   await getButton(page, /Sign out/).click();
   await captureScreen(page, "sign-out-warning");
+});
+
+test("a change that the server refuses", async ({ page, learner }) => {
+  await signIn(page, learner.email);
+  await getButton(page, "Settings").click();
+  await page.route("**/profile", (route) =>
+    route.request().method() === "GET"
+      ? route.continue()
+      : route.fulfill({
+          status: 422,
+          json: { code: "invalid_input", message: "That time isn’t valid." },
+        }),
+  );
+  await page.getByLabel("Daily reminder").click();
+  await captureAt(page, "See why", "sync-rejected");
+  await getButton(page, /See why/).click();
+  await captureScreen(page, "sync-rejected-details");
 });
 
 test("the password offer", async ({ page, learner }) => {

@@ -17,9 +17,18 @@ test("a role-play from the Talk tab to its summary", async ({ page, context, lea
     .click();
   await captureScreen(page, "talk-scenario-locked");
   await page.keyboard.press("Escape");
+  await getButton(page, "Summaries").click();
+  await page.getByText("No summaries yet").waitFor();
+  await captureScreen(page, "talk-history-empty");
+  await getButton(page, "Choose a conversation").click();
 
   await startFirstScenario(page);
   await captureScreen(page, "conversation-opening");
+  await getButton(page, /名前/).first().click();
+  await getButton(page, "Add to deck").waitFor();
+  await captureScreen(page, "conversation-lookup");
+  await page.keyboard.press("Escape");
+  await page.getByRole("dialog").waitFor({ state: "hidden" });
   await context.setOffline(true);
   await recordClip(page, "konnichiwa.flac");
   await page.getByText("recording saved").waitFor();
@@ -42,6 +51,7 @@ test("a role-play from the Talk tab to its summary", async ({ page, context, lea
   await captureScreen(page, "conversation-correction");
 
   await getButton(page, "End session").click();
+  await captureScreen(page, "conversation-end");
   await getButton(page, "End and see summary").click();
   await page.getByText("Phrases to save").waitFor();
   await captureScreen(page, "conversation-summary");

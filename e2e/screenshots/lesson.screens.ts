@@ -61,4 +61,10 @@ test("every state of the feedback panel", async ({ page, context, learner }) => 
   await captureScreen(page, "feedback-failed");
   await context.setOffline(true);
   await captureScreen(page, "feedback-offline");
+  await getButton(getFeedbackPanel(page), "Continue").click();
+  await getButton(page, "Close").click();
+  await page.unroute("**/attempts");
+  await context.setOffline(false);
+  await page.getByText("Your feedback is ready").waitFor();
+  await captureScreen(page, "today-feedback-ready");
 });

@@ -29,6 +29,9 @@ test("dictionary", async ({ page, context }) => {
   await captureScreen(page, "dictionary-entry-added");
   await page.keyboard.press("Escape");
 
+  await searchField.fill("qqqq");
+  await page.getByText("No match").waitFor();
+  await captureScreen(page, "dictionary-no-match");
   await page.route(SEARCH_URL, (route) =>
     route.fulfill({ json: { isImported: false, matches: [] } }),
   );
@@ -43,6 +46,9 @@ test("dictionary", async ({ page, context }) => {
 
 test("phrasebook", async ({ page }) => {
   await page.getByRole("button", { name: /^Phrasebook/ }).click();
+  await page.getByRole("radio", { name: "Saved" }).click();
+  await captureScreen(page, "phrasebook-saved-empty");
+  await page.getByRole("radio", { name: "All phrases" }).click();
   await page
     .getByRole("button", { name: /^Save / })
     .first()

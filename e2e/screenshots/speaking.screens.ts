@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import { subDays } from "date-fns/subDays";
+
 import { captureScreen } from "../support/capture";
 import { signIn } from "../support/learner";
 import {
@@ -15,6 +17,16 @@ import { test } from "../support/test";
 async function resumeLesson(learner, lesson, stepIndex: number) {
   const progress = { lessonId: lesson.id, state: "in_progress", stepIndex };
   await learner.callApi("PUT", "/progress", { ...progress, updatedAt: new Date().toISOString() });
+}
+
+function createStepEvent(time: Date) {
+  return {
+    id: randomUUID(),
+    eventType: "step",
+    durationSeconds: 120,
+    occurredAt: time.toISOString(),
+    timezone: "UTC",
+  };
 }
 
 test("a speak step while recording, and after silence or noise", async ({ page, learner }) => {
@@ -58,16 +70,41 @@ test("confirming the transcript of an unexpected answer", async ({ page, learner
   await captureScreen(page, "feedback-confirm-transcript");
 });
 
+test("a missed quiz question, and the player's options", async ({ page, learner }) => {
+  const lesson = await fetchFirstLesson(learner);
+  const stepIndex = lesson.steps.findIndex(({ type }) => type === "quiz");
+  const { choices, answerIndex } = lesson.steps[stepIndex];
+  await resumeLesson(learner, lesson, stepIndex);
+  await signIn(page, learner.email);
+  await openNextLesson(page);
+  await getButton(page, choices[(answerIndex + 1) % choices.length]).click();
+  await captureScreen(page, "lesson-quiz-missed");
+  await getButton(page, "Text and audio").click();
+  await captureScreen(page, "lesson-options");
+});
+
+test("finishing a unit on the seventh day of a streak", async ({ page, learner }) => {
+  const [{ lessons }] = await learner.callApi("GET", "/catalogue/units");
+  for (const { id, stepCount } of lessons.slice(0, -1)) {
+    const progress = { lessonId: id, state: "completed", stepIndex: stepCount };
+    await learner.callApi("PUT", "/progress", progress);
+  }
+  await resumeLesson(learner, lessons.at(-1), lessons.at(-1).stepCount - 1);
+  const events = [1, 2, 3, 4, 5, 6].map((dayCount) =>
+    createStepEvent(subDays(new Date(), dayCount)),
+  );
+  await learner.callApi("POST", "/practice-events", { events });
+  await signIn(page, learner.email);
+  await openNextLesson(page);
+  await getButton(page, "Continue").click();
+  await page.getByText("7-day streak").waitFor();
+  await captureScreen(page, "lesson-summary-unit");
+});
+
 test("reaching the daily goal", async ({ page, learner }) => {
   const lesson = await fetchFirstLesson(learner);
   await resumeLesson(learner, lesson, lesson.steps.length - 1);
-  const events = Array.from({ length: 5 }, () => ({
-    id: randomUUID(),
-    eventType: "step",
-    durationSeconds: 120,
-    occurredAt: new Date().toISOString(),
-    timezone: "UTC",
-  }));
+  const events = Array.from({ length: 5 }, () => createStepEvent(new Date()));
   await learner.callApi("POST", "/practice-events", { events });
   await signIn(page, learner.email);
   await openNextLesson(page);

@@ -1,5 +1,5 @@
 import { captureScreen } from "../support/capture";
-import { createEmail, PASSWORD, signIn } from "../support/learner";
+import { createEmail, createLearner, PASSWORD, runCommand, signIn } from "../support/learner";
 import { getButton } from "../support/lesson";
 import { test } from "../support/test";
 
@@ -28,6 +28,31 @@ test("welcome, Onboarding and Today", async ({ page, context }) => {
   await captureScreen(page, "today-empty");
   await context.setOffline(true);
   await captureScreen(page, "today-offline");
+});
+
+test("signing in with a wrong password", async ({ page, learner }) => {
+  await page.goto("/");
+  await getButton(page, "I already have an account").click({ timeout: 90_000 });
+  await page.getByLabel("E-mail", { exact: true }).fill(learner.email);
+  await page.getByLabel("Password", { exact: true }).fill(`not ${PASSWORD}`);
+  await getButton(page, "Sign in").click();
+  await page.getByRole("alert").waitFor();
+  await captureScreen(page, "welcome-wrong-password");
+});
+
+test("Today after the last lesson", async ({ page }) => {
+  const learner = await createLearner({ level: "advanced" });
+  await runCommand("entitlement", "grant", learner.email);
+  const units = await learner.callApi("GET", "/catalogue/units");
+  for (const { lessons } of units.filter(({ level }) => level === "advanced")) {
+    for (const { id, stepCount } of lessons) {
+      const progress = { lessonId: id, state: "completed", stepIndex: stepCount };
+      await learner.callApi("PUT", "/progress", progress);
+    }
+  }
+  await signIn(page, learner.email);
+  await getButton(page, "Review due words").waitFor();
+  await captureScreen(page, "today-course-finished");
 });
 
 test("Today while loading and after an error", async ({ page, learner }) => {

@@ -55,7 +55,9 @@ test.describe("with a finished lesson", () => {
       if (await revealButton.isVisible()) await revealButton.click();
     }
     await captureScreen(page, "drill-summary");
-    await pressButtons(page, "Done", "My deck");
+    await pressButtons(page, "Done");
+    await captureScreen(page, "study-caught-up");
+    await pressButtons(page, "My deck");
     await captureScreen(page, "deck");
     await pressButtons(page, /注文（/);
     await captureScreen(page, "deck-card");
