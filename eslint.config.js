@@ -9,10 +9,13 @@ function restrictImports(files, directories) {
     ...["dev", ...directories].map((directory) => `**/${directory}/*`),
     "!@/data/generated",
   ];
+  const paths = [
+    { name: "date-fns", message: "Import date-fns/NAME: Metro bundles the whole index." },
+  ];
   return {
     files,
     ignores: ["**/__tests__/**"],
-    rules: { "no-restricted-imports": ["error", { patterns: [{ group }] }] },
+    rules: { "no-restricted-imports": ["error", { paths, patterns: [{ group }] }] },
   };
 }
 
