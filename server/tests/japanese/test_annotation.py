@@ -4,7 +4,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from hanaseba.japanese.annotation import annotate_text
+from hanaseba.japanese.annotation import annotate_pattern, annotate_text
 from hanaseba.japanese.romaji import convert_kana_to_romaji
 
 WORDS = [
@@ -61,6 +61,7 @@ def test_furigana_covers_only_what_needs_a_reading(text, reading, expected):
         ("こんにちは", "konnichiwa"),
         ("学校へ", "gakkō e"),
         ("禁煙", "kin'en"),
+        ("三十分かかります", "sanjuppun kakarimasu"),
         ("どうも、皆様", "dōmo, minasama"),
         ("お母さん", "okāsan"),
         ("でも、日本ではなんか高い", "demo, nihon de wa nanka takai"),
@@ -101,6 +102,18 @@ def test_inflected_word_has_one_lemma():
 
 def test_empty_text_has_no_phrases():
     assert annotate_text("").phrases == []
+
+
+@pytest.mark.parametrize(
+    ("pattern", "expected"),
+    [
+        ("お〜いたします", "o ~ itashimasu"),
+        ("どっちが〜ですか", "dotchi ga ~ desu ka"),
+        ("〜、いいですか", "~, ii desu ka"),
+    ],
+)
+def test_pattern_keeps_its_gap_in_romaji(pattern, expected):
+    assert annotate_pattern(pattern).romaji == expected
 
 
 def test_threads_annotate_independently():

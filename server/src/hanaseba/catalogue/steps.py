@@ -14,7 +14,7 @@ from hanaseba.catalogue.schemas import (
     Step,
     VocabStep,
 )
-from hanaseba.japanese.annotation import annotate_text
+from hanaseba.japanese.annotation import annotate_pattern
 from hanaseba.speech.analysis import SpeechTarget
 
 AuthoredSpeakStep = content.RepeatStep | content.RespondStep
@@ -56,7 +56,7 @@ def _list_answers(step: AuthoredSpeakStep) -> list[content.Line]:
 
 
 def _build_grammar_step(step_id: UUID, step: content.GrammarStep, lines: LineBuilder) -> Step:
-    pattern = annotate_text(step.pattern, step.pattern_reading)
+    pattern = annotate_pattern(step.pattern, step.pattern_reading)
     return GrammarStep(
         type="grammar",
         id=step_id,

@@ -1,5 +1,6 @@
 """Furigana, romaji and phrase boundaries of a text, in the form that the app renders."""
 
+import re
 from collections.abc import Sequence
 
 from hanaseba.japanese.alignment import Run, align_furigana
@@ -25,6 +26,14 @@ def annotate_text(text: str, reading: str | None = None) -> AnnotatedText:
         romaji=convert_to_romaji(utterance),
         phrases=annotate_words(utterance.words, is_authored=bool(reading)),
     )
+
+
+def annotate_pattern(text: str, reading: str | None = None) -> AnnotatedText:
+    """Annotate a grammar pattern, whose 〜 is a gap: in a sentence it lengthens a vowel."""
+    utterance = build_utterance(text.replace("〜", "…"), reading and reading.replace("〜", "…"))
+    romaji = re.sub(r" ?\.\.\. ?", " ~ ", convert_to_romaji(utterance))
+    romaji = re.sub(r" (?=[,.?!])", "", romaji).strip()
+    return annotate_text(text, reading).model_copy(update={"romaji": romaji})
 
 
 def annotate_words(words: Sequence[Word], *, is_authored: bool) -> list[TextPhrase]:

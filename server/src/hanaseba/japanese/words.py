@@ -107,7 +107,9 @@ def _merge_numbers(text: str, tokens: Sequence[Token]) -> list[Token]:
         is_counter = token.part_of_speech == "接尾辞" or not _COUNTER_TAGS.isdisjoint(
             token.part_of_speech_details
         )
-        if token.start_offset in offsets_in_numbers or (follows_numeral and is_counter):
+        # The tokenizer takes the end of 三十分 for the adverb じゅうぶん.
+        is_number_end = is_counter or token.surface == "十分"
+        if token.start_offset in offsets_in_numbers or (follows_numeral and is_number_end):
             first = merged.pop()
             token = replace(
                 token,
