@@ -94,3 +94,14 @@ def test_adjective_or_copula_is_corrected(text, expected_correction, expected_co
 )
 def test_link_between_words_is_corrected(text, expected_correction, expected_code):
     assert get_outcome(text, None) == (expected_correction, [expected_code])
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_correction", "expected_code"),
+    [
+        ("寿司が好きけど、高い", "寿司が好きだけど、高い", "copula"),
+        ("自然が多いの町です", "自然が多い町です", "noun_modifier"),
+    ],
+)
+def test_adjective_that_ends_a_clause_is_joined_correctly(text, expected_correction, expected_code):
+    assert get_outcome(text, None) == (expected_correction, [expected_code])

@@ -16,6 +16,8 @@ from tests.grammar.outcomes import get_outcome
         ("公園にサッカーをしました", "公園でサッカーをしました", "place_particle"),
         ("九時から五時までに働きます", "九時から五時まで働きます", "time_particle"),
         ("大阪で住む", "大阪に住む", "place_particle"),
+        ("おおさかですむ", "おおさかにすむ", "place_particle"),
+        ("とうきょうですみます", "とうきょうにすみます", "place_particle"),
         ("部屋で猫がいます", "部屋に猫がいます", "place_particle"),
         ("公園に祭りがあります", "公園で祭りがあります", "place_particle"),
         ("寿司を好きです", "寿司が好きです", "preference_particle"),

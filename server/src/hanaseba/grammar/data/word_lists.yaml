@@ -105,7 +105,7 @@ appetites: 腹 お腹 おなか 喉
 homes: 家 うち 部屋
 streets: 道 角 道路 廊下
 questions: 質問
-plans: 予定 計画 時間 約束
+plans: 予定 計画 時間 約束 住所 予約 日程
 personal_details: 名前 趣味
 
 # Times

@@ -112,9 +112,11 @@ def find_doubled_copula(word: Word) -> Finding | None:
 
 def find_wrong_copula_before_conjunction(word: Word) -> Finding | None:
     """暇から → 暇だから, and 雨だので → 雨なので."""
-    if not (word.needs_na or word.is_noun):
+    # Sudachi reads the 好き of 好きけど as the verb 好く.
+    is_adjective = word.needs_na or (word.surface == "好き" and word.next.surface == "けど")
+    if not (is_adjective or word.is_noun):
         return None
-    is_predicate = word.needs_na or (
+    is_predicate = is_adjective or (
         word.is_in("predicate_nouns") and word.previous.previous.is_in("relative_times")
     )
     is_known = is_predicate or word.is_in("predicate_nouns", "people")

@@ -103,7 +103,11 @@ def find_extra_link_before_noun(word: Word) -> Finding | None:
     if link.surface != "の" and not (link.surface == "な" and word.is_i_adjective):
         return None
     is_comparison = link.text_after.startswith(("方が", "ほうが")) and word.is_verb
-    if not (is_comparison or _is_described_noun(noun)) or word.is_in("adjectives_used_as_nouns"):
+    # After its subject, 多い ends a clause: 自然が多い町. Alone, it would need 多くの.
+    is_exempt = word.is_in("adjectives_used_as_nouns") and not (
+        word.has_lemma("多い") and word.previous.is_particle_of("が") and is_concrete_noun(noun)
+    )
+    if not (is_comparison or _is_described_noun(noun)) or is_exempt:
         return None
     if word.has_lemma("言う") and word.previous.has_lemma("そう", "こう", "ああ"):
         return None

@@ -24,6 +24,7 @@ from hanaseba.japanese.conjugation import Form
 _CLOCK_PATTERN = re.compile("([0-9一二三四五六七八九十何]時半?|曜日)$")
 _DURATION_PATTERN = re.compile("[0-9一二三四五六七八九十](時間|週間|年間|日間|分間)$")
 _RANGE_PATTERN = re.compile("から.{2,5}まで$")
+_RESIDENCE_PATTERN = re.compile("で[す済](む|みま[すし]|んでい?[るま])")
 _DOUBLED_PARTICLES = {
     "をも": "も",
     "がも": "も",
@@ -59,6 +60,14 @@ def find_wrong_verb_particle(word: Word) -> Finding | None:
         note = pattern.note.format(verb=verb.lemma if verb.is_verb else verb.surface + "する")
         return replace_particle(pattern.issue_code, word, pattern.correct_particle, note)
     return None
+
+
+def find_de_for_residence(word: Word) -> Finding | None:
+    """おおさかですむ → おおさかにすむ. In kana, the verb is otherwise read as 済む."""
+    if "地名" not in word.tags or not _RESIDENCE_PATTERN.match(word.text_after):
+        return None
+    note = "The place that goes with 住む takes に."
+    return Finding(IssueCode.PLACE_PARTICLE, word.start, word.end + 1, word.surface + "に", note)
 
 
 def find_de_for_existence(word: Word) -> Finding | None:
@@ -271,6 +280,7 @@ def _has_other_governor(particle: Word, verb: Word) -> bool:
 RULES = (
     find_doubled_particle,
     find_wrong_verb_particle,
+    find_de_for_residence,
     find_de_for_existence,
     find_ni_for_event,
     find_ni_after_relative_time,
