@@ -6,7 +6,7 @@ unit: health
 level: intermediate
 register: polite
 voice: male
-goals: { symptom: Describe the symptoms, onset: Say when it began, medicine: Settle the medicine }
+goals: { symptom: Describe the symptoms, onset: Say when it began, medicine: Get the right medicine }
 opening: どうぞ、おかけください。 | Please, have a seat.
 words:
   symptom: { 熱: a fever, 咳/せき: a cough, 鼻水: a runny nose, 頭痛: a headache, 腹痛: stomach ache, 吐き気: nausea, めまい: dizziness, 寒気《さむけ》: chills, 下痢: diarrhoea, くしゃみ: sneezing }
@@ -58,7 +58,7 @@ states:
       - いいえ、特にありません。 | No, none.
       - ペニシリンのアレルギーがあります。 | I'm allergic to penicillin.
     replies:
-      - when: edible $drink $animal -edible+-食べる -$drink+-飲む $thing+!$month+!$day+!$past_day+!$duration+!$time
+      - when: edible $drink $animal -edible+-食べる -$drink+-飲む $thing+!question+!$month+!$day+!$past_day+!$duration+!$time
         say: $itですね。それに気をつけて選びます。 | $it. I'll bear that in mind.
       - when: 花粉 花粉症
         say: 花粉症ですね。それに気をつけて選びます。 | Hay fever. I'll bear that in mind.
@@ -84,6 +84,8 @@ states:
         goal: medicine
         say: では、眠くならない薬にしましょう。食後に飲んでください。お大事に。 | Then I'll give you a non-drowsy one. Take it after meals. Get well soon.
 anytime:
+  - when: 副作用
+    say: 少し眠くなることがあります。 | It can make you a little drowsy.
   - when: 仕事+question 学校+question
     say: 2、3日は休んだほうがいいですね。 | You'd better take two or three days off.
   - when: いつ+飲む 何回

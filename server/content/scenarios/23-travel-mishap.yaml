@@ -6,7 +6,7 @@ unit: telling-stories
 level: advanced
 register: casual
 voice: male
-goals: { scene: Set the scene, trouble: Tell what went wrong, ending: Land the ending }
+goals: { scene: Set the scene, trouble: Tell what went wrong, ending: Say how it ended }
 opening: この前、旅行で大変な目にあったんだって？ | I hear you had a nightmare on your trip.
 states:
   scene:

@@ -136,7 +136,7 @@ def test_noun_of_an_unrelated_remark_is_not_a_thing(create_matcher, text):
 
 
 @pytest.mark.parametrize(
-    "text", ["キッシュです", "母が焼いたキッシュが好き", "よくキッシュを焼きます"]
+    "text", ["キッシュです", "母が毎週焼いてくれたキッシュが一番好きです", "よくキッシュを焼きます"]
 )
 def test_noun_in_an_answer_is_a_thing(create_matcher, text):
     captures = create_matcher(text, "好きな食べ物は何ですか。").match_pattern("$thing")
@@ -146,3 +146,12 @@ def test_noun_in_an_answer_is_a_thing(create_matcher, text):
 @pytest.mark.parametrize("name", ["Nguyen Van An", "O'Connor", "José García"])
 def test_name_in_latin_letters_is_taken_whole(create_matcher, name):
     assert create_matcher(f"{name}と申します").match_pattern("$name")["it"].jp == name
+
+
+def test_subject_of_a_question_is_not_a_statement(create_matcher):
+    statements = create_matcher("政治についてどう思いますか").select_clauses(is_question=False)
+    assert statements.message.clauses == ()
+
+
+def test_object_is_not_the_answer_to_a_question_about_a_place(create_matcher):
+    assert not create_matcher("砂糖を入れます", "今、どこに住んでいますか。").matches("$thing")

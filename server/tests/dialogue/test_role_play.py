@@ -77,6 +77,11 @@ def test_date_is_not_an_allergy(play_scenario, text):
     assert reply.state["state_name"] == "allergy"
 
 
+def test_question_to_the_doctor_is_not_an_allergy(play_scenario):
+    lines = "熱があります", "昨日からです", "はい", "副作用はありませんか"
+    assert play_scenario("at-the-clinic", *lines)[-1].jp.startswith("少し眠くなることがあります。")
+
+
 def test_food_that_cannot_be_eaten_is_an_allergy(play_scenario):
     lines = "熱があります", "昨日からです", "はい", "薬は大丈夫ですが、えびが食べられません"
     assert play_scenario("at-the-clinic", *lines)[-1].jp.startswith("えびですね。")
@@ -96,3 +101,15 @@ def test_refusing_one_of_two_offers_does_not_end_the_call(play_scenario):
     assert not play_scenario("phone-reservation", "金曜日の7時に4人", "カウンターはちょっと…")[
         -1
     ].is_over
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "予報によると、週末の天気は荒れるみたいなんです",
+        "最近は忙しくて、映画館にも全然行けていません",
+    ],
+)
+def test_long_unrelated_remark_is_not_an_answer(play_scenario, text):
+    reply = play_scenario("at-the-clinic", "熱があります", "昨日からです", "はい", text)[-1]
+    assert reply.state["state_name"] == "allergy"

@@ -100,6 +100,10 @@ class Message:
         return any(clause.is_question for clause in self.clauses)
 
     @property
+    def has_negation(self) -> bool:
+        return any(clause.negation_ends for clause in self.clauses)
+
+    @property
     def is_long(self) -> bool:
         return sum(c.end - c.start for c in self.clauses) >= _LONG_MESSAGE_KANA_COUNT
 
@@ -153,7 +157,8 @@ def _starts_clause(clause: list[Token], previous: Token, current: Token) -> bool
             clause[-2].part_of_speech in {*_PREDICATES, "感動詞"}
             or clause[-2].part_of_speech_details[0] in {"接続助詞", "終助詞"}
         )
-    if current.part_of_speech in _FUNCTION_WORDS:
+    is_after_ni_tsuite = "".join(token.surface for token in clause[-3:]).endswith("について")
+    if current.part_of_speech in _FUNCTION_WORDS or is_after_ni_tsuite:
         return False
     if current.part_of_speech_details[0] == "非自立可能":
         return previous.surface == "けど"

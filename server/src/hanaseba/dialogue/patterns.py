@@ -11,7 +11,7 @@ from hanaseba.dialogue.keywords import Span, compile_keyword, find_keyword
 from hanaseba.dialogue.lines import Line, join_lines
 from hanaseba.dialogue.message import Clause, Message
 from hanaseba.dialogue.questions import find_predicate, is_polar_question
-from hanaseba.dialogue.relevance import Vocabulary, is_off_topic
+from hanaseba.dialogue.relevance import Vocabulary, is_off_topic, is_unrelated_remark
 from hanaseba.dialogue.slots import Mention
 
 Captures = dict[str, Line]
@@ -173,7 +173,9 @@ class Matcher:
         if name == "question":
             return self.message.has_question
         if name == "negative":
-            return any(clause.negation_ends for clause in self.message.clauses)
+            return self.message.has_negation and not is_unrelated_remark(
+                self.message, self.vocabulary
+            )
         if name == "long":
             return self.message.is_long
         if name == "reason":
@@ -183,7 +185,7 @@ class Matcher:
         if name == "past":
             return self.message.has_form("た")
         if name == "wish":
-            return self.message.has_form("たい") and not self._has_built_in_intent("negative")
+            return self.message.has_form("たい") and not self.message.has_negation
         return self.select_clauses(is_question=False)._has_question_predicate()
 
     def _has_question_predicate(self) -> bool:

@@ -5,11 +5,16 @@ import re
 from hanaseba.japanese.tokenizer import tokenize_text
 
 _CHOICES = re.compile("どっち|どちらが|？.+？$|か[、。].+か。$")
+_PLACE_INTERROGATIVE = re.compile("どこ|どちら(?:から|まで)|出身")
 _INTERROGATIVE = re.compile("どちら|どんな|どこ|どの|どう|いつ[^もか]|誰[とが]|何[^かも]|は？$")
 
 
 def offers_choices(question: str) -> bool:
     return _CHOICES.search(question) is not None
+
+
+def asks_for_place(question: str) -> bool:
+    return _PLACE_INTERROGATIVE.search(question) is not None
 
 
 def asks_about_past(question: str) -> bool:

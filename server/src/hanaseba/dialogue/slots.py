@@ -8,13 +8,12 @@ from hanaseba.dialogue.lines import Line, parse_japanese
 from hanaseba.dialogue.message import Message
 from hanaseba.dialogue.open_slots import describe_noun, find_name, find_nouns
 from hanaseba.dialogue.quantities import QUANTITY_SLOT_NAMES, find_quantities
-from hanaseba.dialogue.questions import asks_about_past, offers_choices
-from hanaseba.dialogue.relevance import Vocabulary, find_unrelated_predicate
+from hanaseba.dialogue.questions import offers_choices
+from hanaseba.dialogue.relevance import Vocabulary, is_possible_answer
 from hanaseba.dialogue.scripts import WordClasses
 from hanaseba.japanese.tokenizer import tokenize_text
 
 BUILT_IN_SLOT_NAMES = QUANTITY_SLOT_NAMES | {"name", "thing"}
-_PAST_ENDING = re.compile("(?:まし|ちゃっ)?た(?![いくかりら])")
 _COUNT_CONNECTOR = re.compile("[をおはもが、]?")
 
 
@@ -56,7 +55,7 @@ def find_mentions(
     mentions += [
         thing
         for thing in _find_things(message, listed_words, quantities, question)
-        if _is_in_answer_position(thing.span, message, question, vocabulary)
+        if is_possible_answer(thing.span, message, question, vocabulary)
     ]
     name = find_name(message)
     if name and not any(mention.value.jp == name.jp for mention in listed_words):
@@ -125,28 +124,6 @@ def _find_things(
         and not any(_has_overlap(quantity.span, span) for quantity in quantities)
         and not any(_is_listed(span, word.span) for word in listed_words)
     ]
-
-
-def _is_in_answer_position(
-    span: Span, message: Message, question: str, vocabulary: Vocabulary
-) -> bool:
-    """False for the subject of a reason (部屋が狭いから) or of an unrelated predicate (猫が鳴く),
-    for a topic (誕生日は3月です), and for any noun of an unrelated event (車を買いました).
-    """
-    clause = message.find_clause(span.start)
-    if clause is None:
-        return False
-    following = message.list_morphemes(span.end, clause.end)
-    particle = message.sounds[span.end : span.end + 1]
-    predicate = find_unrelated_predicate(following, vocabulary)
-    if predicate and _PAST_ENDING.match(message.sounds, predicate.end):
-        return asks_about_past(question) and particle != "が"
-    if particle == "は" and any(
-        m.token.part_of_speech == "名詞" and m.token.normalised_form not in vocabulary
-        for m in following
-    ):
-        return False
-    return particle not in {"が", "は"} or not (predicate or clause.is_reason)
 
 
 def _has_overlap(span: Span, other_span: Span) -> bool:
