@@ -1,7 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { AudioButton } from "@/components/ui/AudioButton";
+import { IconButton } from "@/components/ui/IconButton";
 import { JapaneseText } from "@/components/ui/JapaneseText";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Line } from "@/data/generated";
@@ -17,6 +19,7 @@ const MAXIMUM_WIDTH_RATIO = 0.8;
 /** One scrolling row, so that the last correction and reply stay on the screen. */
 export function HintList({ hints, onSelect }: Props) {
   const { colors } = useAppTheme();
+  const navigation = useNavigation();
   const isShortScreen = useIsShortScreen();
   const maxWidth = useWindowDimensions().width * MAXIMUM_WIDTH_RATIO;
   return (
@@ -34,6 +37,15 @@ export function HintList({ hints, onSelect }: Props) {
         style={styles.scroller}
         contentContainerStyle={styles.hints}
       >
+        <View style={styles.lookup}>
+          <IconButton
+            icon="book-search-outline"
+            label="Look up a word"
+            variant="tonal"
+            tone="primary"
+            onPress={() => navigation.navigate("Dictionary", {})}
+          />
+        </View>
         {hints.map((hint) => (
           <View
             key={hint.audioKey}
@@ -66,6 +78,7 @@ const styles = StyleSheet.create({
   section: { marginTop: "auto", gap: 8 },
   scroller: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
   hints: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
+  lookup: { justifyContent: "center" },
   hint: {
     flexDirection: "row",
     alignItems: "center",

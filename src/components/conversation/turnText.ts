@@ -5,6 +5,8 @@ const LATIN_WORD = /([a-zà-öø-ž][a-zà-öø-ž0-9'’-]*)/i;
 const NON_ROMAJI_LETTER = /[lqvx]|c(?!h)|[tw]h|[^a-zāīūēōâîûêô0-9'’-]/i;
 /** Nguyen, WiFi and N3 convert to kana, but no Japanese word is written like them. */
 const FOREIGN_SPELLING = /^N[^aiueoy]|^[A-Z].*(ye|[A-Z0-9])/;
+/** With one of these, a sentence is Japanese despite a loan: "coffee ga suki desu". */
+const ROMAJI_GRAMMAR = /\b(wa|ga|wo|kudasai)\b|(desu|masu|mashita|masen)\b/;
 const CAPITAL = /^[A-ZÀ-Þ]/;
 const FOLLOWS_NAME = /^\s*((desu|da|de|e|ga|kara|ni|o|san|to|wa)\b|[A-Z])/;
 /** An IME reads this hyphen as a long vowel. */
@@ -35,6 +37,9 @@ export function convertTurnText(input: string): string {
   if (!containsRomaji(input)) return input.trim();
   const text = input.normalize("NFKC").trim();
   const hasJapanese = JAPANESE_CHARACTER.test(text);
+  const words = text.match(new RegExp(LATIN_WORD, "gi")) ?? [];
+  const isMostlyRomaji = words.filter(isRomaji).length > words.length / 2;
+  const allowsLoans = hasJapanese || (isMostlyRomaji && ROMAJI_GRAMMAR.test(text));
   const hasLowercase = /[a-z]/.test(text);
   // Splitting on a capture group puts the words at the odd indexes.
   const parts = text.replace(HONORIFIC_HYPHEN, " ").split(LATIN_WORD);
@@ -50,7 +55,7 @@ export function convertTurnText(input: string): string {
       continue;
     }
     const textAfter = parts.slice(index + 1, index + 3).join("");
-    if (!hasJapanese && !isName(part, convertedText + pendingText, textAfter)) return text;
+    if (!allowsLoans && !isName(part, convertedText + pendingText, textAfter)) return text;
     convertedText += (followsName ? " " : convertBetweenNames(pendingText)) + part;
     pendingText = "";
   }

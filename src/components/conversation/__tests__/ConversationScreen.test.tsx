@@ -57,6 +57,8 @@ it.each([
   ["watashi wa Alex desu", "わたしはAlexです"],
   ["Sam wa gakusei desu", "Samはがくせいです"],
   ["Nguyen Van An to moushimasu", "Nguyen Van Anともうします"],
+  ["chocolate ga suki desu", "chocolateがすきです"],
+  ["What does desu mean?", "What does desu mean?"],
   ["José desu", "Joséです"],
   ["N3 o ukemasu", "N3をうけます"],
   ["satou-san no shumi wa?", "さとうさんのしゅみは？"],
@@ -139,6 +141,15 @@ it("requests the translation when it is first shown", async () => {
   await pressButton("Show translation");
 
   expect(await screen.findByText("What's your name?")).toBeOnTheScreen();
+});
+
+it("opens the dictionary from the hints", async () => {
+  await renderConversation();
+  await pressButton("Show hints");
+
+  await pressButton("Look up a word");
+
+  expect(await screen.findByLabelText("Search the dictionary")).toBeOnTheScreen();
 });
 
 it("puts a tapped hint in the reply", async () => {
