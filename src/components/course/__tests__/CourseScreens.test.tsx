@@ -231,3 +231,11 @@ describe("Listen hands-free", () => {
     expect(await screen.findByText("Line 1 of 3 · 1 of 2 lessons")).toBeOnTheScreen();
   });
 });
+
+describe("Today", () => {
+  it("greets a beginner in romaji", async () => {
+    await renderApp();
+
+    expect(await screen.findByText(/^(Ohayō|Konnichiwa|Konbanwa)/)).toBeOnTheScreen();
+  });
+});
