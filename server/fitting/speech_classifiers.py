@@ -15,7 +15,7 @@ from sklearn.neural_network import MLPClassifier
 
 from fitting.speech_examples import Example, Trial
 from hanaseba.speech.candidates import Family
-from hanaseba.speech.classifier import Classifier
+from hanaseba.speech.classifier import MAX_WORD_MORA_COUNT, Classifier
 from hanaseba.speech.edits import EditKind
 
 # The share of correct sentences that each family may flag. Together they stay under 8%, and the
@@ -27,6 +27,9 @@ _FALSE_ALARM_RATES = {
     Family.SHORTENED_VOWEL: 0.014,
     Family.LENGTHENED_VOWEL: 0.012,
 }
+# A word gets a lower threshold than a sentence where that flags no more than this share of
+# correct words. Only a dropped っ, which few words allow, is that far below its budget.
+_WORD_FALSE_ALARM_RATE = 0.001
 # False alarms are budgeted by the recording, so a short one can afford a lower threshold, and
 # weighting its correct morae less gives it one.
 _TYPICAL_MORA_COUNT = 20
@@ -88,13 +91,20 @@ def fit_family(family: Family, trials: Sequence[Trial]) -> FittedFamily:
     np.maximum.at(confidences, trial_indices, held_out_outputs)
     reference = confidences[[is_reference(trial) for trial in trials]]
     threshold = float(np.quantile(reference, 1 - _FALSE_ALARM_RATES[family], method="higher"))
+    is_word = np.array([_is_word(trial) for trial in trials])
+    is_correct = np.array([not trial.slip_kind for trial in trials])
+    word_reference = confidences[is_word & is_correct]
+    word_bias = max(threshold - float(np.quantile(word_reference, 1 - _WORD_FALSE_ALARM_RATE)), 0)
 
     classifier = fit_rows(weights > 0)
     # Outputs drift by up to a logit from one fit to the next. The threshold carries over once the
     # final classifier scores slips as the folds' classifiers did.
     drift = float(np.median(classifier.compute_outputs(inputs[labels]) - held_out_outputs[labels]))
     output_bias = classifier.output_bias - drift - threshold
-    return FittedFamily(replace(classifier, output_bias=output_bias), confidences - threshold)
+    return FittedFamily(
+        replace(classifier, output_bias=output_bias, word_bias=word_bias),
+        confidences - threshold + word_bias * is_word,
+    )
 
 
 def is_reference(trial: Trial) -> bool:
@@ -103,6 +113,14 @@ def is_reference(trial: Trial) -> bool:
     is_short = clip.domain == "general" and len(clip.spoken.text) <= _MAX_REFERENCE_CHARACTERS
     is_sentence = clip.domain == "everyday" or is_short
     return is_sentence and clip.condition != "noisy" and not trial.slip_kind
+
+
+def _is_word(trial: Trial) -> bool:
+    return any(_get_mora_count(it) <= MAX_WORD_MORA_COUNT for it in trial.examples)
+
+
+def _get_mora_count(example: Example) -> int:
+    return round(math.exp(example.features["recording mora_count"]))
 
 
 def _weigh_example(trial: Trial, example: Example) -> float:
@@ -116,7 +134,7 @@ def _weigh_example(trial: Trial, example: Example) -> float:
         # Next to a real slip, another edit is neither right nor a false alarm.
         return 0.0
     weights = _SOUND_DOMAIN_WEIGHTS if is_sound else _TIMING_DOMAIN_WEIGHTS
-    mora_count = math.exp(example.features["recording mora_count"])
+    mora_count = _get_mora_count(example)
     length_weight: float = (max(mora_count, _MIN_WEIGHTED_MORA_COUNT) / _TYPICAL_MORA_COUNT) ** 1.3
     return weights.get(trial.clip.domain, 1.0) * length_weight
 

@@ -11,6 +11,9 @@ from numpy.typing import NDArray
 from hanaseba.speech.candidates import Family
 from hanaseba.speech.features import Features
 
+# A target of at most this many morae has the threshold of a single word.
+MAX_WORD_MORA_COUNT = 6
+
 
 @dataclass(frozen=True)
 class Classifier:
@@ -21,12 +24,15 @@ class Classifier:
     hidden_biases: NDArray[np.float32]
     output_weights: NDArray[np.float32]
     output_bias: float
+    # How far the threshold of a single word lies below that of a sentence.
+    word_bias: float = 0.0
 
-    def compute_confidences(self, rows: Sequence[Features]) -> NDArray[np.float32]:
+    def compute_confidences(self, rows: Sequence[Features], mora_count: int) -> NDArray[np.float32]:
         """Returns log-odds that are shifted so that 0 is the reporting threshold."""
         names = self.feature_names.tolist()
         inputs = np.array([[row.get(name, 0) for name in names] for row in rows], dtype=np.float32)
-        return self.compute_outputs(inputs.reshape(-1, len(names)))
+        outputs = self.compute_outputs(inputs.reshape(-1, len(names)))
+        return outputs + np.float32(self.word_bias if mora_count <= MAX_WORD_MORA_COUNT else 0)
 
     def compute_outputs(self, inputs: NDArray[np.float32]) -> NDArray[np.float32]:
         hidden = inputs @ self.hidden_weights + self.hidden_biases

@@ -29,7 +29,9 @@ def find_probable_edits(frames: Frames, alignment: Alignment) -> list[ScoredEdit
     remaining: list[tuple[float, Candidate]] = []
     for family in Family:
         indices = [i for i, it in enumerate(candidates) if get_family(it.edit) == family]
-        confidences = load_classifier(family).compute_confidences([features[i] for i in indices])
+        confidences = load_classifier(family).compute_confidences(
+            [features[i] for i in indices], len(alignment.morae)
+        )
         remaining += [
             (float(it), candidates[i]) for i, it in zip(indices, confidences, strict=True)
         ]

@@ -40,7 +40,7 @@ def speed_up(samples: Samples, factor: float) -> Samples:
     return warp_time(samples, np.arange(int(len(samples) / factor) + 1) * factor)
 
 
-def warp_time(samples: Samples, source_indices: NDArray[np.float64]) -> Samples:
+def warp_time(samples: Samples, source_indices: NDArray[np.number]) -> Samples:
     """Moves sample source_indices[i] to index i, by waveform-similarity overlap-add (WSOLA)."""
     hop_count = (len(source_indices) - 1) // _HOP_SAMPLES
     padded = np.pad(samples, (_SEARCH_SAMPLES + _HOP_SAMPLES, 2 * _WINDOW_SAMPLES))
