@@ -66,6 +66,10 @@ export function findLesson(units: CourseUnit[], lessonId: string): LessonLocatio
   return listLessons(units).find(({ lesson }) => lesson.id === lessonId);
 }
 
+export function countCompletedLessons(unit: CourseUnit): number {
+  return unit.lessons.filter(({ progress }) => progress?.isCompleted).length;
+}
+
 export function findFirstUnfinishedLesson(unit: CourseUnit): CourseLesson | undefined {
   return unit.lessons.find((lesson) => !lesson.progress?.isCompleted);
 }

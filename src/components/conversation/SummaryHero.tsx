@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
-import { CoverWatermark } from "@/components/today/CoverWatermark";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
+import { CoverWatermark } from "@/components/ui/CoverWatermark";
 import { Icon } from "@/components/ui/Icon";
 import type { SessionResponse } from "@/data/generated";
 import { useAppTheme } from "@/theme/theme";

@@ -1,11 +1,11 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
+import { Section } from "@/components/ui/Section";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { TabHeader } from "@/components/ui/TabHeader";
-import type { CourseUnit } from "@/data/course";
+import { countCompletedLessons, type CourseUnit } from "@/data/course";
 import { useCourse } from "@/hooks/useCourse";
 import { ColourScope } from "@/theme/ColourScope";
 import { SCREEN_MARGIN } from "@/theme/tokens";
@@ -24,10 +24,7 @@ function UnitGrid({ units }: { units: CourseUnit[] }) {
   const tileWidth = halfWidth >= MINIMUM_TILE_WIDTH * fontScale ? halfWidth : gridWidth;
   const levels = [...new Set(units.map(({ level }) => level))];
   return levels.map((level) => (
-    <View key={level} style={styles.section}>
-      <AppText role="heading" variant="overline" tone="secondary">
-        {capitaliseText(level)}
-      </AppText>
+    <Section key={level} title={capitaliseText(level)}>
       <View style={styles.grid}>
         {units
           .filter((unit) => unit.level === level)
@@ -39,14 +36,14 @@ function UnitGrid({ units }: { units: CourseUnit[] }) {
                 coverKanji={unit.coverKanji}
                 themeWord={unit.themeWord}
                 lessonCount={unit.lessons.length}
-                completedCount={unit.lessons.filter(({ progress }) => progress?.isCompleted).length}
+                completedCount={countCompletedLessons(unit)}
                 isLocked={unit.lessons.some(({ status }) => status === "locked")}
                 width={tileWidth}
               />
             </ColourScope>
           ))}
       </View>
-    </View>
+    </Section>
   ));
 }
 
@@ -73,6 +70,5 @@ export function CourseScreen() {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: 12, paddingBottom: 4 },
   grid: { flexDirection: "row", flexWrap: "wrap", gap: TILE_GAP },
 });

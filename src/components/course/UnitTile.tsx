@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
+import { CoverKanji } from "@/components/ui/CoverKanji";
 import { Icon } from "@/components/ui/Icon";
 import { PitchLine } from "@/components/ui/PitchLine";
 import { ProgressBar } from "@/components/ui/ProgressBar";
@@ -11,8 +12,6 @@ import type { CourseUnit } from "@/data/course";
 import { useAppTheme } from "@/theme/theme";
 import { GAP } from "@/theme/tokens";
 import { formatCount } from "@/utils/text";
-
-import { CoverKanji } from "./CoverKanji";
 
 /** Values that keep their identity when the course is rebuilt, which each lesson step does. */
 type Props = Pick<CourseUnit, "id" | "title" | "coverKanji" | "themeWord"> & {

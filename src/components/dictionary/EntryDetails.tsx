@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
+import { Section } from "@/components/ui/Section";
 import type { DictionaryEntryResponse, Form, WordForm } from "@/data/generated";
 import { GAP } from "@/theme/tokens";
 import { capitaliseText } from "@/utils/text";
 
 import { EntryHeadword } from "./EntryHeadword";
-import { EntrySection } from "./EntrySection";
 import { KanjiCard } from "./KanjiCard";
 import { SenseList } from "./SenseList";
 
@@ -29,14 +29,14 @@ export function EntryDetails({ entry }: Props) {
       <EntryHeadword entry={entry} />
       <SenseList senses={senses} />
       {kanji.length > 0 && (
-        <EntrySection title="Kanji">
+        <Section title="Kanji">
           {kanji.map((item) => (
             <KanjiCard key={item.character} kanji={item} />
           ))}
-        </EntrySection>
+        </Section>
       )}
       {conjugations.length > 0 && (
-        <EntrySection title="In speech">
+        <Section title="In speech">
           {conjugations.map(({ form, text }) => (
             <View key={form} accessible style={styles.conjugation}>
               <AppText tone="secondary">
@@ -45,14 +45,14 @@ export function EntryDetails({ entry }: Props) {
               <AppText variant="heading">{text}</AppText>
             </View>
           ))}
-        </EntrySection>
+        </Section>
       )}
       {otherForms.length > 0 && (
-        <EntrySection title="Other spellings and readings">
+        <Section title="Other spellings and readings">
           <AppText variant="heading">
             {otherForms.map((form) => formatWordForm(form, entry.reading)).join("、")}
           </AppText>
-        </EntrySection>
+        </Section>
       )}
     </>
   );

@@ -1,9 +1,7 @@
-import { StyleSheet, View } from "react-native";
-
-import { AppText } from "@/components/ui/AppText";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
+import { Section } from "@/components/ui/Section";
 
 const EXAMPLES = [
   { search: "食べなかった", description: "Any form of a word", icon: "syllabary-hiragana" },
@@ -16,10 +14,7 @@ type Props = { onSelect: (search: string) => void };
 
 export function SearchSuggestions({ onSelect }: Props) {
   return (
-    <View style={styles.suggestions}>
-      <AppText role="heading" variant="overline" tone="secondary">
-        Ways to search
-      </AppText>
+    <Section title="Ways to search">
       <ListGroup>
         {EXAMPLES.map(({ search, description, icon }) => (
           <ListRow
@@ -31,10 +26,6 @@ export function SearchSuggestions({ onSelect }: Props) {
           />
         ))}
       </ListGroup>
-    </View>
+    </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  suggestions: { gap: 8, paddingTop: 8 },
-});

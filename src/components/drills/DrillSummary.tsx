@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { RoundScore } from "@/components/ui/RoundScore";
 import { Screen } from "@/components/ui/Screen";
+import { Section } from "@/components/ui/Section";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { useDueCards } from "@/hooks/useDueCards";
 import { formatCount } from "@/utils/text";
@@ -51,16 +51,13 @@ export function DrillSummary({ mode, result, isReview, onRestart }: Props) {
         detail={isReview ? outlook : undefined}
       />
       {missedItems.length > 0 && (
-        <>
-          <AppText role="heading" variant="overline" tone="secondary">
-            Worth another look
-          </AppText>
+        <Section title="Worth another look">
           <ListGroup>
             {missedItems.map((item) => (
               <WordRow key={item.id} item={item} />
             ))}
           </ListGroup>
-        </>
+        </Section>
       )}
     </Screen>
   );

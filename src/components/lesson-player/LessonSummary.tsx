@@ -10,7 +10,7 @@ import { Icon } from "@/components/ui/Icon";
 import { JapaneseText } from "@/components/ui/JapaneseText";
 import { ProgressRing } from "@/components/ui/ProgressRing";
 import { Screen } from "@/components/ui/Screen";
-import { findLesson, type CourseUnit } from "@/data/course";
+import { countCompletedLessons, findLesson, type CourseUnit } from "@/data/course";
 import type { LessonResponse } from "@/data/generated";
 import { progressOperation } from "@/data/operations/learner";
 import { useCourse } from "@/hooks/useCourse";
@@ -25,8 +25,9 @@ import { StreakCard } from "./StreakCard";
 
 type Props = { lesson: LessonResponse; isRedo: boolean };
 
-function describeUnitProgress({ title, lessons }: CourseUnit): string {
-  const completedCount = lessons.filter(({ progress }) => progress?.isCompleted).length;
+function describeUnitProgress(unit: CourseUnit): string {
+  const { title, lessons } = unit;
+  const completedCount = countCompletedLessons(unit);
   if (completedCount === lessons.length) return `${title} · Unit finished!`;
   return `${title} · ${completedCount}\u00a0of\u00a0${lessons.length}\u00a0done`;
 }

@@ -79,7 +79,15 @@ function RoundPlayer({ drill, questions, onRestart }: PlayerProps) {
     return () => prefetchAudio([]);
   }, [questions]);
 
-  if (!question) return <RoundSummary {...{ title, questions, selectedIndices, onRestart }} />;
+  if (!question)
+    return (
+      <RoundSummary
+        title={title}
+        questions={questions}
+        selectedIndices={selectedIndices}
+        onRestart={onRestart}
+      />
+    );
 
   function selectOption(index: number) {
     recordTime();

@@ -25,10 +25,13 @@ type Props = {
 };
 
 /** The prompt before an answer; after a miss, the chosen option and then the right one. */
-function listAutoplayKeys({ prompt, options, answerIndex }: ListeningQuestion, selected?: number) {
-  if (selected === undefined) return [prompt.audioKey];
-  if (selected === answerIndex) return [];
-  return [selected, answerIndex].map((index) => options[index]!.line.audioKey);
+function listAutoplayKeys(
+  { prompt, options, answerIndex }: ListeningQuestion,
+  selectedIndex?: number,
+) {
+  if (selectedIndex === undefined) return [prompt.audioKey];
+  if (selectedIndex === answerIndex) return [];
+  return [selectedIndex, answerIndex].map((index) => options[index]!.line.audioKey);
 }
 
 export function QuestionView({ drill, question, selectedIndex, onSelect }: Props) {
@@ -49,7 +52,7 @@ export function QuestionView({ drill, question, selectedIndex, onSelect }: Props
 
   return (
     <>
-      <View style={styles.stage}>
+      <View style={styles.promptArea}>
         {isAnswered ? (
           <Verdict drill={drill} question={question} isCorrect={selectedIndex === answerIndex} />
         ) : (
@@ -72,9 +75,9 @@ export function QuestionView({ drill, question, selectedIndex, onSelect }: Props
   );
 }
 
-type StageProps = Pick<Props, "drill" | "question">;
+type PromptProps = Pick<Props, "drill" | "question">;
 
-function Prompt({ drill, question: { prompt } }: StageProps) {
+function Prompt({ drill, question: { prompt } }: PromptProps) {
   const isShortScreen = useIsShortScreen();
   return (
     <>
@@ -95,7 +98,7 @@ function Prompt({ drill, question: { prompt } }: StageProps) {
   );
 }
 
-function Verdict({ drill, question, isCorrect }: StageProps & { isCorrect: boolean }) {
+function Verdict({ drill, question, isCorrect }: PromptProps & { isCorrect: boolean }) {
   const { tip, optionStyle } = LISTENING_DRILLS[drill];
   const isShortScreen = useIsShortScreen();
   const title = isCorrect ? "That’s it" : "Not quite";
@@ -136,7 +139,7 @@ function Verdict({ drill, question, isCorrect }: StageProps & { isCorrect: boole
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: GAP },
+  promptArea: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: GAP },
   controlRow: { flexDirection: "row", alignItems: "center", gap: GAP, maxWidth: "100%" },
   controlColumn: { alignItems: "center", gap: 16, paddingTop: GAP },
   options: { flexDirection: "row", flexWrap: "wrap", gap: 10 },

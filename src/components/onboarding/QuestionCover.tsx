@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
-import { CoverKanji } from "@/components/course/CoverKanji";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
+import { CoverKanji } from "@/components/ui/CoverKanji";
 import { PitchLine } from "@/components/ui/PitchLine";
 import { useAppTheme } from "@/theme/theme";
 

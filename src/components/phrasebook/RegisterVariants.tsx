@@ -51,7 +51,6 @@ export function RegisterVariants({ phraseId, selectedId, onSelect }: Props) {
             key={variant.id}
             role="radio"
             aria-checked={isSelected}
-
             onPress={() => onSelect(variant)}
             style={[
               styles.variant,

@@ -37,10 +37,10 @@ export function usePhraseEditor(original: SavedPhrase | undefined) {
   const jp = convertTypedJapanese(typedJp);
   // The reading follows the Japanese until the learner writes one.
   const ownReading = edits.reading ?? (jp === original?.jp ? original.reading : undefined);
-  const settledJp = useDebouncedValue(jp);
+  const debouncedJp = useDebouncedValue(jp);
   const suggestion = useQuery({
-    ...createReadingQuery(settledJp),
-    enabled: ownReading === undefined && isJapanesePhrase(settledJp),
+    ...createReadingQuery(debouncedJp),
+    enabled: ownReading === undefined && isJapanesePhrase(debouncedJp),
   });
   const values: PhraseDraft = {
     jp: typedJp,

@@ -66,9 +66,10 @@ export function SpeakingRoundScreen({ route }: Props) {
           <AppText role="heading" variant="display" isCentred>
             Nicely done
           </AppText>
-          <AppText
-            isCentred
-          >{`You practised ${formatCount(lines.length, "sentence")}. Each try makes the next one easier.`}</AppText>
+          <AppText isCentred>
+            You practised {formatCount(lines.length, "sentence")}. Each try makes the next one
+            easier.
+          </AppText>
         </Screen>
       )}
     </ColourScope>

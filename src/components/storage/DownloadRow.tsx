@@ -1,6 +1,6 @@
 import prettyBytes from "pretty-bytes";
 
-import { CoverKanji } from "@/components/course/CoverKanji";
+import { CoverKanji } from "@/components/ui/CoverKanji";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
 import type { LessonLocation } from "@/data/course";

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
+import { Section } from "@/components/ui/Section";
 import { StackHeader } from "@/components/ui/StackHeader";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import type { CourseLesson, CourseUnit } from "@/data/course";
@@ -62,11 +62,8 @@ function UnitLessons({ unit }: { unit: CourseUnit }) {
   }
 
   return (
-    <View style={styles.unit}>
-      <ColourScope unitColour={unit.colour}>
-        <AppText role="heading" variant="overline" tone="secondary">
-          {unit.title}
-        </AppText>
+    <ColourScope unitColour={unit.colour}>
+      <Section title={unit.title}>
         <ListGroup>
           {unit.lessons.map((lesson) => (
             <ListRow
@@ -80,12 +77,11 @@ function UnitLessons({ unit }: { unit: CourseUnit }) {
             />
           ))}
         </ListGroup>
-      </ColourScope>
-    </View>
+      </Section>
+    </ColourScope>
   );
 }
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, gap: 14, padding: SCREEN_MARGIN, paddingTop: 4 },
-  unit: { gap: 14 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { LEVEL_OPTIONS } from "@/components/onboarding/profileOptions";
 import { AppText } from "@/components/ui/AppText";
 import { ListGroup } from "@/components/ui/ListGroup";
+import { Section } from "@/components/ui/Section";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import type { Register, ScenarioResponse, SessionOverview } from "@/data/generated";
 import { useHasSubscription } from "@/hooks/useHasSubscription";
@@ -59,10 +60,7 @@ export function ScenarioList({ scenarios, activeSessions }: Props) {
         <AppText tone="secondary">There are no scenarios in this style yet.</AppText>
       )}
       {sections.map(({ level, title, items }) => (
-        <View key={level} style={styles.section}>
-          <AppText role="heading" variant="overline" tone="secondary">
-            {title}
-          </AppText>
+        <Section key={level} title={title}>
           <ListGroup>
             {items.map((scenario) => (
               <ScenarioRow
@@ -73,7 +71,7 @@ export function ScenarioList({ scenarios, activeSessions }: Props) {
               />
             ))}
           </ListGroup>
-        </View>
+        </Section>
       ))}
       {openScenario && (
         <ColourScope unitColour={openScenario.colour}>
@@ -92,5 +90,4 @@ export function ScenarioList({ scenarios, activeSessions }: Props) {
 
 const styles = StyleSheet.create({
   heading: { gap: 8, marginTop: 8 },
-  section: { gap: 10 },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { SCRIPTED_PARTNER_NOTE } from "@/components/conversation/labels";
 import { AppText } from "@/components/ui/AppText";
@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
+import { Section } from "@/components/ui/Section";
 import { TabHeader } from "@/components/ui/TabHeader";
 import { activeSessionsQuery, FREE_CHAT_SLUG, scenariosQuery } from "@/data/conversations";
 import { combineQueries } from "@/data/queryState";
@@ -53,10 +54,7 @@ export function TalkScreen() {
               />
             </ColourScope>
             {activeSessions.length > 0 && (
-              <View style={styles.section}>
-                <AppText role="heading" variant="overline" tone="secondary">
-                  Carry on
-                </AppText>
+              <Section title="Carry on">
                 <ListGroup>
                   {activeSessions
                     .filter(
@@ -67,7 +65,7 @@ export function TalkScreen() {
                       <SessionRow key={session.id} session={session} />
                     ))}
                 </ListGroup>
-              </View>
+              </Section>
             )}
             <ScenarioList scenarios={scenarios} activeSessions={activeSessions} />
             {isScripted && (
@@ -84,5 +82,4 @@ export function TalkScreen() {
 
 const styles = StyleSheet.create({
   history: { flexShrink: 1, marginRight: -14 },
-  section: { gap: 10, marginTop: 4 },
 });

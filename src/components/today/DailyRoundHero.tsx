@@ -4,9 +4,8 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { CoverWatermark } from "@/components/ui/CoverWatermark";
 import { useAppTheme } from "@/theme/theme";
-
-import { CoverWatermark } from "./CoverWatermark";
 
 /** Replaces the next lesson once the course is finished. Rendered inside a full-colour scope. */
 export function DailyRoundHero() {

@@ -2,14 +2,13 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
+import { CoverWatermark } from "@/components/ui/CoverWatermark";
 import { Icon } from "@/components/ui/Icon";
 import { JapaneseText } from "@/components/ui/JapaneseText";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { getResumeIndex, type LessonLocation } from "@/data/course";
 import { useOpenLesson } from "@/hooks/useOpenLesson";
 import { useAppTheme } from "@/theme/theme";
-
-import { CoverWatermark } from "./CoverWatermark";
 
 type Props = { location: LessonLocation };
 

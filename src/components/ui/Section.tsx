@@ -5,11 +5,11 @@ import { AppText } from "./AppText";
 
 type Props = { title: string; children: ReactNode };
 
-/** A titled group of a long screen, such as Settings. */
+/** A titled group of a screen or sheet. */
 export function Section({ title, children }: Props) {
   return (
     <View style={styles.section}>
-      <AppText role="heading" variant="overline" tone="secondary" style={styles.title}>
+      <AppText role="heading" variant="overline" tone="secondary">
         {title}
       </AppText>
       {children}
@@ -19,5 +19,4 @@ export function Section({ title, children }: Props) {
 
 const styles = StyleSheet.create({
   section: { gap: 8, paddingTop: 8 },
-  title: { paddingHorizontal: 4 },
 });

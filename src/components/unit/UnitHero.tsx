@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { CoverKanji } from "@/components/course/CoverKanji";
 import { AppText } from "@/components/ui/AppText";
+import { CoverKanji } from "@/components/ui/CoverKanji";
 import type { CourseUnit } from "@/data/course";
 import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { useAppTheme } from "@/theme/theme";

@@ -3,16 +3,12 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { ACTIVE_ENTITLEMENT, createId } from "@dev/api/fixtures";
 import { createErrorResponse, defineRoute } from "@dev/api/inMemoryApi";
 import { createPhraseRoutes, createSavedPhrase } from "@dev/api/phrases";
-import { pressButton } from "@dev/testing/actions";
+import { enterText, pressButton } from "@dev/testing/actions";
 import { renderApp } from "@dev/testing/renderApp";
 
 const SAVE_URL = "/saved-phrases/{saved_phrase_id}";
 const MUM = createSavedPhrase(createId(1), { jp: "ハハ", meaning: "Mum" });
 const DAD = createSavedPhrase(createId(2), { jp: "パパ", meaning: "Dad" });
-
-async function enterText(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
 
 function openCatalogue(routes = []) {
   return renderApp({ route: ["Phrasebook"], routes });

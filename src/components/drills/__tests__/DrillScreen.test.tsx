@@ -8,88 +8,25 @@ import { loadOutbox, useOutboxStore } from "@/stores/outbox/items";
 import { queueWrite } from "@/stores/outbox/outbox";
 import { loadConnection } from "@/stores/connection";
 import { LESSON } from "@dev/api/course";
-import { createId, createLine } from "@dev/api/fixtures";
-import { createErrorResponse, defineRoute } from "@dev/api/inMemoryApi";
-import { createCard, createReviewRoutes } from "@dev/api/reviews";
+import { createId } from "@dev/api/fixtures";
+import { defineRoute } from "@dev/api/inMemoryApi";
+import { createReviewRoutes } from "@dev/api/reviews";
+import { expectText, pressButtons } from "@dev/testing/actions";
 import { createTestContext } from "@dev/testing/createTestContext";
 import { renderApp } from "@dev/testing/renderApp";
 
-const WATER = createCard(
-  1,
-  { word: "水", reading: "みず", meaning: "water" },
-  { example: createLine("水をください。", "Water, please.") },
-);
-const BOOK = createCard(2, { word: "本", reading: "ほん", meaning: "book" });
-const RAIN = createCard(3, { word: "雨", reading: "あめ", meaning: "rain" });
-const STUDY_TAB = ["Tabs", { screen: "Study" }];
-
-function createCards(length) {
-  return Array.from({ length }, (_, index) =>
-    createCard(index, { word: "水", reading: "みず", meaning: "water" }),
-  );
-}
-
-function renderDeck(cards, route) {
-  return renderApp({ routes: createReviewRoutes(cards), route });
-}
-
-async function pressButtons(...names) {
-  for (const name of names) await userEvent.press(await screen.findByRole("button", { name }));
-}
+import {
+  BOOK,
+  createCards,
+  RAIN,
+  renderDeck,
+  STUDY_TAB,
+  WATER,
+} from "@/components/study/__tests__/renderDeck";
 
 function listSentGrades(api) {
   return api.listRequests("POST", "/review/sync").flatMap(({ body }) => body.grades);
 }
-
-async function expectText(text) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
-}
-
-describe("Study", () => {
-  it("previews the due words in romaji for a beginner", async () => {
-    await renderDeck([{ ...WATER, line: createLine("水", "water", "mizu") }], STUDY_TAB);
-
-    await expectText("mizu");
-  });
-
-  it("shows 0 due on Today for a new learner", async () => {
-    await renderApp();
-
-    expect(await screen.findByRole("button", { name: "Review, 0 due" })).toBeOnTheScreen();
-  });
-
-  it("counts a backlog that is longer than the stored due list", async () => {
-    const { api } = await renderDeck(createCards(320), STUDY_TAB);
-
-    await expectText("320 words due");
-    const offsets = api.listRequests("GET", "/review/due").map(({ query }) => query.offset);
-    expect(offsets).toEqual(["0", "100", "200"]);
-  });
-
-  it("says when the next words are due once the review is done", async () => {
-    await renderDeck([WATER], STUDY_TAB);
-
-    await pressButtons("Start review", "Show answer", "Easy, 4 days", "Done");
-
-    await expectText("Your next word is due in 4 days.");
-  });
-
-  it("offers Retry when the due list fails to load", async () => {
-    const route = defineRoute("GET", "/review/due", () =>
-      createErrorResponse(503, "unavailable", "Down."),
-    );
-    await renderApp({ routes: [route], route: STUDY_TAB });
-
-    expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
-  });
-
-  it("hides Reading under three items", async () => {
-    await renderDeck([WATER, BOOK], ["Drills", {}]);
-
-    await expectText("Matching");
-    expect(screen.queryByText("Reading")).toBeNull();
-  });
-});
 
 describe("flashcards", () => {
   const route = ["Drill", { mode: "flashcards" }];
@@ -261,45 +198,5 @@ describe("fill in the blank", () => {
     await submitAnswer("ほん");
 
     expect(screen.getByText("Not quite. The answer is").parent).toHaveTextContent(/is水$/);
-  });
-});
-
-describe("My deck", () => {
-  it("shows when each card is due", async () => {
-    const dueAt = new Date(Date.now() + 3 * 86_400_000).toISOString();
-    await renderDeck([WATER, { ...BOOK, reps: 2, dueAt }], ["Deck"]);
-
-    await expectText("Due now");
-    await expectText("Due in 3 days");
-  });
-
-  it("shows the cached due cards while its first page loads", async () => {
-    const pendingSearch = defineRoute("POST", "/review/cards/search", () => new Promise(() => {}));
-
-    await renderApp({ routes: [...createReviewRoutes([WATER]), pendingSearch], route: ["Deck"] });
-
-    await expectText("水（みず）");
-  });
-
-  it.each([true, false])("searches the cards when isOnline is %s", async (isOnline) => {
-    const { services } = await renderDeck([WATER, BOOK], ["Deck"]);
-    await expectText("水（みず）");
-    await act(() => services.network.setConnection({ isOnline }));
-
-    await userEvent.paste(screen.getByLabelText("Search your deck"), "book");
-
-    await waitFor(() => expect(screen.queryByText("水（みず）")).toBeNull());
-    await expectText("本（ほん）");
-  });
-
-  it("removes a card after confirmation", async () => {
-    const { api } = await renderDeck([WATER], ["Deck"]);
-
-    await pressButtons(/水（みず）/, "Remove from deck", "Remove");
-
-    await expectText("Your deck is empty");
-    await waitFor(() =>
-      expect(api.listRequests("DELETE", "/review/cards/{card_id}")).toHaveLength(1),
-    );
   });
 });
