@@ -106,3 +106,10 @@ def test_mistyped_target_is_pointed_out_at_no_cost(subscriber):
     attempt = post_attempt(subscriber, targetText="こんにちは", typedText="こにちわ").json()
     suggestions = [issue["suggestion"] for issue in attempt["issues"]]
     assert (attempt["score"], suggestions) == (100, ["こんにちは"])
+
+
+def test_target_with_an_unreadable_character_can_be_answered(subscriber):
+    response = post_attempt(
+        subscriber, targetText="김さんは友達です", typedText="さんはともだちです"
+    )
+    assert response.json()["score"] == 100

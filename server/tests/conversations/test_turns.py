@@ -48,6 +48,16 @@ def test_turn_with_a_mistake_gets_a_correction(learner):
     assert (turn["isChecked"], turn["correction"]) == (True, "楽しかったです。")
 
 
+def test_correction_has_romaji_with_word_spaces(learner):
+    turn = send_turns(learner, start_session(learner), "寒いでした。")["turns"][1]
+    assert turn["correctionLine"]["romaji"] == "samukatta desu."
+
+
+def test_question_about_a_word_in_another_script_is_answered(learner):
+    turn = send_turns(learner, start_session(learner), "한국ってどういう意味？")["turns"][2]
+    assert "「한국」" in turn["jp"]
+
+
 def test_english_turn_is_not_marked_as_checked(learner):
     turn = send_turns(learner, start_session(learner), "I have no idea")["turns"][1]
     assert (turn["isChecked"], turn["issues"]) == (False, [])

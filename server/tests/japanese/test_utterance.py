@@ -126,3 +126,7 @@ def test_punctuation_marks_pauses_and_questions():
 )
 def test_alternative_readings_exclude_the_reading_of_the_word(text, expected):
     assert list_alternative_readings(build_utterance(text).words[0]) == expected
+
+
+def test_predicted_reading_with_an_unreadable_character_is_accepted_as_authored():
+    assert build_utterance("김さんは友達", "김さんはともだち").reading == "김さんはともだち"

@@ -71,6 +71,9 @@ def split_words(text: str, predicted_morae: Sequence[PredictedMora]) -> list[Wor
 
 def apply_reading(words: Sequence[Word], reading: str) -> list[Word]:
     """Replace the readings of words with an authored one. Punctuation in reading is ignored."""
+    # A stored prediction keeps the characters that have no reading, such as Hangul.
+    if reading == join_readings(words):
+        return list(words)
     try:
         if needs_reading(reading):
             raise ReadingError("it has kanji, digits or letters")
