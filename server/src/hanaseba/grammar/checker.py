@@ -45,8 +45,8 @@ def check_text(text: str, register: Register | None) -> TextCheck:
     characters = split_characters(text)
     if _is_mostly_kana(text):
         characters = restore_spelling(characters)
-    words = parse_words(join_standard(characters))
     use_kana = not contains_kanji(text)
+    words = parse_words(join_standard(characters), is_typed_in_kana=use_kana)
     issues: list[Issue] = []
     for rules in list_rule_stages(register):
         findings = _apply_rules(rules, words)
@@ -57,7 +57,7 @@ def check_text(text: str, register: Register | None) -> TextCheck:
             note = convert_to_kana(finding.note) if use_kana else finding.note
             issues.append(_create_issue(text, replace(finding, note=note), original, rewritten))
         if findings:
-            words = parse_words(join_standard(characters))
+            words = parse_words(join_standard(characters), is_typed_in_kana=use_kana)
     issues.sort(key=lambda issue: issue.start_offset)
     correction = join_typed(characters).strip() if issues else text
     return TextCheck(text=text, correction=correction, issues=issues)

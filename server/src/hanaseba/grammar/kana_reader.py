@@ -156,23 +156,23 @@ def _list_misconjugation_arcs() -> Iterator[tuple[str, _Arc]]:
 @cache
 def _index_entries_by_surface() -> dict[str, int]:
     entries = load_lexicon().entries
-    indexes = sorted(range(len(entries)), key=lambda index: entries[index].count)
-    return {entries[index].surface: index for index in indexes}
+    indices = sorted(range(len(entries)), key=lambda index: entries[index].count)
+    return {entries[index].surface: index for index in indices}
 
 
 def _get_entry_index(surface: str) -> int:
     """Return the most frequent entry with surface, or that of a common noun if there is none."""
-    indexes = _index_entries_by_surface()
-    return indexes.get(surface) or indexes["本"]
+    indices = _index_entries_by_surface()
+    return indices.get(surface) or indices["本"]
 
 
 @cache
 def _get_lemma_index(lemma: Lemma) -> int | None:
     """Return the entry of the most frequent form of lemma, or None for a rarer spelling."""
     forms = build_paradigm(lemma.text, lemma.word_class)
-    indexes = _index_entries_by_surface()
+    indices = _index_entries_by_surface()
     surfaces = (lemma.text, forms[Form.STEM], forms[Form.PAST][:-1])
-    candidates = [indexes[surface] for surface in surfaces if surface in indexes]
+    candidates = [indices[surface] for surface in surfaces if surface in indices]
     entries = load_lexicon().entries
     return max(candidates, key=lambda index: entries[index].count, default=None)
 

@@ -52,6 +52,11 @@ def conjugate_lemma(lemma: str, form: Form) -> str:
     return build_paradigm(lemma, word_class)[form]
 
 
+def skip_prefix(word: Word) -> Word:
+    """Return the word after a prefix such as お, and otherwise word itself."""
+    return word.next if "接頭辞" in word.tags else word
+
+
 def skip_final_particles(word: Word) -> Word:
     """Return the first word after word that is not a sentence-final particle."""
     following = word.next
@@ -103,6 +108,11 @@ def find_governing_verb(particle: Word, *, across_arguments: bool = False) -> Wo
     return None
 
 
+def find_next_verb(word: Word) -> Word | None:
+    """Return the first verb after word in its sentence."""
+    return next((other for other in word.iterate_following() if other.is_verb), None)
+
+
 def find_conjugated_word(verb: Word) -> Word:
     """Return verb, or its する if it is a noun that find_governing_verb returned."""
     return verb if verb.is_verb else next(word for word in verb.iterate_following() if word.is_verb)
@@ -120,10 +130,13 @@ def find_last_auxiliary(verb: Word) -> Word:
             return last
 
 
+def is_causative_or_passive(verb: Word) -> bool:
+    return find_conjugated_word(verb).next.has_lemma("せる", "させる", "れる", "られる")
+
+
 def is_main_verb(verb: Word) -> bool:
     """Return whether verb is active and ends its clause, and so owns the earlier particles."""
-    following = find_conjugated_word(verb).next
-    if following.has_lemma("せる", "させる", "れる", "られる"):
+    if is_causative_or_passive(verb):
         return False
     last = find_last_auxiliary(verb)
     return is_clause_final(last) or (last.next.surface == "ん" and last.next.next.is_auxiliary)
@@ -149,8 +162,7 @@ def find_argument(word: Word, *particles: str) -> Word | None:
 
 def is_marked_noun(word: Word) -> bool:
     """Return whether a noun begins at word and a case particle or the copula follows it."""
-    if "接頭辞" in word.tags:
-        word = word.next
+    word = skip_prefix(word)
     if not word.is_noun or "接尾辞" in word.tags:
         return False
     while word.next.is_noun:
@@ -172,7 +184,7 @@ def is_place(noun: Word) -> bool:
 
 def is_concrete_noun(word: Word) -> bool:
     """Return whether a whole noun from the lists of people, places and things begins at word."""
-    head = word.next if "接頭辞" in word.tags else word
+    head = skip_prefix(word)
     is_listed = head.is_in("people", "animals", "places", "things", "foods", "vehicles")
     is_whole = not head.next.is_noun and "形状詞" not in head.next.tags
     return is_listed and (is_whole or head.next.has_lemma("さん")) and not head.is_in("suffixes")

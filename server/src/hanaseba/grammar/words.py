@@ -20,7 +20,9 @@ _NOMINAL_PARTS_OF_SPEECH = ("名詞", "代名詞")
 class Word:
     """A morpheme. Past either end of the text, previous and next give an empty boundary word."""
 
-    def __init__(self, token: Token, text: str, *, is_quoted: bool = False) -> None:
+    def __init__(
+        self, token: Token, text: str, *, is_quoted: bool = False, is_typed_in_kana: bool = False
+    ) -> None:
         self.text = text
         self.surface = token.surface
         self.start = token.start_offset
@@ -34,6 +36,8 @@ class Word:
         is_conjugable = word_class is not None and can_conjugate(token.lemma, word_class)
         self.word_class = word_class if is_conjugable else None
         self.is_quoted = is_quoted
+        # If True, any kanji in text were chosen by restore_spelling and not by the learner.
+        self.is_typed_in_kana = is_typed_in_kana
         self.is_unknown = token.is_unknown
         self.is_boundary = token.is_punctuation or not token.surface
         self.is_verb = token.part_of_speech == "動詞"
@@ -127,12 +131,14 @@ class Word:
             word = word.previous
 
 
-def parse_words(text: str) -> list[Word]:
+def parse_words(text: str, *, is_typed_in_kana: bool = False) -> list[Word]:
     words = []
     quote_depth = 0
     for token in tokenize_text(text):
         quote_depth += (token.surface in "「『") - (token.surface in "」』")
-        words.append(Word(token, text, is_quoted=quote_depth > 0))
+        words.append(
+            Word(token, text, is_quoted=quote_depth > 0, is_typed_in_kana=is_typed_in_kana)
+        )
     chain = [_create_boundary(text, 0), *words, _create_boundary(text, len(text))]
     for first, second in pairwise(chain):
         first.next, second.previous = second, first

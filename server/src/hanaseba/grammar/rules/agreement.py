@@ -4,7 +4,7 @@ import re
 
 from hanaseba.grammar.finding import Finding, replace_words
 from hanaseba.grammar.issue_codes import IssueCode
-from hanaseba.grammar.syntax import Predicate, is_sentence_final, read_predicate
+from hanaseba.grammar.syntax import Predicate, find_next_verb, is_sentence_final, read_predicate
 from hanaseba.grammar.word_lists import get_word_table
 from hanaseba.grammar.words import Word
 from hanaseba.japanese.conjugation import Form
@@ -148,7 +148,7 @@ def find_wrong_number_reading(word: Word) -> Finding | None:
 
 def _counts_subject(noun: Word) -> bool:
     """Tell 子供が三ついます from 子供が三つ食べた, where the number counts something else."""
-    verb = next((word for word in noun.iterate_following() if word.is_verb), None)
+    verb = find_next_verb(noun)
     return verb is not None and verb.has_lemma("有る", "居る", "来る")
 
 

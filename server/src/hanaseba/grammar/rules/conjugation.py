@@ -11,6 +11,7 @@ from hanaseba.grammar.words import Word
 from hanaseba.japanese.conjugation import Form, WordClass, build_paradigm
 from hanaseba.japanese.kana import contains_kanji
 
+ADVERB_NOTE = "Before a verb, an い-adjective ends in く and a な-adjective in に."
 _MAX_FORM_LENGTH = 12
 # After these, a final た is part of たい or of another word: 待ちたくない, 飲みたて.
 _NOT_PAST_PATTERN = re.compile("[いくぃーっげてちまびめ]|か[っろ]|が[らりるっ]|そう|けれ|さ")
@@ -31,7 +32,7 @@ _NOTES = {
     IssueCode.ADJECTIVE_TE_FORM: "To lead into what follows, {lemma} becomes {form}.",
     IssueCode.NA_ADJECTIVE_FORM: "{lemma} takes the endings of です, like any noun.",
     IssueCode.COPULA: "ます is for verbs, so nouns and adjectives end in です.",
-    IssueCode.ADVERB_FORM: "Before a verb, an い-adjective ends in く and a な-adjective in に.",
+    IssueCode.ADVERB_FORM: ADVERB_NOTE,
 }
 _ENDING_FORMS = {
     "て": (Form.TE, IssueCode.VERB_TE_FORM),

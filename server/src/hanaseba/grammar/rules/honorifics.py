@@ -138,15 +138,6 @@ def find_goran_for_oneself(word: Word) -> Finding | None:
     return replace(finding, start=word.start)
 
 
-def _replace_family_term(word: Word) -> Finding | None:
-    for term, plain_term in get_word_table("own_family_terms").items():
-        if word.text.startswith(term, word.start) and not word.is_quoted:
-            note = f"Outside the family, call your own {term} {plain_term}."
-            end = word.start + len(term)
-            return Finding(IssueCode.FAMILY_TERM, word.start, end, plain_term, note)
-    return None
-
-
 def find_plain_term_for_other_family(word: Word) -> Finding | None:
     """田中さんの母 → 田中さんのお母さん."""
     term = get_word_table("other_family_terms").get(word.surface)
@@ -157,6 +148,15 @@ def find_plain_term_for_other_family(word: Word) -> Finding | None:
         return None
     note = f"{word.surface} is for your own family, so say {term} of someone else's."
     return replace_words(IssueCode.FAMILY_TERM, word, word, term, note)
+
+
+def _replace_family_term(word: Word) -> Finding | None:
+    for term, plain_term in get_word_table("own_family_terms").items():
+        if word.text.startswith(term, word.start) and not word.is_quoted:
+            note = f"Outside the family, call your own {term} {plain_term}."
+            end = word.start + len(term)
+            return Finding(IssueCode.FAMILY_TERM, word.start, end, plain_term, note)
+    return None
 
 
 def _is_independent_verb(word: Word) -> bool:

@@ -4,13 +4,13 @@ import re
 
 from hanaseba.grammar.finding import Finding, replace_words
 from hanaseba.grammar.issue_codes import IssueCode
-from hanaseba.grammar.syntax import is_concrete_noun, is_marked_noun, read_predicate
+from hanaseba.grammar.rules.conjugation import ADVERB_NOTE
+from hanaseba.grammar.syntax import is_concrete_noun, is_marked_noun, read_predicate, skip_prefix
 from hanaseba.grammar.word_lists import get_word_list, get_word_table
 from hanaseba.grammar.words import Word
 from hanaseba.japanese.conjugation import Form
 from hanaseba.japanese.kana import to_hiragana
 
-_ADVERB_NOTE = "Before a verb, an い-adjective ends in く and a な-adjective in に."
 _BECOMING_PATTERN = re.compile("な(る(?!べく|ほど)|り[また]|っ[たて])")
 _EXCESS_PATTERN = re.compile("(すぎ|過ぎ)[るまて]")
 
@@ -66,7 +66,7 @@ def find_wrong_i_adverb(word: Word) -> Finding | None:
     if not is_wrong:
         return None
     replacement = word.conjugate(Form.STEM) + verb.surface
-    return replace_words(IssueCode.ADVERB_FORM, word, verb, replacement, _ADVERB_NOTE)
+    return replace_words(IssueCode.ADVERB_FORM, word, verb, replacement, ADVERB_NOTE)
 
 
 def find_wrong_na_adverb(word: Word) -> Finding | None:
@@ -77,7 +77,7 @@ def find_wrong_na_adverb(word: Word) -> Finding | None:
     # 多大なる努力 has the literary copula なる.
     if _BECOMING_PATTERN.match(word.text_after) and not _is_described_noun(verb.next):
         return Finding(
-            IssueCode.ADVERB_FORM, word.start, word.end, word.surface + "に", _ADVERB_NOTE
+            IssueCode.ADVERB_FORM, word.start, word.end, word.surface + "に", ADVERB_NOTE
         )
     if verb.surface in ("な", "く") and verb.next.is_verb:
         verb = verb.next
@@ -90,7 +90,7 @@ def find_wrong_na_adverb(word: Word) -> Finding | None:
     if verb.has_lemma("過ぎる", "有る", "出す", "出る") or not word.is_na_adjective:
         return None
     replacement = f"{word.surface}に{verb.surface}"
-    return replace_words(IssueCode.ADVERB_FORM, word, verb, replacement, _ADVERB_NOTE)
+    return replace_words(IssueCode.ADVERB_FORM, word, verb, replacement, ADVERB_NOTE)
 
 
 def find_extra_link_before_noun(word: Word) -> Finding | None:
@@ -113,7 +113,7 @@ def find_extra_link_before_noun(word: Word) -> Finding | None:
         return None
     # 行くの明日だよ and 見るの趣味です drop は after a の that means "the one" or "doing".
     if not word.is_i_adjective and not is_concrete_noun(noun):
-        following = noun.next.next if "接頭辞" in noun.tags else noun.next
+        following = skip_prefix(noun).next
         if not following.is_particle_of("は", "を", "が", "に", "で"):
             return None
     note = f"A verb or an い-adjective goes straight before its noun, with no {link.surface}."
@@ -165,8 +165,7 @@ def find_pronoun_before_noun(word: Word) -> Finding | None:
     noun = word.next.next if word.next.surface == "の" else word.next
     if not determiner or not is_concrete_noun(noun):
         return None
-    head = noun.next if "接頭辞" in noun.tags else noun
-    if not head.next.is_particle_of("は", "を", "が", "に", "で"):
+    if not skip_prefix(noun).next.is_particle_of("は", "を", "が", "に", "で"):
         return None
     note = f"{word.surface} stands alone, and {determiner} goes before a noun."
     return replace_words(IssueCode.DEMONSTRATIVE, word, noun, determiner + noun.surface, note)
@@ -232,7 +231,7 @@ def _can_form_compound(adjective: Word, noun: Word) -> bool:
 def _is_described_noun(word: Word) -> bool:
     if is_concrete_noun(word):
         return True
-    head = word.next if "接頭辞" in word.tags else word
+    head = skip_prefix(word)
     is_adverbial = "副詞可能" in head.tags and not head.has_lemma(
         "所", "日", "時", "朝", "夜", "夏", "冬"
     )

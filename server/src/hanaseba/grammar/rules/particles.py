@@ -9,6 +9,8 @@ from hanaseba.grammar.syntax import (
     find_conjugated_word,
     find_governing_verb,
     find_last_auxiliary,
+    find_next_verb,
+    is_causative_or_passive,
     is_clause_final,
     is_main_verb,
     is_person,
@@ -16,6 +18,7 @@ from hanaseba.grammar.syntax import (
     is_sentence_final,
     list_clause_words,
     read_predicate,
+    skip_prefix,
 )
 from hanaseba.grammar.word_lists import list_particle_patterns
 from hanaseba.grammar.words import Word
@@ -66,6 +69,9 @@ def find_de_for_residence(word: Word) -> Finding | None:
     """おおさかですむ → おおさかにすむ. In kana, the verb is otherwise read as 済む."""
     if "地名" not in word.tags or not _RESIDENCE_PATTERN.match(word.text_after):
         return None
+    # 東京で済む, "it can be done in Tokyo", is correct.
+    if word.text_after.startswith("で済") and not word.is_typed_in_kana:
+        return None
     note = "The place that goes with 住む takes に."
     return Finding(IssueCode.PLACE_PARTICLE, word.start, word.end + 1, word.surface + "に", note)
 
@@ -74,7 +80,7 @@ def find_de_for_existence(word: Word) -> Finding | None:
     """部屋で猫がいます → 部屋に猫がいます. Events keep で: 公園で祭りがあります."""
     if word.surface != "で" or not _is_noun_in(word.previous, ("places", "positions")):
         return None
-    subject = word.next.next if "接頭辞" in word.next.tags else word.next
+    subject = skip_prefix(word.next)
     if subject.is_verb:
         verb = subject
         topic = find_argument(word.previous, "は", "が")
@@ -96,7 +102,7 @@ def find_ni_for_event(word: Word) -> Finding | None:
     """公園に祭りがあります → 公園で祭りがあります."""
     if not word.is_particle_of("に") or not is_place(word.previous):
         return None
-    verb = next((other for other in word.iterate_following() if other.is_verb), None)
+    verb = find_next_verb(word)
     event = find_argument(verb, "が", "は") if verb and verb.has_lemma("有る") else None
     if not event or not event.is_in("held_events"):
         return None
@@ -111,7 +117,7 @@ def find_ni_after_relative_time(word: Word) -> Finding | None:
         return None
     if word.next.is_particle and word.next.surface != "の":
         return None
-    verb = next((other for other in word.iterate_following() if other.is_verb), None)
+    verb = find_next_verb(word)
     # 予定を明日に… and 昨日から今日に… move something to that time.
     if (
         verb is None
@@ -255,7 +261,7 @@ def _is_noun_in(noun: Word, list_names: tuple[str, ...]) -> bool:
 def _has_other_governor(particle: Word, verb: Word) -> bool:
     """Return whether particle can belong to something other than verb, as in 駅に買いに行く."""
     following = find_conjugated_word(verb).next
-    if following.has_lemma("せる", "させる", "れる", "られる"):
+    if is_causative_or_passive(verb):
         return True
     if particle.surface == "が" and (verb.is_potential or following.has_lemma("たい")):
         return True

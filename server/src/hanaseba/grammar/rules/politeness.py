@@ -50,7 +50,7 @@ def find_polite_verb(word: Word) -> Finding | None:
     plain = word.conjugate(POLITE_TO_PLAIN[predicate.form])
     if predicate.form is Form.POLITE_VOLITIONAL:
         return replace_words(IssueCode.TOO_POLITE, word, predicate.last, plain, _CASUAL_NOTE)
-    return _create_plain_finding(word, predicate.last, plain, plain)
+    return _create_plain_finding(word, predicate.last, plain)
 
 
 def find_polite_copula(word: Word) -> Finding | None:
@@ -60,18 +60,17 @@ def find_polite_copula(word: Word) -> Finding | None:
         return None
     is_inflected = host.conjugates_as_adjective or host.has_lemma("た")
     if word.surface == "でし" and word.next.surface == "た":
-        past = host.surface + "だった"
-        return _create_plain_finding(host, word.next, past, past)
+        return _create_plain_finding(host, word.next, host.surface + "だった")
     if word.surface == "でしょう" and not word.text_after.startswith("?"):
         if word.next.surface == "か":
-            return _create_plain_finding(host, word.next, *[host.surface + "かな"] * 2)
-        return _create_plain_finding(host, word, *[host.surface + "だろう"] * 2)
+            return _create_plain_finding(host, word.next, host.surface + "かな")
+        return _create_plain_finding(host, word, host.surface + "だろう")
     if word.surface != "です":
         return None
     copula = "" if is_inflected else "な" if word.text_after.startswith("の") else "だ"
     question = "の" if "準体助詞" in host.tags else host.surface
     if host.has_lemma("そう") and word.next.surface == "か":
-        return _create_plain_finding(host, word.next, "そうなんだ", "そうなんだ")
+        return _create_plain_finding(host, word.next, "そうなんだ")
     return _create_plain_finding(host, word, host.surface + copula, question)
 
 
@@ -167,7 +166,11 @@ def _is_exempt(word: Word) -> bool:
     )
 
 
-def _create_plain_finding(first: Word, last: Word, statement: str, question: str) -> Finding:
+def _create_plain_finding(
+    first: Word, last: Word, statement: str, question: str | None = None
+) -> Finding:
+    """question is the replacement before か, if it differs from statement."""
+    question = question or statement
     following = last.next
     if following.surface == "か" and following.next.is_boundary:
         mark = following.next

@@ -95,6 +95,7 @@ _CHANGE_PATTERN = re.compile("に?(?=なり(まし|たい)|なった)")
 _QUOTING_PATTERN = re.compile(
     "と(思|おも)[いうっ]|かもしれ|かどうか|んです|そうです|はずです|らしい"
 )
+_QUOTING_NOTE = "Use a plain form here, and leave the politeness to the end of the sentence."
 _NEGATIVE_REQUEST_PATTERN = re.compile("(ないて|なくて|ない|ませんで|ません)(?=ください|下さい)")
 
 
@@ -173,7 +174,7 @@ def find_polite_verb_in_clause(word: Word) -> Finding | None:
         return None
     following = predicate.last.next
     if _QUOTING_PATTERN.match(predicate.last.text_after):
-        note = "Use a plain form here, and leave the politeness to the end of the sentence."
+        note = _QUOTING_NOTE
     elif _is_modified_noun(following) and not word.is_in("humble_verbs"):
         note = "A verb that describes a noun stays in its plain form."
     else:
@@ -191,8 +192,8 @@ def find_polite_copula_in_clause(word: Word) -> Finding | None:
         return None
     takes_copula = not host.conjugates_as_adjective and not host.is_auxiliary
     copula = "だ" if takes_copula and word.text_after.startswith("と") else ""
-    note = "Use a plain form here, and leave the politeness to the end of the sentence."
-    return replace_words(IssueCode.PLAIN_FORM_IN_CLAUSE, host, word, host.surface + copula, note)
+    replacement = host.surface + copula
+    return replace_words(IssueCode.PLAIN_FORM_IN_CLAUSE, host, word, replacement, _QUOTING_NOTE)
 
 
 def _is_modified_noun(word: Word) -> bool:
