@@ -1,16 +1,17 @@
 import pytest
 
 from hanaseba.dialogue.conversation import Conversation
-from hanaseba.dialogue.library import DEFAULT_CONTENT_DIRECTORY, load_dialogue_library
+from hanaseba.dialogue.library import load_dialogue_library
 from hanaseba.dialogue.partner import FREE_CHAT_SLUG, SessionSettings
 from hanaseba.dialogue.scripted_partner import ScriptedPartner
 from hanaseba.japanese.level import Level
 from hanaseba.japanese.register import Register
+from hanaseba.settings import CONTENT_DIRECTORY
 
 
 @pytest.fixture(scope="session")
 def library():
-    return load_dialogue_library(DEFAULT_CONTENT_DIRECTORY)
+    return load_dialogue_library(CONTENT_DIRECTORY)
 
 
 @pytest.fixture(scope="session")

@@ -3,7 +3,7 @@ import shutil
 import pytest
 
 from hanaseba.dialogue.checks import check_dialogue_content
-from hanaseba.dialogue.library import DEFAULT_CONTENT_DIRECTORY
+from hanaseba.settings import CONTENT_DIRECTORY
 
 SCENARIO_FILE = "scenarios/03-cafe-order.yaml"
 SILENT_PERSONA = "{name: Yui, voice: female, description: Test, answers: [], opinions: []}"
@@ -14,11 +14,11 @@ def check_edited_scenario(tmp_path):
     """Check a content directory with only the café scenario, after one replacement in it."""
 
     def check(old_text, new_text):
-        shutil.copytree(DEFAULT_CONTENT_DIRECTORY / "dialogue", tmp_path / "dialogue")
+        shutil.copytree(CONTENT_DIRECTORY / "dialogue", tmp_path / "dialogue")
         # The shipped persona recalls slots that only the topics define.
         (tmp_path / "dialogue/persona.yaml").write_text(SILENT_PERSONA)
         (tmp_path / "scenarios").mkdir()
-        text = (DEFAULT_CONTENT_DIRECTORY / SCENARIO_FILE).read_text(encoding="utf-8")
+        text = (CONTENT_DIRECTORY / SCENARIO_FILE).read_text(encoding="utf-8")
         (tmp_path / SCENARIO_FILE).write_text(text.replace(old_text, new_text), encoding="utf-8")
         faults = check_dialogue_content(tmp_path, ["eating-out"])
         return [(fault.field, fault.message) for fault in faults]

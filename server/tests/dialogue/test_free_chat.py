@@ -96,10 +96,13 @@ def test_change_of_topic_is_followed(play_chat, text):
     assert play_chat("food", text)[-1].state["script_slug"] == "music"
 
 
-def test_bereavement_gets_sympathy_and_no_question_about_pets(play_chat):
+def test_bereavement_gets_sympathy(play_chat):
     reply = play_chat("work", "うちの犬が昨日死にました")[-1]
     assert reply.jp.startswith("そうでしたか。それはつらかったですね。")
-    assert reply.state["script_slug"] != "pets"
+
+
+def test_bereavement_gets_no_question_about_pets(play_chat):
+    assert play_chat("work", "うちの犬が昨日死にました")[-1].state["script_slug"] != "pets"
 
 
 def test_bare_yes_gets_only_the_follow_up_question(play_chat):

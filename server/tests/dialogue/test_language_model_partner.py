@@ -92,11 +92,16 @@ def test_reply_has_a_reading_and_no_translation(create_model_partner):
     assert (reply.jp, reply.reading, reply.en) == ("紅茶ですね。", "こうちゃですね。", None)
 
 
-def test_request_uses_the_chat_endpoint_with_a_flat_schema(create_model_partner, mock_server):
+def test_request_uses_the_chat_endpoint_and_the_configured_model(create_model_partner, mock_server):
     create_model_partner(build_reply()).generate_reply(build_request())
     [request] = mock_server.requests
     assert (request["path"], request["model"]) == ("/v1/chat/completions", "test-model")
-    assert "$ref" not in json.dumps(request["response_format"])
+
+
+def test_output_schema_has_no_references(create_model_partner, mock_server):
+    create_model_partner(build_reply()).generate_reply(build_request())
+
+    assert "$ref" not in json.dumps(mock_server.requests[0]["response_format"])
 
 
 def test_learner_text_and_due_words_stay_out_of_the_instructions(create_model_partner, mock_server):
@@ -161,7 +166,7 @@ def test_unknown_model_error_names_the_status(create_model_partner):
         create_model_partner((404, {"error": {}})).generate_reply(build_request())
 
 
-def test_silent_server_raises_the_timeout_error(create_model_partner):
+def test_unresponsive_server_raises_the_timeout_error(create_model_partner):
     with pytest.raises(PartnerTimeoutError):
         create_model_partner(NO_RESPONSE, timeout_seconds=0.05).generate_reply(build_request())
 

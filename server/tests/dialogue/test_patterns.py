@@ -38,7 +38,7 @@ def test_apology_and_invitation_are_not_negations(create_matcher, text):
     assert not create_matcher(text).matches("negative")
 
 
-def test_option_before_yori_is_passed_over(create_matcher):
+def test_option_before_yori_is_not_captured(create_matcher):
     assert create_matcher("犬より猫が好き").match_pattern("$animal")["it"].jp == "猫"
 
 
@@ -58,6 +58,9 @@ def test_part_of_a_longer_word_or_a_homophone_does_not_match(create_matcher, tex
         ("ふたりです", "$people", "2人"),
         ("さんじゅっぷんぐらい", "$duration", "30分"),
         ("2時間", "$duration", "2時間"),
+        ("二十万円です", "$price", "200000円"),
+        ("さんまんごせんえん", "$price", "35000円"),
+        ("1,500円です", "$price", "1500円"),
     ],
 )
 def test_quantity_is_read_in_digits_kanji_and_kana(create_matcher, text, pattern, expected):

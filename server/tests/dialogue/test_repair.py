@@ -46,7 +46,7 @@ def test_unknown_word_gets_no_invented_gloss(play_chat):
     assert "うまく説明できません" in play_chat("hobbies", "ヌポポってどういう意味？")[-1].jp
 
 
-def test_english_gets_a_nudge_with_a_hint(play_scenario):
+def test_english_gets_a_request_for_japanese_with_a_hint(play_scenario):
     reply = play_scenario("cafe-order", "Can I have a coffee?")[-1]
     assert reply.jp == "日本語で言ってみましょう。例えば、「紅茶をください」。"
 

@@ -6,6 +6,7 @@ from hanaseba.japanese.level import Level
 from hanaseba.japanese.register import Register
 
 CAFE_ORDER = ("コーヒーください", "店内で", "お願いします", "プリンにします", "カードで")
+LINES_BEFORE_ALLERGY = ("熱があります", "昨日からです", "はい")
 
 
 def test_each_unit_has_a_scenario(library):
@@ -73,17 +74,17 @@ def test_state_of_a_removed_script_state_restarts_the_scenario(scripted_partner)
 
 @pytest.mark.parametrize("text", ["誕生日は十二月三日です", "3月15日です", "先週の火曜日です"])
 def test_date_is_not_an_allergy(play_scenario, text):
-    reply = play_scenario("at-the-clinic", "熱があります", "昨日からです", "はい", text)[-1]
+    reply = play_scenario("at-the-clinic", *LINES_BEFORE_ALLERGY, text)[-1]
     assert reply.state["state_name"] == "allergy"
 
 
 def test_question_to_the_doctor_is_not_an_allergy(play_scenario):
-    lines = "熱があります", "昨日からです", "はい", "副作用はありませんか"
+    lines = *LINES_BEFORE_ALLERGY, "副作用はありませんか"
     assert play_scenario("at-the-clinic", *lines)[-1].jp.startswith("少し眠くなることがあります。")
 
 
 def test_food_that_cannot_be_eaten_is_an_allergy(play_scenario):
-    lines = "熱があります", "昨日からです", "はい", "薬は大丈夫ですが、えびが食べられません"
+    lines = *LINES_BEFORE_ALLERGY, "薬は大丈夫ですが、えびが食べられません"
     assert play_scenario("at-the-clinic", *lines)[-1].jp.startswith("えびですね。")
 
 
@@ -98,9 +99,9 @@ def test_side_question_without_an_answer_is_admitted(play_scenario):
 
 
 def test_refusing_one_of_two_offers_does_not_end_the_call(play_scenario):
-    assert not play_scenario("phone-reservation", "金曜日の7時に4人", "カウンターはちょっと…")[
-        -1
-    ].is_over
+    reply = play_scenario("phone-reservation", "金曜日の7時に4人", "カウンターはちょっと…")[-1]
+
+    assert not reply.is_over
 
 
 @pytest.mark.parametrize(
@@ -111,5 +112,5 @@ def test_refusing_one_of_two_offers_does_not_end_the_call(play_scenario):
     ],
 )
 def test_long_unrelated_remark_is_not_an_answer(play_scenario, text):
-    reply = play_scenario("at-the-clinic", "熱があります", "昨日からです", "はい", text)[-1]
+    reply = play_scenario("at-the-clinic", *LINES_BEFORE_ALLERGY, text)[-1]
     assert reply.state["state_name"] == "allergy"

@@ -33,7 +33,7 @@ def test_normalisation_keeps_small_kana_distinct():
         ("ねぇ", ["ね", "ぇ"]),
     ],
 )
-def test_split_morae_counts_beats(kana, expected):
+def test_kana_is_split_into_morae(kana, expected):
     assert split_morae(kana) == expected
 
 

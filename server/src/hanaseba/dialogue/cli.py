@@ -12,11 +12,7 @@ from hanaseba.catalogue.content.faults import ContentError
 from hanaseba.dialogue.conversation import Conversation
 from hanaseba.dialogue.corrections import check_turn
 from hanaseba.dialogue.factory import PartnerSettings, create_partner
-from hanaseba.dialogue.library import (
-    DEFAULT_CONTENT_DIRECTORY,
-    DialogueLibrary,
-    load_dialogue_library,
-)
+from hanaseba.dialogue.library import DialogueLibrary, load_dialogue_library
 from hanaseba.dialogue.partner import (
     FREE_CHAT_SLUG,
     MAX_TURN_LENGTH,
@@ -27,7 +23,7 @@ from hanaseba.dialogue.partner import (
 )
 from hanaseba.japanese.level import Level
 from hanaseba.japanese.register import Register
-from hanaseba.settings import load_settings
+from hanaseba.settings import CONTENT_DIRECTORY, load_settings
 
 app = typer.Typer(help="Try the conversation partner.", no_args_is_help=True)
 
@@ -43,7 +39,7 @@ def run_chat(
         str | None, typer.Option(help="The first topic of a free chat. Default: today's.")
     ] = None,
     seed: Annotated[int, typer.Option(help="Varies the wording and the order of topics.")] = 0,
-    content_directory: Path = DEFAULT_CONTENT_DIRECTORY,
+    content_directory: Path = CONTENT_DIRECTORY,
 ) -> None:
     """Read the learner's lines from standard input, and print one JSON line for each reply."""
     try:

@@ -1,4 +1,4 @@
-"""A session that is kept in memory, for the editors' command and the content check."""
+"""A session that is kept in memory, for the `chat` command, tests and benchmarks."""
 
 from dataclasses import replace
 

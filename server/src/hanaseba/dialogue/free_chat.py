@@ -48,14 +48,14 @@ class FreeChat:
         reactions = self.turn.library.reactions
         statements = matcher.select_clauses(is_question=False)
         questions = matcher.select_clauses(is_question=True)
-        rule = self._react(reactions.chat_first, statements)
+        rule = self._apply_first_rule(reactions.chat_first, statements)
         if rule is None and not self._is_digression(statements):
-            rule = self._react(self.state.replies, statements)
+            rule = self._apply_first_rule(self.state.replies, statements)
         new_topic = None if rule else self._find_mentioned_topic(matcher)
         if new_topic and (rule := self._answer_first_question(new_topic, statements)):
             new_topic = None
         is_answer = rule is not None
-        if rule is None and not self._react(reactions.chat_asides, statements):
+        if rule is None and not self._apply_first_rule(reactions.chat_asides, statements):
             rule = self._react_to_remark(statements)
         if questions.message.clauses:
             # In 元気です。あなたは？ the statement says what is being asked.
@@ -66,7 +66,7 @@ class FreeChat:
         if new_topic:
             self._follow_topic(new_topic, matcher)
         elif rule:
-            self._advance(rule, is_answer=is_answer)
+            self._advance_state(rule, is_answer=is_answer)
         elif self.turn.lines:
             self._return_to_question()
         elif not ask_for_another_reply(self.turn, self.state):
@@ -90,10 +90,10 @@ class FreeChat:
         """React to statements that no rule of the question took."""
         remark = statements.keep_clauses(statements.list_own_clauses())
         if not statements.message.is_long:
-            return self._react(self.turn.library.reactions.chat, remark)
+            return self._apply_first_rule(self.turn.library.reactions.chat, remark)
         # A long remark makes its point last, and a negation in it is not a no.
         conclusion = replace(remark.keep_clauses(remark.message.clauses[-1:]), question="")
-        rule = self._react(self.turn.library.reactions.chat, conclusion)
+        rule = self._apply_first_rule(self.turn.library.reactions.chat, conclusion)
         if rule is None:
             self.turn.say_phrase(self.turn.library.phrases.acknowledgement)
         return rule
@@ -108,7 +108,7 @@ class FreeChat:
         if match is None or not statements.matches("volunteered_answer"):
             return None
         self.turn.enter_state(topic.slug, state_name)
-        return self._react([match.rule], statements)
+        return self._apply_first_rule([match.rule], statements)
 
     def _follow_topic(self, topic: Topic, matcher: Matcher) -> None:
         if not self.turn.lines:
@@ -127,7 +127,7 @@ class FreeChat:
         self.turn.say_link(link)
         self._start_topic(self._choose_next_topic())
 
-    def _react(self, rules: list[Rule], matcher: Matcher) -> Rule | None:
+    def _apply_first_rule(self, rules: list[Rule], matcher: Matcher) -> Rule | None:
         match = find_rule(rules, matcher)
         if match is None:
             return None
@@ -178,7 +178,7 @@ class FreeChat:
         if not self.turn.ask_again(self.state) and not self.turn.say_link(phrases.your_turn):
             self._change_topic(phrases.topic_change)
 
-    def _advance(self, rule: Rule, *, is_answer: bool) -> None:
+    def _advance_state(self, rule: Rule, *, is_answer: bool) -> None:
         if rule.next == SAME_STATE:
             if not self.turn.keep_last_line_as_question():
                 self._return_to_question()

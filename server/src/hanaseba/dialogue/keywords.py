@@ -7,6 +7,7 @@ from functools import lru_cache
 
 from hanaseba.dialogue.lines import parse_japanese
 from hanaseba.dialogue.message import Message, get_sound
+from hanaseba.japanese.conjugation import GODAN_ENDINGS
 from hanaseba.japanese.kana import contains_kanji, normalise_text, to_hiragana
 from hanaseba.japanese.tokenizer import Token, tokenize_text
 
@@ -25,12 +26,6 @@ _EQUIVALENT_KANA = {"を": "[をお]", "づ": "[づず]", "ず": "[づず]", "�
 _LONG_VOWEL = re.compile(
     "ー|(?<=[おこそとのほもよろごぞどぼぽょくすつゆゅふ])う|(?<=[えけせてねめれげ])い"
 )
-# A godan verb's last kana, to its a, i, e and o rows and the start of its te form.
-_GODAN_ROWS = {
-    "う": "わいえおっ", "く": "かきけこい", "ぐ": "がぎげごい", "す": "さしせそし",
-    "つ": "たちてとっ", "ぬ": "なにねのん", "ぶ": "ばびべぼん", "む": "まみめもん",
-    "る": "らりれろっ",
-}  # fmt: skip
 _STEM_SUFFIX = "(?=ま[すしせ]|た|て|な[いかきくけが]|よう|られ|に[いき]|ちゃ)"
 
 
@@ -112,11 +107,10 @@ def _inflect_sound(sound: str, token: Token) -> str:
         return f"{_spell_sound(sound[:-2])}(?:する|し{_STEM_SUFFIX})"
     if token.conjugation_type.startswith("カ行"):
         return f"{_spell_sound(sound[:-2])}(?:くる|き(?=ま[すしせ]|た|て)|こ(?=な[いか]))"
-    if not token.conjugation_type.startswith("五段") or ending not in _GODAN_ROWS:
+    if not token.conjugation_type.startswith("五段") or ending not in GODAN_ENDINGS:
         return f"{stem}(?:{ending}|{_STEM_SUFFIX})"
-    a_row, i_row, e_row, o_row, te_stem = list(_GODAN_ROWS[ending])
-    if token.normalised_form == "行く":
-        te_stem = "っ"
+    a_row, i_row, e_row, o_row, past_ending = GODAN_ENDINGS[ending]
+    te_stem = "っ" if token.normalised_form == "行く" else past_ending[0]
     return (
         f"{stem}(?:{ending}|{a_row}(?=な[いかきくけ])|{i_row}{_STEM_SUFFIX}"
         f"|{e_row}(?=る|ま[すせ]|な[いかく]|ば)|{o_row}う|{te_stem}[たてだで])"

@@ -14,8 +14,6 @@ from hanaseba.dialogue.scripts import Persona, Phrases, Reactions, Scenario, Top
 ContentT = TypeVar("ContentT")
 ScriptT = TypeVar("ScriptT", Scenario, Topic)
 
-DEFAULT_CONTENT_DIRECTORY = Path(__file__).parents[3] / "content"
-
 
 @dataclass(frozen=True)
 class DialogueLibrary:

@@ -9,10 +9,10 @@ from itertools import pairwise
 
 from hanaseba.dialogue.keywords import Span, compile_keyword, find_keyword
 from hanaseba.dialogue.lines import Line, join_lines
+from hanaseba.dialogue.mention import Mention
 from hanaseba.dialogue.message import Clause, Message
 from hanaseba.dialogue.questions import find_predicate, is_polar_question
 from hanaseba.dialogue.relevance import Vocabulary, is_off_topic, is_unrelated_remark
-from hanaseba.dialogue.slots import Mention
 
 Captures = dict[str, Line]
 
@@ -27,8 +27,8 @@ _LEADING_FILLERS = re.compile(
     r"(?:[\Wーあ]|あのう?|え[えー]?っ?と|うーん|えっ?|じゃ|す[みい]ません|ごめん(?:なさい)?)*"
 )
 _TRAILING_FILLERS = re.compile(r"(?:[\Wー]|です|だ|よ|ね|か|な|ください)*")
-# The word before these is the option that was passed over: 犬より猫, バスじゃなくて電車.
-_PASSED_OVER = re.compile("より|(?:じゃ|では)なく")
+# The word before these is the rejected option: 犬より猫, バスじゃなくて電車.
+_REJECTED_OPTION_SUFFIX = re.compile("より|(?:じゃ|では)なく")
 _PERSON_SLOT_NAMES = frozenset({"relative", "companion"})
 
 
@@ -203,7 +203,7 @@ class Matcher:
     def _accepts_span(self, span: Span, modifier: Modifier) -> bool:
         sounds = self.message.sounds
         clause = self.message.find_clause(span.start)
-        if clause is None or _PASSED_OVER.match(sounds, span.end):
+        if clause is None or _REJECTED_OPTION_SUFFIX.match(sounds, span.end):
             return False
         if modifier in {Modifier.AT_START, Modifier.ALONE}:
             return _LEADING_FILLERS.fullmatch(sounds, 0, span.start) is not None and (

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 
 from hanaseba.dialogue.keywords import Span
 from hanaseba.dialogue.lines import Line
+from hanaseba.dialogue.mention import Mention
 from hanaseba.dialogue.message import Message
 
 _DIGITS = {
@@ -21,7 +22,8 @@ _KANJI_VALUES = {kanji: value for value, kanji in enumerate("一二三四五六�
 _DIGIT = "|".join(sorted(_DIGITS, key=len, reverse=True))
 _MULTIPLIER = "|".join(_MULTIPLIERS)
 _NUMERAL_PART = re.compile(f"[0-9]+|{_MULTIPLIER}|{_DIGIT}")
-_NUMERAL = f"[0-9]{{1,6}}(?:まん|せん)?|(?:(?:{_DIGIT})?(?:{_MULTIPLIER}))+(?:{_DIGIT})?|{_DIGIT}"
+_ARABIC_NUMERAL = "(?:[0-9]{1,3}(?:,[0-9]{3}){1,2}|[0-9]{1,9})(?:まん|せん)?"
+_NUMERAL = f"{_ARABIC_NUMERAL}|(?:(?:{_DIGIT})?(?:{_MULTIPLIER}))+(?:{_DIGIT})?|{_DIGIT}"
 
 
 @dataclass(frozen=True)
@@ -65,14 +67,7 @@ _AMBIGUOUS_NUMERALS = frozenset({"に", "よ", "ご", "く", "いつ", "さん",
 _LARGEST_NATIVE_NUMERAL = 9
 
 
-@dataclass(frozen=True)
-class Quantity:
-    slot_name: str
-    span: Span
-    value: Line
-
-
-def find_quantities(message: Message) -> Iterator[Quantity]:
+def find_quantities(message: Message) -> Iterator[Mention]:
     offset = 0
     while match := _QUANTITY.search(message.sounds, offset):
         counter = _COUNTERS[(match.lastindex or 0) - 2]
@@ -84,7 +79,7 @@ def find_quantities(message: Message) -> Iterator[Quantity]:
         unit = "個" if counter.jp == "つ" and number > _LARGEST_NATIVE_NUMERAL else counter.jp
         en = counter.singular_en if number == 1 else counter.plural_en.format(number)
         jp = f"{number}{unit}"
-        yield Quantity(counter.slot_name, Span(*match.span()), Line(jp, jp, en))
+        yield Mention(counter.slot_name, Span(*match.span()), Line(jp, jp, en))
 
 
 def _is_numeral(message: Message, match: re.Match[str], counter: _Counter) -> bool:
@@ -105,8 +100,12 @@ def _is_numeral(message: Message, match: re.Match[str], counter: _Counter) -> bo
 
 def _parse_numeral(numeral: str) -> int:
     total = digit = 0
-    for part in _NUMERAL_PART.findall(numeral):
-        if part in _MULTIPLIERS:
+    for part in _NUMERAL_PART.findall(numeral.replace(",", "")):
+        if part == "まん":
+            # Unlike the smaller multipliers, it applies to everything before it: にじゅうまん.
+            total = (total + digit or 1) * _MULTIPLIERS[part]
+            digit = 0
+        elif part in _MULTIPLIERS:
             total += (digit or 1) * _MULTIPLIERS[part]
             digit = 0
         else:

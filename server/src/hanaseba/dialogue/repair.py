@@ -1,4 +1,4 @@
-"""Handles a breakdown in either direction: the learner is lost, or the partner is."""
+"""Replies when the learner or the partner has not understood the other."""
 
 import re
 
@@ -57,7 +57,7 @@ def answer_repair_request(turn: Turn, matcher: Matcher, state: State) -> bool:
             return False
     elif matcher.matches("not_understood"):
         turn.is_slow = True
-        return simplify_question(turn, state) or suggest_reply(turn, state)
+        return _simplify_question(turn, state) or suggest_reply(turn, state)
     else:
         return False
     return True
@@ -68,10 +68,10 @@ def ask_for_another_reply(turn: Turn, state: State) -> bool:
     turn.memory.miss_count += 1
     if turn.memory.miss_count == 1 and turn.say_link(turn.library.phrases.rephrase):
         return True
-    return simplify_question(turn, state)
+    return _simplify_question(turn, state)
 
 
-def simplify_question(turn: Turn, state: State) -> bool:
+def _simplify_question(turn: Turn, state: State) -> bool:
     if not turn.ask_question([state.easier]):
         return False
     question = turn.lines.pop()

@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 
 from hanaseba.dialogue.keywords import Keyword, Span, compile_keyword, find_keyword
 from hanaseba.dialogue.lines import Line, parse_japanese
+from hanaseba.dialogue.mention import Mention
 from hanaseba.dialogue.message import Message
 from hanaseba.dialogue.open_slots import describe_noun, find_name, find_nouns
 from hanaseba.dialogue.quantities import QUANTITY_SLOT_NAMES, find_quantities
@@ -18,34 +19,29 @@ _COUNT_CONNECTOR = re.compile("[をおはもが、]?")
 
 
 @dataclass(frozen=True)
-class Word:
+class ListedWord:
     class_name: str
     keyword: Keyword
     value: Line
 
 
-@dataclass(frozen=True)
-class Mention:
-    slot_name: str
-    span: Span
-    value: Line
-
-
-def compile_words(word_classes: WordClasses) -> list[Word]:
+def compile_words(word_classes: WordClasses) -> list[ListedWord]:
     words = []
     for class_name, entries in word_classes.items():
         for entry, en in entries.items():
             spellings = entry.split("/")
             value = parse_japanese(spellings[0], en)
-            words += [Word(class_name, compile_keyword(spelling), value) for spelling in spellings]
+            words += [
+                ListedWord(class_name, compile_keyword(spelling), value) for spelling in spellings
+            ]
     return words
 
 
 def find_mentions(
-    message: Message, words: list[Word], question: str, vocabulary: Vocabulary
+    message: Message, words: list[ListedWord], question: str, vocabulary: Vocabulary
 ) -> list[Mention]:
     """Return the mentions in order. A noun that only repeats question is not a $thing."""
-    quantities = [Mention(q.slot_name, q.span, q.value) for q in find_quantities(message)]
+    quantities = list(find_quantities(message))
     listed_words = _find_words(message, words)
     mentions = quantities + [
         _add_count(mention, quantities, message)
@@ -63,7 +59,7 @@ def find_mentions(
     return sorted(dict.fromkeys(mentions), key=lambda mention: mention.span.start)
 
 
-def _find_words(message: Message, words: list[Word]) -> list[Mention]:
+def _find_words(message: Message, words: list[ListedWord]) -> list[Mention]:
     """Find the listed words, except those inside a longer one: 日本 in 日本酒."""
     hits = [(word, span) for word in words for span in find_keyword(word.keyword, message)]
     return [
@@ -74,11 +70,11 @@ def _find_words(message: Message, words: list[Word]) -> list[Mention]:
     ]
 
 
-def _is_exact(word: Word, span: Span, message: Message) -> bool:
+def _is_exact(word: ListedWord, span: Span, message: Message) -> bool:
     return message.sounds[span.start : span.end] == word.keyword.sound
 
 
-def _overlaps_exact_hit(span: Span, hits: list[tuple[Word, Span]], message: Message) -> bool:
+def _overlaps_exact_hit(span: Span, hits: list[tuple[ListedWord, Span]], message: Message) -> bool:
     """ともだちときょうと has 京都, and has 東京 only if a long vowel is taken to be missing."""
     return any(
         span.start < other_span.start < span.end < other_span.end
@@ -92,7 +88,7 @@ def _is_asked_category(mention: Mention, question: str) -> bool:
     return any(prefix + mention.value.jp in question for prefix in ("何の", "どんな"))
 
 
-def _is_part_of(word: Word, span: Span, other_word: Word, other_span: Span) -> bool:
+def _is_part_of(word: ListedWord, span: Span, other_word: ListedWord, other_span: Span) -> bool:
     text, other_text = word.keyword.text, other_word.keyword.text
     if span == other_span:
         return text != other_text and text in other_text

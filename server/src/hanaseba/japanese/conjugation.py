@@ -36,11 +36,11 @@ class Form(StrEnum):
 
 
 class ConjugationError(ValueError):
-    """The lemma does not belong to the word class, or the word class lacks the form."""
+    """The lemma does not belong to the word class."""
 
 
 # Dictionary ending -> its kana in the a, i, e and o rows, and the past ending.
-_GODAN_ENDINGS = {
+GODAN_ENDINGS = {
     "う": ("わ", "い", "え", "お", "った"),
     "く": ("か", "き", "け", "こ", "いた"),
     "ぐ": ("が", "ぎ", "げ", "ご", "いだ"),
@@ -115,7 +115,7 @@ _COPULA_FORMS = {
     Form.STEM: "に",
 }
 _LEMMA_ENDINGS = {
-    WordClass.GODAN: tuple(_GODAN_ENDINGS),
+    WordClass.GODAN: tuple(GODAN_ENDINGS),
     WordClass.ICHIDAN: ("る",),
     WordClass.SURU: ("する",),
     WordClass.KURU: ("くる", "来る"),
@@ -185,7 +185,7 @@ def _list_principal_parts(lemma: str, word_class: WordClass) -> list[str]:
 
 def _list_godan_parts(lemma: str) -> list[str]:
     root = lemma[:-1]
-    a_row, i_row, e_row, o_row, past = _GODAN_ENDINGS[lemma[-1]]
+    a_row, i_row, e_row, o_row, past = GODAN_ENDINGS[lemma[-1]]
     if lemma == "いく" or lemma.endswith(_IKU_SUFFIXES):
         past = "った"
     elif lemma.endswith(_UNCONTRACTED_U_VERBS):
