@@ -51,6 +51,23 @@ const PAST_TENSE_ISSUE: Api.Issue = {
   endSeconds: null,
 };
 
+const CORRECTION_LINE: Api.Line = {
+  ...createLine(PAST_TENSE_ISSUE.suggestion, "It was fun.", "tanoshikatta desu"),
+  phrases: [
+    {
+      words: [
+        {
+          segments: [
+            { text: "楽", furigana: "たの" },
+            { text: "しかったです", furigana: null },
+          ],
+          lemma: null,
+        },
+      ],
+    },
+  ],
+};
+
 export function createTurn(index: number, jp: string): Api.TurnResponse {
   const isPartner = index % 2 === 0;
   const hasIssue = jp.startsWith(PAST_TENSE_ISSUE.span);
@@ -66,6 +83,7 @@ export function createTurn(index: number, jp: string): Api.TurnResponse {
     isChecked: !isPartner,
     issues: hasIssue ? [PAST_TENSE_ISSUE] : [],
     correction: hasIssue ? PAST_TENSE_ISSUE.suggestion : null,
+    correctionLine: hasIssue ? CORRECTION_LINE : null,
     attemptId: null,
     createdAt: TIMESTAMP,
   };

@@ -20,7 +20,7 @@ export const LearnerTurn = memo(function LearnerTurn({ turn }: Props) {
   const correction = turn.issues.length > 0 && (
     <View style={[styles.correction, { backgroundColor: colors.warningContainer }]}>
       {turn.issues.slice(0, INLINE_ISSUE_COUNT).map((issue, index) => (
-        <IssueNote key={index} issue={issue} sentence={turn.text} />
+        <IssueNote key={index} issue={issue} sentence={turn.correctionLine ?? turn.text} />
       ))}
     </View>
   );

@@ -51,7 +51,7 @@ def list_sessions(
 def build_session_response(
     session: Session, services: Services, access: Access, conversation: ConversationSession
 ) -> SessionResponse:
-    turns = list_turns(session, conversation, defer(Turn.hints), defer(Turn.correction_line))
+    turns = list_turns(session, conversation, defer(Turn.hints))
     # A concurrent request may have added turns since the session's row was read.
     turns = turns[: conversation.turn_count]
     return SessionResponse(

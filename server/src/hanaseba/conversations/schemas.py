@@ -94,6 +94,7 @@ class TurnResponse(ApiModel):
     is_checked: bool = Field(description="True for a learner's turn that contains Japanese.")
     issues: list[Issue]
     correction: str | None = Field(description="Null if there are no issues.")
+    correction_line: Line | None = Field(description="The correction with its readings.")
     attempt_id: UUID | None
     created_at: datetime
 

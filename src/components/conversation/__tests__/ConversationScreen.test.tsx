@@ -170,6 +170,15 @@ it("shows a correction under the learner's turn", async () => {
   expect(await screen.findByLabelText(/Instead of 楽しいでした, say 楽しかったです/)).toBeVisible();
 });
 
+it("gives a beginner the correction in romaji, word by word", async () => {
+  await renderConversation();
+  await typeReply("楽しいでした");
+
+  await pressButton("Send");
+
+  expect(await screen.findByText(/\(tanoshikatta desu\)/)).toBeVisible();
+});
+
 it("keeps an IME's composition past the limit, and disables Send", async () => {
   const text = `${"あ".repeat(298)}にほん`;
   await renderConversation();
