@@ -1,6 +1,4 @@
-import { toRomaji } from "wanakana";
-
-import { findMorae, MACRON } from "./romaji";
+import { findMorae, MACRON, romaniseKana } from "./romaji";
 
 const LONG_VOWEL_MARK = "–";
 /** The beats that have no sound of their own: a silent one, and a longer vowel. */
@@ -10,7 +8,7 @@ const TIMING_MARKS: Record<string, string> = { っ: "·", ッ: "·", ー: LONG_V
 export function romaniseBeats(morae: string[], sentenceRomaji = ""): string[] {
   const match = findMorae(morae, sentenceRomaji);
   return morae.map((kana, index) => {
-    const romaji = match?.[index + 1] ?? toRomaji(kana === "を" ? "お" : kana);
+    const romaji = match?.[index + 1] ?? romaniseKana(kana === "を" ? "お" : kana);
     return TIMING_MARKS[kana] ?? (romaji === MACRON ? LONG_VOWEL_MARK : romaji);
   });
 }

@@ -15,6 +15,27 @@ const GREETINGS: Record<string, string> = {
 };
 const LONG_VOWELS: Record<string, string> = { a: "aa", i: "ii", u: "uu", e: "ee", o: "ou" };
 
+/** wanakana spells these kana by kana: ティ as tei, フェ as fye. */
+const LOANWORD_MORAE = {
+  てぃ: "ti",
+  でぃ: "di",
+  でゅ: "dyu",
+  とぅ: "tu",
+  どぅ: "du",
+  ふぁ: "fa",
+  ふぃ: "fi",
+  ふぇ: "fe",
+  ふぉ: "fo",
+  うぃ: "wi",
+  うぇ: "we",
+  うぉ: "wo",
+};
+
+/** Romanises kana by their spelling alone. */
+export function romaniseKana(kana: string): string {
+  return toRomaji(kana, { customRomajiMapping: LOANWORD_MORAE });
+}
+
 const FINAL_PARTICLE_SOUNDS: Record<string, string> = { は: "わ", へ: "え" };
 
 /**
@@ -26,7 +47,7 @@ export function convertKanaToRomaji(word: string): string | null {
   const spelling = word
     .replace(/(?<!^は)[はへ]$/, (kana) => FINAL_PARTICLE_SOUNDS[kana]!)
     .replaceAll("を", "お");
-  return toRomaji(spelling) || null;
+  return romaniseKana(spelling) || null;
 }
 
 /** The combining mark of ō, once decomposed. */
@@ -44,7 +65,7 @@ const CONTEXTUAL_PATTERNS: Record<string, string> = {
 
 function getMoraPattern(mora: string, index: number): string {
   const kana = toHiragana(mora, { convertLongVowelMark: false });
-  const romaji = toRomaji(kana).replace(/[^a-z]/g, "");
+  const romaji = romaniseKana(kana).replace(/[^a-z]/g, "");
   const canLengthen = index > 0 && /^[aiueo]$/.test(romaji);
   return CONTEXTUAL_PATTERNS[kana] ?? (canLengthen ? `[${romaji}${MACRON}]` : romaji);
 }
@@ -80,7 +101,7 @@ export function convertSpanToRomaji(
   span: string,
   sources: (AnnotatedText | null)[],
 ): string | null {
-  if (span.includes(PITCH_FALL_MARK)) return toRomaji(span);
+  if (span.includes(PITCH_FALL_MARK)) return romaniseKana(span);
   const reading = sources
     .flatMap((source) => source?.phrases ?? [])
     .flatMap(({ words }) => words.flatMap(({ segments }) => segments))

@@ -53,10 +53,13 @@ function areSameSpelling(typed: readonly string[], expected: readonly string[]):
 function isRomajiOf(typedText: string, expectedText: string): boolean {
   // A macron stands for any spelling of the long vowel: ō is おう, おお or オー.
   const spelling = typedText.normalize("NFKD").replace(/[\u0304\u0302]/g, "-");
-  const [typed, expected] = [convertRomajiToKana(spelling), expectedText].map((text) =>
-    listKana(text).map((kana) => ROMAJI_HOMOPHONES[kana] ?? kana),
+  // The app writes ティ and ディ as ti and di, which an IME reads as ち and ぢ.
+  const loanwordSpelling = spelling.replace(/([td])i/gi, "$1hi");
+  const listSounds = (text: string) =>
+    listKana(text).map((kana) => ROMAJI_HOMOPHONES[kana] ?? kana);
+  return [spelling, loanwordSpelling].some((romaji) =>
+    areSameSpelling(listSounds(convertRomajiToKana(romaji)), listSounds(expectedText)),
   );
-  return areSameSpelling(typed!, expected!);
 }
 
 /** Whether `typedText`, in kanji, kana or romaji, spells `expectedText`. */

@@ -1,4 +1,4 @@
-import { isSoundOf } from "../spelling";
+import { isSoundOf, isSpellingOf } from "../spelling";
 
 describe("isSoundOf", () => {
   it.each([
@@ -22,4 +22,13 @@ describe("isSoundOf", () => {
   ])("rejects %s for %s", (typedText, expectedText) => {
     expect(isSoundOf(typedText, expectedText)).toBe(false);
   });
+});
+
+it.each([
+  ["pātī", "パーティー"],
+  ["paatii", "パーティー"],
+  ["merodī", "メロディー"],
+  ["tizu", "ちず"],
+])("accepts %s as a spelling of %s", (typedText, expectedText) => {
+  expect(isSpellingOf(typedText, expectedText)).toBe(true);
 });
