@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { captureScreen } from "../support/capture";
 import { startFirstScenario, typeReply } from "../support/conversation";
 import { runCommand, signIn } from "../support/learner";
@@ -79,4 +81,17 @@ test("free chat", async ({ page, learner }) => {
   await captureScreen(page, "conversation-typing");
   await getButton(page, "Back").click();
   await captureScreen(page, "talk-subscriber");
+});
+
+test("a conversation after the subscription has ended", async ({ page, learner }) => {
+  await runCommand("entitlement", "grant", learner.email);
+  await learner.callApi("POST", "/sessions", { id: randomUUID(), scenario: "free_chat" });
+  await runCommand("entitlement", "revoke", learner.email);
+  await signIn(page, learner.email);
+  await page.getByRole("tab", { name: "Talk" }).click();
+  await getButton(page, /1 of 40 turns/)
+    .last()
+    .click();
+  await page.getByText("Subscribe to carry on").waitFor();
+  await captureScreen(page, "conversation-locked");
 });

@@ -64,3 +64,34 @@ test("Today while loading and after an error", async ({ page, learner }) => {
   await getButton(page, "Retry").waitFor();
   await captureScreen(page, "today-error");
 });
+
+test("the profile while loading", async ({ page, learner }) => {
+  const heldRoute = Promise.withResolvers();
+  await page.route("**/profile", heldRoute.resolve, { times: 1 });
+  const signingIn = signIn(page, learner.email);
+  const route = await heldRoute.promise;
+  await captureScreen(page, "profile-loading");
+  await route.continue();
+  await signingIn;
+});
+
+test("an unpublished course", async ({ page, learner }) => {
+  await page.route("**/catalogue/units", (route) => route.fulfill({ json: [] }));
+  await signIn(page, learner.email);
+  await captureScreen(page, "today-unpublished");
+  await page.getByRole("tab", { name: "Course" }).click();
+  await getButton(page, "Check again").last().waitFor();
+  await captureScreen(page, "course-unpublished");
+});
+
+test("a screen that throws while rendering", async ({ page, learner }) => {
+  await page.route("**/lessons/*", async (route) => {
+    const lesson = await (await route.fetch()).json();
+    const step = lesson.steps.find(({ answers }) => answers);
+    await route.fulfill({ json: { ...lesson, steps: [{ ...step, answers: [] }] } });
+  });
+  await signIn(page, learner.email);
+  await getButton(page, /^Next lesson/).click();
+  await page.getByText("This screen ran into a problem").waitFor();
+  await captureScreen(page, "render-error");
+});

@@ -5,14 +5,10 @@ import { useOutboxStore } from "@/stores/outbox/items";
 import { INSIGHTS } from "@dev/api/account";
 import { ACCOUNT, createId, PROFILE, SIGN_IN } from "@dev/api/fixtures";
 import { createErrorResponse, defineRoute } from "@dev/api/inMemoryApi";
-import { holdRecordButton, pressButton } from "@dev/testing/actions";
+import { enterText, holdRecordButton, pressButton } from "@dev/testing/actions";
 import { renderApp } from "@dev/testing/renderApp";
 
 const INSIGHTS_ROUTE = defineRoute("GET", "/insights", () => INSIGHTS);
-
-async function enterText(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
 
 async function logIn() {
   await pressButton("I already have an account");
