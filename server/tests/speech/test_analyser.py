@@ -6,7 +6,7 @@ from hanaseba.speech.audio import SAMPLE_RATE
 from hanaseba.speech.tempo import change_tempo
 from tests.speech.clips import create_noise, join_with_pauses, load_clip
 
-WAIT = "ちょっと待ってください。"
+TARGET_TEXT = "ちょっと待ってください。"
 
 
 @pytest.fixture(scope="module")
@@ -26,32 +26,34 @@ def list_issues(analysis):
 
 
 def test_correct_sentence_has_no_issue(analyse):
-    assert list_issues(analyse(load_clip("chotto-matte-kudasai"), WAIT)) == []
+    assert list_issues(analyse(load_clip("chotto-matte-kudasai"), TARGET_TEXT)) == []
 
 
 def test_correct_sentence_scores_at_least_90(analyse):
-    assert analyse(load_clip("chotto-matte-kudasai"), WAIT).score >= 90
+    assert analyse(load_clip("chotto-matte-kudasai"), TARGET_TEXT).score >= 90
 
 
 def test_slow_correct_sentence_scores_at_least_90(analyse):
-    assert analyse(change_tempo(load_clip("chotto-matte-kudasai"), 0.6), WAIT).score >= 90
+    assert analyse(change_tempo(load_clip("chotto-matte-kudasai"), 0.6), TARGET_TEXT).score >= 90
 
 
 def test_quiet_recording_scores_at_least_90(analyse):
-    assert analyse(load_clip("chotto-matte-kudasai") / 100, WAIT).score >= 90
+    assert analyse(load_clip("chotto-matte-kudasai") / 100, TARGET_TEXT).score >= 90
 
 
 class TestDroppedGeminate:
     @pytest.fixture(scope="class")
     @staticmethod
     def analysis(analyse):
-        return analyse(load_clip("chotto-mate-kudasai"), WAIT)
+        return analyse(load_clip("chotto-mate-kudasai"), TARGET_TEXT)
 
     def test_issue_shows_the_word_as_said_and_as_it_should_be(self, analysis):
         assert list_issues(analysis) == [("geminate", "まて", "まって")]
 
     def test_issue_points_at_the_word_in_the_target(self, analysis):
-        assert WAIT[analysis.issues[0].start_offset : analysis.issues[0].end_offset] == "待って"
+        assert (
+            TARGET_TEXT[analysis.issues[0].start_offset : analysis.issues[0].end_offset] == "待って"
+        )
 
     def test_transcript_has_the_slip_written_in(self, analysis):
         assert analysis.transcript == "ちょっとまてください。"
@@ -87,7 +89,7 @@ class TestDroppedGeminate:
         ("ame-accented", "海女が好きです。", ("vowel", "あめ", "あま")),
         ("ame-accented", "雨も好きです。", ("particle", "が", "も")),
         ("eiga-ga-suki-desu", "映画がとても好きです。", ("skipped_word", "", "とても")),
-        ("chotto-matte", WAIT, ("unfinished_sentence", "", "ください")),
+        ("chotto-matte", TARGET_TEXT, ("unfinished_sentence", "", "ください")),
     ],
 )
 def test_difference_from_the_target_is_named(analyse, clip, text, expected):
@@ -111,11 +113,11 @@ def test_authored_reading_is_the_only_one_accepted(analyser):
 
 
 def test_different_sentence_scores_at_most_30(analyse):
-    assert analyse(load_clip("unrelated"), WAIT).score <= 30
+    assert analyse(load_clip("unrelated"), TARGET_TEXT).score <= 30
 
 
 def test_different_sentence_is_transcribed_instead_of_corrected(analyse):
-    analysis = analyse(load_clip("konnichiwa"), WAIT)
+    analysis = analyse(load_clip("konnichiwa"), TARGET_TEXT)
 
     assert (analysis.outcome, analysis.transcript, analysis.issues) == (
         "unmatched",
@@ -129,7 +131,7 @@ def test_target_inside_a_longer_sentence_does_not_match(analyse):
 
 
 def test_closest_accepted_answer_is_chosen(analyse):
-    analysis = analyse(load_clip("chotto-matte"), "はい。", WAIT, "ちょっと待って。")
+    analysis = analyse(load_clip("chotto-matte"), "はい。", TARGET_TEXT, "ちょっと待って。")
 
     assert analysis.target_index == 2
 
@@ -164,7 +166,7 @@ def create_bursts(samples):
     ids=["silence", "ten samples", "hiss", "fan", "hiss between silences", "bursts", "hum"],
 )
 def test_sound_that_is_not_speech_gets_no_transcript(analyse, samples):
-    analysis = analyse(samples, WAIT)
+    analysis = analyse(samples, TARGET_TEXT)
 
     assert (analysis.outcome, analysis.transcript) == ("no_speech", "")
 
@@ -172,7 +174,7 @@ def test_sound_that_is_not_speech_gets_no_transcript(analyse, samples):
 def test_leading_filler_does_not_lower_the_score_below_90(analyse):
     samples = join_with_pauses([load_clip("hai"), load_clip("chotto-matte-kudasai")])
 
-    assert analyse(samples, WAIT).score >= 90
+    assert analyse(samples, TARGET_TEXT).score >= 90
 
 
 class TestFalseStart:
@@ -180,9 +182,9 @@ class TestFalseStart:
     @staticmethod
     def analysis(analyse):
         clips = [load_clip("chotto-matte"), load_clip("chotto-matte-kudasai")]
-        return analyse(join_with_pauses(clips), WAIT)
+        return analyse(join_with_pauses(clips), TARGET_TEXT)
 
-    def test_it_is_a_fluency_issue_and_nothing_else(self, analysis):
+    def test_restart_is_a_fluency_issue_and_nothing_else(self, analysis):
         assert [code for code, _, _ in list_issues(analysis)] == ["restart"]
 
     def test_score_stays_at_least_85(self, analysis):
@@ -226,7 +228,7 @@ def test_times_refer_to_the_recording_with_its_leading_silence(analyse):
 def test_slip_at_the_end_of_a_long_recording_is_found(analyse):
     clips = [load_clip("eiga-ga-suki-desu")] * 12 + [load_clip("chotto-mate-kudasai")]
 
-    analysis = analyse(join_with_pauses(clips), "映画が好きです。" * 12 + WAIT)
+    analysis = analyse(join_with_pauses(clips), "映画が好きです。" * 12 + TARGET_TEXT)
 
     assert list_issues(analysis) == [("geminate", "まて", "まって")]
 

@@ -22,7 +22,7 @@ def align_evenly(text):
     return Alignment(utterance, morae, segments=[], lattice=None, mismatch=None)
 
 
-def describe(text, slip):
+def build_slip_issue(text, slip):
     alignment = align_evenly(text)
     words = list_spoken_words(alignment.utterance, list_spoken_morae(alignment, [slip]))
     return describe_slip(slip, alignment, words, Timeline(np.arange(200) / 100))
@@ -70,23 +70,23 @@ def test_strip_shares_the_time_among_the_morae_that_were_said(text, slip, expect
 
 
 def test_katakana_word_is_shown_in_katakana():
-    issue = describe("ビールです", Edit(EditKind.SHORTENED_VOWEL, 1, 2, ()))
+    issue = build_slip_issue("ビールです", Edit(EditKind.SHORTENED_VOWEL, 1, 2, ()))
 
     assert (issue.span, issue.suggestion) == ("ビル", "ビール")
 
 
 def test_issue_has_the_seconds_of_its_word():
-    issue = describe("ちょっと待って", Edit(EditKind.DROPPED_GEMINATE, 4, 5, ()))
+    issue = build_slip_issue("ちょっと待って", Edit(EditKind.DROPPED_GEMINATE, 4, 5, ()))
 
     assert (issue.start_seconds, issue.end_seconds) == (0.3, 0.6)
 
 
 def test_wrong_particle_is_spelled_as_a_particle():
-    assert describe("雨が好き", Edit(EditKind.WRONG_PARTICLE, 2, 3, ("オ",))).span == "を"
+    assert build_slip_issue("雨が好き", Edit(EditKind.WRONG_PARTICLE, 2, 3, ("オ",))).span == "を"
 
 
 def test_dropped_particle_is_shown_with_the_word_before_it():
-    issue = describe("雨が好き", Edit(EditKind.DROPPED_PARTICLE, 2, 3, ()))
+    issue = build_slip_issue("雨が好き", Edit(EditKind.DROPPED_PARTICLE, 2, 3, ()))
 
     assert (issue.span, issue.suggestion) == ("あめ", "あめが")
 
@@ -125,23 +125,23 @@ def test_dropped_particle_is_shown_with_the_word_before_it():
     ],
 )
 def test_note_says_what_to_do(text, slip, expected):
-    assert describe(text, slip).note == expected
+    assert build_slip_issue(text, slip).note == expected
 
 
 def test_particle_read_as_it_is_spelled_differs_from_its_target():
-    issue = describe("雨は好き", Edit(EditKind.CONSONANT, 2, 3, ("ハ",)))
+    issue = build_slip_issue("雨は好き", Edit(EditKind.CONSONANT, 2, 3, ("ハ",)))
 
     assert (issue.span, issue.suggestion) == ("ハ", "は")
 
 
 def test_set_phrase_is_narrowed_to_the_part_with_the_slip():
-    issue = describe("おはようございます", Edit(EditKind.SHORTENED_VOWEL, 3, 4, ()))
+    issue = build_slip_issue("おはようございます", Edit(EditKind.SHORTENED_VOWEL, 3, 4, ()))
 
     assert (issue.span, issue.start_offset, issue.end_offset) == ("おはよ", 0, 4)
 
 
 def test_missing_particle_after_a_bracket_is_shown_with_its_word():
-    issue = describe("「雨」が好き", Edit(EditKind.DROPPED_PARTICLE, 2, 3, ()))
+    issue = build_slip_issue("「雨」が好き", Edit(EditKind.DROPPED_PARTICLE, 2, 3, ()))
 
     assert (issue.span, issue.suggestion) == ("あめ", "あめが")
     assert (issue.start_offset, issue.end_offset) == (1, 4)
@@ -158,6 +158,6 @@ def test_same_slip_twice_in_one_word_is_one_issue():
 
 
 def test_issue_shows_a_noun_with_its_prefix_and_suffix():
-    issue = describe("おばあさんです", Edit(EditKind.SHORTENED_VOWEL, 2, 3, ()))
+    issue = build_slip_issue("おばあさんです", Edit(EditKind.SHORTENED_VOWEL, 2, 3, ()))
 
     assert (issue.span, issue.suggestion) == ("おばさん", "おばあさん")

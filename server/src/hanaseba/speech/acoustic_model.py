@@ -52,7 +52,7 @@ class AcousticModel:
             raise AcousticModelError(f"{model_path} is not the acoustic model: {error}") from error
 
     def compute_log_probabilities(self, samples: Samples) -> LogProbabilities:
-        """Returns one row a frame, with PADDING_FRAMES more at each end."""
+        """Return one row a frame, with PADDING_FRAMES more at each end."""
         waveform = prepare_waveform(samples)
         chunks = []
         for start, end in pairwise(_find_chunk_boundaries(waveform)):
@@ -78,7 +78,7 @@ def prepare_waveform(samples: Samples) -> Samples:
 
 
 def _find_chunk_boundaries(waveform: Samples) -> list[int]:
-    """Returns frame indices, from 0 to the frame count, that lie at energy minima."""
+    """Return frame indices, from 0 to the frame count, that lie at energy minima."""
     frame_count = len(waveform) // FRAME_SAMPLES
     frames = waveform[: frame_count * FRAME_SAMPLES].reshape(frame_count, FRAME_SAMPLES)
     energy = np.convolve((frames**2).sum(axis=1), np.ones(_ENERGY_WINDOW_FRAMES), mode="same")

@@ -88,7 +88,7 @@ def align_morae(trellis: Trellis, match: WordMatch) -> Alignment:
 
 
 def _build_slot(mora: Mora, phones: Phones, previous_phones: Phones) -> Slot:
-    """Returns phones and the other ways in which natives say the mora."""
+    """Return phones and the other ways in which natives say the mora."""
     variants: set[Phones] = set()
     # せい and こう are heard both as long vowels and as they are spelled.
     if previous_phones and (vowels := _DIPHTHONGS.get((previous_phones[-1], mora.kana))):
@@ -133,7 +133,7 @@ def _trace_segments(
 
 
 def _list_mora_spans(segments: Sequence[Segment]) -> dict[int, tuple[float, float]]:
-    """Shares a long vowel between its morae so that they are equally long with its consonant."""
+    """Share a long vowel between its morae so that they are equally long with its consonant."""
     spans: dict[int, tuple[float, float]] = {}
     for segment in segments:
         if not segment.positions:

@@ -31,7 +31,7 @@ class SpeechAnalyser:
         targets: Sequence[SpeechTarget],
         expected_replies: Sequence[str] = (),
     ) -> SpeechAnalysis:
-        """Judges samples against the closest of targets, or transcribes them if there is none.
+        """Judge samples against the closest of targets, or transcribe them if there is none.
 
         Raises ValueError for a target that is too long, has nothing to pronounce or whose overrides
         do not fit. Silent samples give NO_SPEECH before targets are validated.

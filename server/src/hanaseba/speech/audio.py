@@ -32,7 +32,7 @@ class AudioTooLongError(ValueError):
 
 
 def decode_audio(file: BinaryIO, sample_rate: int = SAMPLE_RATE) -> Samples:
-    """Returns mono samples at sample_rate from AAC, WebM, Ogg, WAV, MP3 or FLAC.
+    """Return mono samples at sample_rate from AAC, WebM, Ogg, WAV, MP3 or FLAC.
 
     Samples are counted while decoding, because a container's stated duration can be missing or
     wrong, so an over-long file is refused without being decoded to its end.

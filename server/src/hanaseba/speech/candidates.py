@@ -39,7 +39,7 @@ def get_family(edit: Edit) -> Family:
 
 
 def list_candidates(alignment: Alignment, positions: Iterable[int]) -> list[Candidate]:
-    """Returns every edit of timing, and at each position the likeliest edits of sound."""
+    """Return every edit of timing, and at each position the likeliest edits of sound."""
     candidates = []
     for position in positions:
         edits = list_edits(alignment, position)

@@ -28,7 +28,7 @@ class Classifier:
     word_bias: float = 0.0
 
     def compute_confidences(self, rows: Sequence[Features], mora_count: int) -> NDArray[np.float32]:
-        """Returns log-odds that are shifted so that 0 is the reporting threshold."""
+        """Return log-odds that are shifted so that 0 is the reporting threshold."""
         names = self.feature_names.tolist()
         inputs = np.array([[row.get(name, 0) for name in names] for row in rows], dtype=np.float32)
         outputs = self.compute_outputs(inputs.reshape(-1, len(names)))

@@ -29,11 +29,11 @@ class Timing:
     residuals: NDArray[np.float64]
 
     def find_segment(self, position: int) -> int:
-        """Returns the index of the last segment of the mora at position."""
+        """Return the index of the last segment of the mora at position."""
         return max(i for i, segment in enumerate(self.segments) if position in segment.positions)
 
     def list_other_residuals(self, index: int) -> NDArray[np.float64]:
-        """Returns the residuals around index, without the two that an edit at index distorts."""
+        """Return the residuals around index, without the two that an edit at index distorts."""
         nearby = np.concatenate(
             [
                 self.residuals[max(index - _RATE_RADIUS, 0) : index],
@@ -69,7 +69,7 @@ def join_geminates(segments: list[Segment]) -> list[Segment]:
 
 
 def describe_context(alignment: Alignment, segments: list[Segment], index: int) -> list[str]:
-    """Returns the names of the weights whose sum is the predicted log duration in frames."""
+    """Return the names of the weights whose sum is the predicted log duration in frames."""
     before, segment, after = segments[index - 1 : index + 2]
     own, previous, following = (get_phone_class(it.phone) for it in (segment, before, after))
     last = alignment.morae[segment.positions[-1]]

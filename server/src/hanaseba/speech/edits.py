@@ -81,7 +81,7 @@ def list_edits(alignment: Alignment, position: int) -> list[Edit]:
 
 
 def compute_margin(alignment: Alignment, edit: Edit) -> float:
-    """Returns the best log-probability with edit alone, less the best with no edit."""
+    """Return the best log-probability with edit alone, less the best with no edit."""
     phones = tuple(chain(*convert_to_phones(edit.replacement)))
     end = find_replaced_end(alignment, edit)
     frames = get_window(alignment, edit.start, end)
@@ -90,7 +90,7 @@ def compute_margin(alignment: Alignment, edit: Edit) -> float:
 
 
 def find_replaced_end(alignment: Alignment, edit: Edit) -> int:
-    """Returns edit.end, moved past any ー: a changed vowel carries its lengthening with it."""
+    """Return edit.end, moved past any ー: a changed vowel carries its lengthening with it."""
     morae, end = alignment.morae, edit.end
     is_substitution = bool(edit.replacement) and edit.start < end
     while is_substitution and end < len(morae) and morae[end].mora.pronunciation == LONG_VOWEL:
@@ -99,7 +99,7 @@ def find_replaced_end(alignment: Alignment, edit: Edit) -> int:
 
 
 def get_window(alignment: Alignment, start: int, end: int) -> slice:
-    """Returns the frames of positions start to end with one mora on each side."""
+    """Return the frames of positions start to end with one mora on each side."""
     morae = alignment.morae
     first = morae[start - 1].start_frame if start > 0 else morae[0].start_frame - 3 * _WINDOW_FRAMES
     last = morae[end].end_frame if end < len(morae) else morae[-1].end_frame + 3 * _WINDOW_FRAMES
@@ -107,7 +107,7 @@ def get_window(alignment: Alignment, start: int, end: int) -> slice:
 
 
 def is_sentence_particle(word: Word) -> bool:
-    """Returns whether word marks a role, as は and を do and the て of 待って does not."""
+    """Return whether word marks a role, as は and を do and the て of 待って does not."""
     return word.start_mora_index > 0 and word.part_of_speech_details[0] in _SENTENCE_PARTICLE_TYPES
 
 
@@ -180,7 +180,7 @@ def _classify_substitution(expected: tuple[str, ...], spoken: tuple[str, ...]) -
 
 
 def _list_insertions(alignment: Alignment, position: int) -> Iterator[Edit]:
-    """Lists the insertions after position."""
+    """List the insertions after position."""
     morae = alignment.morae
     after = position + 1
     last_phone = morae[position].phones[-1]
@@ -205,7 +205,7 @@ def _list_insertions(alignment: Alignment, position: int) -> Iterator[Edit]:
 
 
 def _list_glide_edits(alignment: Alignment, position: int) -> Iterator[Edit]:
-    """Lists びょ said as びよ, and the reverse."""
+    """List びょ said as びよ, and the reverse."""
     spelling = [aligned.mora.pronunciation for aligned in alignment.morae[position : position + 2]]
     for small, full_size in _GLIDE_MORAE.items():
         if spelling[0].endswith(small) and spelling[0][0] != "デ":

@@ -186,7 +186,7 @@ def _describe_durations(timing: Timing, index: int) -> Features:
 
 
 def _describe_levels(frames: Frames, timing: Timing, index: int) -> Features:
-    """Measures the vowel and the closure after it by energy, apart from the model's boundaries."""
+    """Measure the vowel and the closure after it by energy, apart from the model's boundaries."""
     before, segment, after = timing.segments[index - 1 : index + 2]
     start, end = int(segment.start_frame), int(segment.end_frame) + 1
     peak = frames.levels[start:end].max()
@@ -207,7 +207,7 @@ def _describe_levels(frames: Frames, timing: Timing, index: int) -> Features:
 def _describe_onset(
     frames: Frames, alignment: Alignment, edit: Edit, timing: Timing, index: int
 ) -> Features:
-    """Measures a replaced consonant: a voiceless one is longer and quieter than a voiced one.
+    """Measure a replaced consonant: a voiceless one is longer and quieter than a voiced one.
 
     Each value counts for the class of the spoken phone and against that of the expected phone.
     """

@@ -25,7 +25,7 @@ _SLOW_NOTE = "Good and careful. Now try it a little faster, keeping every beat t
 
 
 def list_extra_phones(frames: Frames, pause: Segment) -> list[str]:
-    """Returns the phones that the model heard in a pause of the target."""
+    """Return the phones that the model heard in a pause of the target."""
     tokens = frames.log_probabilities[slice(*pause.inner_frames)].argmax(axis=1)
     phones = (TRANSITIONS[token][1] for token in tokens if token != BLANK_COLUMN)
     return [phone for phone, _ in groupby(phones) if phone not in (PAUSE, GEMINATE)]
@@ -57,7 +57,7 @@ def find_fluency_issues(
 
 
 def _is_restart(extra_phones: list[str], morae: Sequence[AlignedMora], position: int) -> bool:
-    """Returns whether the phones in the pause before position repeat the morae around it."""
+    """Return whether the phones in the pause before position repeat the morae around it."""
     nearby = morae[max(position - len(extra_phones), 0) : position + len(extra_phones)]
     phones = [phone for aligned in nearby for phone in aligned.phones]
     repeated_count = SequenceMatcher(None, extra_phones, phones).find_longest_match().size

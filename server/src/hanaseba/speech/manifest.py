@@ -27,7 +27,7 @@ class ManifestRow:
         return self.cells.get("audio_path", "")
 
     def build_targets(self) -> list[SpeechTarget]:
-        """Returns no target for an empty target_text. Raises ValueError for a malformed row."""
+        """Return no target for an empty target_text. Raises ValueError for a malformed row."""
         if self.has_surplus_cells:
             raise ManifestError(f"line {self.line_number} has more cells than the header")
         if not self.audio_path:

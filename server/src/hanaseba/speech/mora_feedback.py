@@ -32,7 +32,7 @@ class SpokenMora:
 
 
 def list_spoken_morae(alignment: Alignment, slips: Sequence[Edit]) -> list[SpokenMora]:
-    """Returns the morae in order. One that was not said has no duration."""
+    """Return the morae in order. One that was not said has no duration."""
     cells = [
         [SpokenMora(it.mora, it.mora.kana, it.mora.kana, it.start_frame, it.end_frame)]
         for it in alignment.morae
@@ -48,7 +48,7 @@ def list_spoken_morae(alignment: Alignment, slips: Sequence[Edit]) -> list[Spoke
 
 
 def _apply_slip(cells: list[list[SpokenMora]], slip: Edit) -> None:
-    """Rewrites the slip's morae, and shares their time among the morae that were really said."""
+    """Rewrite the slip's morae, and share their time among the morae that were really said."""
     first = max(slip.position - 1, 0) if not slip.replacement else slip.position
     # The silence of an added っ was aligned to the consonant after it.
     end = slip.end + 1 if slip.kind == EditKind.ADDED_GEMINATE else slip.end

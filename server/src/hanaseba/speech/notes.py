@@ -58,7 +58,7 @@ _PARTICLE_ROLES = {
 
 
 def spell_replacement(edit: Edit) -> list[str]:
-    """Returns the hiragana of each mora that was said."""
+    """Return the hiragana of each mora that was said."""
     spellings = _PARTICLE_SPELLINGS if edit.kind == EditKind.WRONG_PARTICLE else {}
     return [spellings.get(mora, to_hiragana(mora)) for mora in edit.replacement]
 
@@ -127,7 +127,7 @@ def _name_morae(morae: Sequence[AlignedMora]) -> str:
 
 
 def _get_phones(aligned: AlignedMora) -> tuple[str, ...]:
-    """Returns the standard phones, even where a native variant was aligned."""
+    """Return the standard phones, even where a native variant was aligned."""
     return MORA_PHONES.get(aligned.mora.pronunciation, aligned.phones)
 
 

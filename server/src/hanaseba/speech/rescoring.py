@@ -62,13 +62,13 @@ class Rescorer:
 
 
 def _accumulate_scores(state_scores: StateScores) -> NDArray[np.float64]:
-    """Returns shape (state_count, frame_count + 1)."""
+    """Return shape (state_count, frame_count + 1)."""
     penalties = np.maximum(state_scores.T - state_scores.max(axis=1), -_MAX_FRAME_PENALTY)
     return np.pad(penalties, ((0, 0), (1, 0))).astype(np.float64, order="C").cumsum(axis=1)
 
 
 def _list_nearby_segments(alignment: Alignment, edit: Edit) -> list[Segment]:
-    """Returns the segments of edit and of its context, with a pause that adjoins them."""
+    """Return the segments of edit and of its context, with a pause that adjoins them."""
     segments = alignment.segments
     positions = range(edit.start - _CONTEXT_MORA_COUNT, edit.end + _CONTEXT_MORA_COUNT)
     indices = [i for i, it in enumerate(segments) if any(p in positions for p in it.positions)]
@@ -91,7 +91,7 @@ def _get_frames(segments: Sequence[Segment]) -> slice:
 def _list_phones(
     alignment: Alignment, segments: Sequence[Segment], edit: Edit
 ) -> tuple[list[str], list[str]]:
-    """Returns the phones of segments, a long vowel's repeated, without edit and with it."""
+    """Return the phones of segments, a long vowel's repeated, without edit and with it."""
     # A pause lies halfway between two positions.
     steps: list[tuple[float, str]] = []
     for segment in segments:
@@ -108,7 +108,7 @@ def _list_phones(
 
 
 def _score_units(cumulative_scores: NDArray[np.float64], units: Sequence[str]) -> float:
-    """Returns the best score of a path that spends at least one frame in each state of units."""
+    """Return the best score of a path that spends at least one frame in each state of units."""
     scores = np.full(cumulative_scores.shape[1], -np.inf)
     scores[0] = 0
     for state in chain(*(UNIT_STATES[unit] for unit in units)):

@@ -69,7 +69,7 @@ class Lattice:
     best_score: float
 
     def choose_option(self, index: int) -> Option:
-        """Returns the option of slot index that lies on the best path."""
+        """Return the option of slot index that lies on the best path."""
         *options, last = self.slots[index]
         for option in options:
             score = self.score_replacement(index, index + 1, option.phones) - option.penalty
@@ -85,7 +85,7 @@ class Lattice:
     def score_replacement(
         self, start: int, end: int, phones: Phones, frames: slice = slice(None)
     ) -> float:
-        """Returns the best score with phones, said within frames, for slots start to end."""
+        """Return the best score with phones, said within frames, for slots start to end."""
         trellis = self.trellis.crop(frames)
         prefix = {phone: scores[frames] for phone, scores in self.forward[start].items()}
         prefix = extend_frontier(trellis, prefix, phones)
@@ -113,7 +113,7 @@ def build_lattice(trellis: Trellis, slots: Sequence[Slot]) -> Lattice:
 
 
 def trace_transitions(trellis: Trellis, phones: Phones) -> list[range]:
-    """Returns the frames of each transition on the best path through phones.
+    """Return the frames of each transition on the best path through phones.
 
     phones starts and ends with a pause and has no equal neighbours.
     """
@@ -138,7 +138,7 @@ def extend_frontier(trellis: Trellis, frontier: Frontier, phones: Phones) -> Fro
 
 
 def enter_phone(trellis: Trellis, frontier: Frontier, phone: str) -> Scores:
-    """Returns the scores of the paths that continue from frontier into phone."""
+    """Return the scores of the paths that continue from frontier into phone."""
     entered = np.full(len(trellis.pause_scores), -np.inf)
     for previous, scores in frontier.items():
         transition = (phone, previous) if trellis.is_reversed else (previous, phone)

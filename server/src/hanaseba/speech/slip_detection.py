@@ -22,7 +22,7 @@ class ScoredEdit:
 
 
 def find_probable_edits(frames: Frames, alignment: Alignment) -> list[ScoredEdit]:
-    """Returns the likeliest edit of each neighbourhood, most confident first."""
+    """Return the likeliest edit of each neighbourhood, most confident first."""
     candidates = list_candidates(alignment, range(len(alignment.morae)))
     state_scores = load_phone_network().compute_state_scores(frames.spectrogram)
     features = extract_features(frames, state_scores, alignment, candidates)

@@ -17,7 +17,7 @@ _FFT_SAMPLES = 512
 
 
 def convert_to_band(hertz: ArrayLike) -> NDArray[np.float64]:
-    """Returns the fractional index of the band that is centred on hertz."""
+    """Return the fractional index of the band that is centred on hertz."""
     mel_fraction = np.log1p(np.divide(hertz, 700)) / np.log1p(SAMPLE_RATE / 2 / 700)
     return np.asarray(mel_fraction * (BAND_COUNT + 1) - 1)
 

@@ -24,7 +24,7 @@ _SEARCH_SAMPLES = 100
 
 
 def estimate_slowness(log_probabilities: LogProbabilities) -> float:
-    """Returns the typical phone duration as a multiple of a native speaker's."""
+    """Return the typical phone duration as a multiple of a native speaker's."""
     tokens = log_probabilities.argmax(axis=1)
     is_onset = (tokens != BLANK_COLUMN) & (tokens != np.roll(tokens, 1))
     intervals = np.diff(np.flatnonzero(is_onset))
@@ -41,7 +41,7 @@ def speed_up(samples: Samples, factor: float) -> Samples:
 
 
 def warp_time(samples: Samples, source_indices: NDArray[np.number]) -> Samples:
-    """Moves sample source_indices[i] to index i, by waveform-similarity overlap-add (WSOLA)."""
+    """Move sample source_indices[i] to index i, by waveform-similarity overlap-add (WSOLA)."""
     hop_count = (len(source_indices) - 1) // _HOP_SAMPLES
     padded = np.pad(samples, (_SEARCH_SAMPLES + _HOP_SAMPLES, 2 * _WINDOW_SAMPLES))
     window = np.hanning(_WINDOW_SAMPLES + 1)[:-1]
@@ -63,7 +63,7 @@ def warp_time(samples: Samples, source_indices: NDArray[np.number]) -> Samples:
 
 
 def change_tempo(samples: Samples, factor: float, sample_rate: int = SAMPLE_RATE) -> Samples:
-    """Applies FFmpeg's atempo filter. factor is at least 0.5; above 1 is faster."""
+    """Apply FFmpeg's atempo filter. factor is at least 0.5; above 1 is faster."""
     graph = av.filter.Graph()
     graph.link_nodes(
         graph.add_abuffer(sample_rate=sample_rate, format="flt", layout="mono"),

@@ -22,7 +22,7 @@ _MIN_VOICED_FRAMES = 5
 
 
 def compute_levels(samples: Samples) -> NDArray[np.float64]:
-    """Returns each frame's level in dBFS, without any DC offset."""
+    """Return each frame's level in dBFS, without any DC offset."""
     frames = samples[: len(samples) // FRAME_SAMPLES * FRAME_SAMPLES].reshape(-1, FRAME_SAMPLES)
     window = np.full(_SMOOTHING_FRAMES, 1 / _SMOOTHING_FRAMES)
     power = np.convolve(frames.var(axis=1), window, mode="same")
@@ -38,7 +38,7 @@ def has_speech_dynamics(samples: Samples) -> bool:
 
 
 def has_voice(samples: Samples) -> bool:
-    """Returns whether the loudest part has a pitch. The model hears たた in bursts of noise."""
+    """Return whether the loudest part has a pitch. The model hears たた in bursts of noise."""
     loudest_seconds = int(compute_levels(samples).argmax()) * FRAME_SECONDS
     voiced_seconds, _ = track_pitch(
         samples, loudest_seconds - _VOICE_SEARCH_SECONDS, loudest_seconds + _VOICE_SEARCH_SECONDS
@@ -47,7 +47,7 @@ def has_voice(samples: Samples) -> bool:
 
 
 def find_active_frames(samples: Samples) -> NDArray[np.intp]:
-    """Returns the indices of the frames that are near any sound above the background noise."""
+    """Return the indices of the frames that are near any sound above the background noise."""
     levels = compute_levels(samples)
     above_noise = np.percentile(levels, _NOISE_PERCENTILE) + _MIN_DYNAMIC_RANGE_DECIBELS
     weakest, strongest = (levels.max() - depth for depth in _THRESHOLD_DEPTH_DECIBELS)

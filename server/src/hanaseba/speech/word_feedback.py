@@ -104,12 +104,12 @@ def _split_by_phrase(word: SpokenWord) -> list[SpokenWord]:
 
 
 def find_word_index(words: Sequence[SpokenWord], mora: Mora) -> int:
-    """Returns the index of the word that has mora. Equal morae can occur in several words."""
+    """Return the index of the word that has mora. Equal morae can occur in several words."""
     return next(i for i, word in enumerate(words) if any(it.mora is mora for it in word.morae))
 
 
 def write_transcript(words: Sequence[SpokenWord]) -> str:
-    """Returns the target text, with each word that differed in kana as it was said."""
+    """Return the target text, with each word that differed in kana as it was said."""
     return "".join(
         word.surface if word.spoken_kana == word.expected_kana else word.spoken_kana
         for word in words
@@ -119,7 +119,7 @@ def write_transcript(words: Sequence[SpokenWord]) -> str:
 def describe_slips(
     slips: Sequence[Edit], alignment: Alignment, words: Sequence[SpokenWord], timeline: Timeline
 ) -> list[Issue]:
-    """Returns the distinct issues: the same slip twice in one word gives two equal ones."""
+    """Return the distinct issues: the same slip twice in one word gives two equal ones."""
     issues = [describe_slip(slip, alignment, words, timeline) for slip in slips]
     return [issue for index, issue in enumerate(issues) if issue not in issues[:index]]
 

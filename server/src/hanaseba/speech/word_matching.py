@@ -65,7 +65,7 @@ def _list_word_phones(utterance: Utterance) -> list[Phones]:
 
 
 def _choose_readings(trellis: Trellis, utterance: Utterance) -> Utterance:
-    """Returns utterance with the readings that fit the audio, as わたくし or わたし for 私."""
+    """Return utterance with the readings that fit the audio, as わたくし or わたし for 私."""
     readings_by_word = [
         {
             Option(phones): word.reading,
