@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
-import { StatusMessage } from "@/components/ui/StatusMessage";
 import { TabHeader } from "@/components/ui/TabHeader";
 import { countCompletedLessons, type CourseUnit } from "@/data/course";
 import { useCourse } from "@/hooks/useCourse";
@@ -12,6 +11,7 @@ import { SCREEN_MARGIN } from "@/theme/tokens";
 import { capitaliseText } from "@/utils/text";
 
 import { UnitTile } from "./UnitTile";
+import { UnpublishedMessage } from "./UnpublishedMessage";
 
 const TILE_GAP = 14;
 /** At normal text size; a narrower tile breaks the longest word of a title. */
@@ -56,12 +56,7 @@ export function CourseScreen() {
           units.length > 0 ? (
             <UnitGrid units={units} />
           ) : (
-            <StatusMessage
-              icon="view-grid-outline"
-              title="No lessons yet"
-              message="The course hasn’t been published. Please check again soon."
-              action={{ label: "Check again", onPress: course.refetch }}
-            />
+            <UnpublishedMessage onRetry={course.refetch} />
           )
         }
       </QueryView>

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { UnpublishedMessage } from "@/components/course/UnpublishedMessage";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
@@ -44,8 +45,7 @@ export function TodayScreen() {
   const isRomajiShown = usePreferencesStore((state) => state.isRomajiShown);
   const course = useCourse();
   const today = useToday();
-  const data = course.data &&
-    today.data && { nextLesson: course.data.nextLesson, summary: today.data };
+  const data = course.data && today.data && { ...course.data, summary: today.data };
   const streak = today.data?.streak;
 
   const actions = (
@@ -83,13 +83,17 @@ export function TodayScreen() {
         query={combineQueries([course, today], data)}
         skeletonHeights={[210, 152, [126, 126]]}
       >
-        {({ nextLesson, summary }) => (
+        {({ units, nextLesson, summary }) => (
           <>
             <PasswordOfferCard />
             <UnreadFeedbackCard />
-            <ColourScope unitColour={nextLesson?.unit.colour} isFullColour>
-              {nextLesson ? <LessonHero location={nextLesson} /> : <DailyRoundHero />}
-            </ColourScope>
+            {units.length === 0 ? (
+              <UnpublishedMessage onRetry={course.refetch} />
+            ) : (
+              <ColourScope unitColour={nextLesson?.unit.colour} isFullColour>
+                {nextLesson ? <LessonHero location={nextLesson} /> : <DailyRoundHero />}
+              </ColourScope>
+            )}
             <GoalCard today={summary} />
             <View style={styles.tiles}>
               <ConversationTile />
