@@ -60,6 +60,8 @@ def test_part_of_a_longer_word_or_a_homophone_does_not_match(create_matcher, tex
         ("2時間", "$duration", "2時間"),
         ("二十万円です", "$price", "200000円"),
         ("さんまんごせんえん", "$price", "35000円"),
+        ("3万5000円です", "$price", "35000円"),
+        ("3万5千円です", "$price", "35000円"),
         ("1,500円です", "$price", "1500円"),
     ],
 )

@@ -112,6 +112,9 @@ def get_sound(token: Token) -> str:
     """Return token in hiragana. Kana, digits and Latin letters are kept as they were typed."""
     if not contains_kanji(token.surface):
         return to_hiragana(token.surface).lower()
+    # Sudachi reads the digits of 3万5000 one by one, but normalises it to 35000.
+    if token.surface[0].isdigit() and token.normalised_form.isdigit():
+        return token.normalised_form
     return _SPOKEN_READINGS.get(token.surface, token.reading)
 
 
