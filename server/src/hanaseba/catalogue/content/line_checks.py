@@ -28,6 +28,9 @@ def check_readings(content: object) -> Iterator[FieldFault]:
         if line.reading is None and needs_reading(line.jp):
             yield (*path, "reading"), f"is required: 「{line.jp}」 has kanji, digits or letters"
             continue
+        if line.reading and needs_reading(line.reading):
+            yield (*path, "reading"), f"「{line.reading}」 has kanji, digits or letters"
+            continue
         try:
             if not build_utterance(line.jp, line.reading, line.accent).morae:
                 yield (*path, "jp"), f"「{line.jp}」 has nothing to pronounce"
