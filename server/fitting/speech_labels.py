@@ -7,10 +7,11 @@ from dataclasses import dataclass
 import numpy as np
 from numpy.typing import NDArray
 
+from hanaseba.japanese.pronunciation import VOWELS
 from hanaseba.speech.alignment import Segment
 from hanaseba.speech.edits import GEMINATING_CONSONANTS
 from hanaseba.speech.phone_network import LONG_VOWELS, UNIT_STATES, get_unit
-from hanaseba.speech.phones import GEMINATE, PAUSE, VOWELS
+from hanaseba.speech.phones import GEMINATE, PAUSE
 from hanaseba.speech.spectrogram import Spectrogram
 
 _EDGE_PAUSE_FRAMES = 25

@@ -8,10 +8,10 @@ from itertools import chain
 import numpy as np
 
 from hanaseba.japanese.kana import split_morae
-from hanaseba.japanese.pronunciation import LONG_VOWEL, MORA_PHONES, convert_to_phones
+from hanaseba.japanese.pronunciation import LONG_VOWEL, MORA_PHONES, VOWELS, convert_to_phones
 from hanaseba.japanese.words import Word
 from hanaseba.speech.alignment import Alignment
-from hanaseba.speech.phones import GEMINATE, MORAIC_NASAL, TRANSITION_COLUMNS, VOWELS
+from hanaseba.speech.phones import GEMINATE, MORAIC_NASAL, TRANSITION_COLUMNS
 
 GEMINATE_MORA = "ッ"
 NASAL_MORA = "ン"

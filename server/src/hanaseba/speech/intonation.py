@@ -1,13 +1,11 @@
 """Measures and deepens the rise in pitch at the end of a question."""
 
-from functools import cache
-
 import numpy as np
 from numpy.typing import NDArray
-from swift_f0 import SwiftF0
 
 from hanaseba.speech.audio import SAMPLE_RATE, Samples
 from hanaseba.speech.encoding import resample_audio
+from hanaseba.speech.pitch.contour import load_pitch_detector
 
 # About two morae, which hold the dip before a question's rise and the rise itself.
 _ENDING_SECONDS = 0.3
@@ -54,14 +52,9 @@ def deepen_final_rise(samples: Samples, sample_rate: int) -> Samples:
     return _respace_pulses(samples, _find_pulses(samples, sample_rate / hertz, start, end), ratios)
 
 
-@cache
-def _load_detector() -> SwiftF0:
-    return SwiftF0(threads=1, spin=False)
-
-
 def _track_frequency(samples: Samples) -> tuple[Track, Track]:
     """Return the times and the hertz of the voiced frames."""
-    track = _load_detector().detect(samples, SAMPLE_RATE, fmin=60, fmax=600)
+    track = load_pitch_detector().detect(samples, SAMPLE_RATE, fmin=60, fmax=600)
     is_voiced = track.confidence >= 0.5
     return track.timestamps[is_voiced], track.pitch_hz[is_voiced]
 

@@ -10,8 +10,9 @@ from pathlib import Path
 import numpy as np
 from numpy.typing import NDArray
 
+from hanaseba.japanese.pronunciation import VOWELS
 from hanaseba.speech.inference import create_session
-from hanaseba.speech.phones import CONSONANTS, GEMINATE, MORAIC_NASAL, PAUSE, VOWELS
+from hanaseba.speech.phones import CONSONANTS, GEMINATE, MORAIC_NASAL, PAUSE
 from hanaseba.speech.spectrogram import Spectrogram
 
 # Scaled log-likelihoods. Shape (frame_count, STATE_COUNT).

@@ -2,11 +2,12 @@
 
 from itertools import product
 
+from hanaseba.japanese.pronunciation import VOWELS
+
 CONSONANTS = (
     *("ry", "r", "my", "m", "ny", "n", "j", "z", "by", "b", "dy", "d", "gy", "g", "ky", "k"),
     *("ch", "ts", "sh", "s", "hy", "h", "v", "f", "py", "p", "t", "y", "w"),
 )
-VOWELS = ("a", "i", "u", "e", "o")
 DEVOICED_VOWELS = ("I", "U")
 MORAIC_NASAL = "N"
 GEMINATE = "cl"

@@ -28,7 +28,7 @@ _MAX_FRAME_DISTANCE_SECONDS = 0.012
 
 
 @cache
-def _load_detector() -> SwiftF0:
+def load_pitch_detector() -> SwiftF0:
     return SwiftF0(threads=1, spin=False)
 
 
@@ -57,7 +57,7 @@ def track_pitch(
     if not speech.any():
         return np.empty(0), np.empty(0)
     speech = speech * (_PEAK_AMPLITUDE / np.abs(speech).max())
-    track = _load_detector().detect(speech, SAMPLE_RATE, fmin=_MIN_HZ, fmax=_MAX_HZ)
+    track = load_pitch_detector().detect(speech, SAMPLE_RATE, fmin=_MIN_HZ, fmax=_MAX_HZ)
     is_voiced = track.confidence >= _VOICED_CONFIDENCE
     if not is_voiced.any():
         return np.empty(0), np.empty(0)

@@ -7,15 +7,8 @@ from itertools import groupby
 import numpy as np
 
 from hanaseba.japanese.kana import split_morae
-from hanaseba.japanese.pronunciation import convert_to_phones
-from hanaseba.speech.phones import (
-    BLANK_COLUMN,
-    GEMINATE,
-    MORAIC_NASAL,
-    PAUSE,
-    TRANSITION_COLUMNS,
-    VOWELS,
-)
+from hanaseba.japanese.pronunciation import VOWELS, convert_to_phones
+from hanaseba.speech.phones import BLANK_COLUMN, GEMINATE, MORAIC_NASAL, PAUSE, TRANSITION_COLUMNS
 from hanaseba.speech.transcription.language_model import Indices, Scores
 from hanaseba.speech.transcription.model_file import LexiconEntry
 
