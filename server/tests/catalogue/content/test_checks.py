@@ -120,6 +120,12 @@ def test_shipped_course_has_no_faults():
         ("        en: It's tasty.\n", "", "steps[1].answers", "needs en"),
         ("みずをください", "みずください", "steps[0].target.reading", "does not fit"),
         ("      reading: みずをください。\n", "", "steps[0].target.reading", "is required"),
+        (
+            "水をください。\n      reading: みず",
+            "김をください。\n      reading: 김",
+            "steps[0].target.reading",
+            "has kanji, digits or letters",
+        ),
         ("jp: ビールです。", "jp: ビールです。, accent: び'る", "steps[2].audio.accent", "2 morae"),
         ("のむ\n", "のむ\n    accent_position: 3\n", "vocabulary[0].accent_position", "0 to 2"),
         ("おいしいですね。", "おいしいんだよ。", "steps[1].answers[1].jp", "register polite"),
