@@ -81,7 +81,7 @@ def _describe_margin(candidate: Candidate, candidates: Sequence[Candidate]) -> F
 
 
 def _describe_rescoring(candidate: Candidate, scores: PathScores) -> Features:
-    """The two models seldom make the same mistake, so their agreement is a feature too."""
+    """The product of the two margins is large only where both models favour the edit."""
     margin = min(max(scores.edited - scores.target, -_MAX_RESCORED_MARGIN), _MAX_RESCORED_MARGIN)
     first_margin = min(max(candidate.margin, -_MAX_MARGIN), _MAX_MARGIN)
     return {
